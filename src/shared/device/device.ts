@@ -1,0 +1,32 @@
+import {createContext, use} from 'react';
+import type {GiftHandOff} from './giftHandOff';
+import type {KeyValueStorage} from './keyValueStorage';
+import type {Camera, Gallery, PhotoFiles} from './photos';
+import type {Recognizer} from './recognizer';
+import type {ReminderScheduler} from './reminderScheduler';
+import type {DeviceScreen} from './screen';
+import type {Clipboard, Clock, Haptics, System} from './system';
+
+/** Everything that needs a phone. The entry point hands it to the app. */
+export interface Device {
+  camera: Camera;
+  clipboard: Clipboard;
+  clock: Clock;
+  gallery: Gallery;
+  gifts: GiftHandOff;
+  haptics: Haptics;
+  photos: PhotoFiles;
+  recognizer: Recognizer;
+  reminders: ReminderScheduler;
+  screen: DeviceScreen;
+  storage: KeyValueStorage;
+  system: System;
+}
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = use(DeviceContext);
+  if (!device) throw new Error('useDevice needs a DeviceContext above it');
+  return device;
+}

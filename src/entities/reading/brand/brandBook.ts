@@ -1,0 +1,91 @@
+import {cheapest, hasHangul, keyOf, misreadCost, tidy, WHOLE_CHARACTER} from '../page/text';
+import {KNOWN_BRANDS} from './knownBrands';
+
+export interface BrandMatch {
+  name: string;
+  /** The same for all of one brand's spellings. */
+  family: string;
+  /** How much of the text had to be taken as misread. */
+  cost: number;
+}
+
+export interface BrandBook {
+  /** The brand that the whole text names. */
+  named(text: string): BrandMatch | undefined;
+  /** The first brand that some of the text's words name. */
+  within(text: string): BrandMatch | undefined;
+}
+
+interface Spelling {
+  text: string;
+  shape: string;
+  family: string;
+}
+
+const LOOKALIKES: Record<string, string> = {0: 'o', 1: 'i', l: 'i', 5: 's', 6: 'g', 8: 'b'};
+const MOST_WORDS = 3;
+
+/** A key in which characters that look alike are equal, so that 6S25 is GS25. */
+const shapeOf = (text: string) => keyOf(text).replace(/[01l568]/g, one => LOOKALIKES[one]!);
+
+const KNOWN: Spelling[] = KNOWN_BRANDS.flatMap(spellings =>
+  spellings.map(text => ({text, shape: shapeOf(text), family: spellings[0]!})),
+);
+const byShape = (spellings: Spelling[]) => new Map(spellings.map(one => [one.shape, one]));
+const KNOWN_BY_SHAPE = byShape(KNOWN);
+
+function allowedCost(shape: string): number {
+  if (!hasHangul(shape)) return shape.length >= 7 ? WHOLE_CHARACTER : 0;
+  if (shape.length <= 3) return shape.length - 2;
+  // Many shops end alike, so the ending says little about which one this is.
+  if (shape.length === 4 && /(커피|치킨|피자|마트|통닭|다방|문고)$/.test(shape)) return 2;
+  return shape.length >= 6 ? WHOLE_CHARACTER + 1 : WHOLE_CHARACTER;
+}
+
+function costOfReading(shape: string, known: string): number {
+  const sharesAnEnd = shape[0] === known[0] || shape[shape.length - 1] === known[known.length - 1];
+  const spareLength = known.length >= 5 ? 1 : 0;
+  if (!sharesAnEnd || Math.abs(shape.length - known.length) > spareLength) return Infinity;
+  const cost = misreadCost(shape, known);
+  return cost <= allowedCost(known) ? cost : Infinity;
+}
+
+/** Looks brands up among the known ones and the user's own, whose spelling is the one given back. */
+export function brandBook(savedBrands: readonly string[], preferKorean: boolean): BrandBook {
+  const saved = savedBrands.map(text => {
+    const shape = shapeOf(tidy(text));
+    return {text, shape, family: KNOWN_BY_SHAPE.get(shape)?.family ?? text};
+  });
+  const savedByShape = byShape(saved);
+  const all = [...saved, ...KNOWN];
+
+  function matchOf(spelling: Spelling | undefined, shape: string): BrandMatch | undefined {
+    if (!spelling || !shape) return undefined;
+    const {text, family} = spelling;
+    const usual = preferKorean && !hasHangul(text) ? family : text;
+    const name = saved.find(own => own.family === family)?.text ?? usual;
+    return {name, family, cost: misreadCost(shape, spelling.shape)};
+  }
+
+  const exactly = (shape: string) => savedByShape.get(shape) ?? KNOWN_BY_SHAPE.get(shape);
+  const nearly = (shape: string) => cheapest(all, one => costOfReading(shape, one.shape));
+
+  function named(text: string) {
+    const shape = shapeOf(text);
+    return matchOf(exactly(shape) ?? nearly(shape), shape);
+  }
+
+  function within(text: string) {
+    const parts = text.split(/[\s/,_()[\]]+/).map(shapeOf);
+    for (let from = 0; from < parts.length; from++) {
+      for (let count = MOST_WORDS; count > 0; count--) {
+        const shape = parts.slice(from, from + count).join('');
+        const match = matchOf(exactly(shape), shape);
+        if (match) return match;
+      }
+    }
+    return undefined;
+  }
+
+  return {named, within};
+}

@@ -1,0 +1,45 @@
+import {addDays} from '../../../shared/lib';
+import type {Finding, Page} from '../page/page';
+import {findDates} from './findDates';
+import {mentionsOn, type Evidence, type Mention} from './mentions';
+
+const STRENGTH: Record<Evidence, number> = {label: 2, until: 1, none: 0};
+const YEARS_BACK = 1;
+const YEARS_AHEAD = 5;
+const MOST_OTHERS = 3;
+const PERIOD = /(?:부터|후) ?(\d{1,4}) ?일|(\d{1,4}) days (?:from|after)/i;
+
+function isPlausible(day: string, today: string): boolean {
+  const yearsOn = (years: number) => `${Number(today.slice(0, 4)) + years}${today.slice(4)}`;
+  return day >= yearsOn(-YEARS_BACK) && day <= yearsOn(YEARS_AHEAD);
+}
+
+/** "발행일로부터 30일". Issuers differ on whether the first day counts, so both ends are offered. */
+function countedFromIssue({fields}: Page, today: string): string[] {
+  const period = fields
+    .map(({kind, value}) => kind === 'expiry' && PERIOD.exec(value))
+    .find(Boolean);
+  const issue = fields.find(({kind}) => kind === 'otherDate');
+  const issued = period && issue && findDates(issue.value, today)[0]?.day;
+  if (!issued) return [];
+  const days = Number(period[1] ?? period[2]);
+  return [addDays(issued, days - 1), addDays(issued, days)];
+}
+
+export function chooseExpiry(page: Page, today: string): Finding & {others: string[]} {
+  const weight = ({evidence, day}: Mention) =>
+    2 * STRENGTH[evidence] + Number(isPlausible(day, today));
+  const ranked = mentionsOn(page, today)
+    .filter(({evidence, day}) => evidence !== 'none' || isPlausible(day, today))
+    .sort((a, b) => weight(b) - weight(a) || Number(b.day > a.day) - Number(b.day < a.day));
+  const [best] = ranked;
+  const counted = best?.evidence === 'label' ? [] : countedFromIssue(page, today);
+  const [value = '', ...others] = new Set([...counted, ...ranked.map(({day}) => day)]);
+  const isSure =
+    best?.day === value &&
+    best.evidence !== 'none' &&
+    !best.guessed &&
+    isPlausible(value, today) &&
+    ranked.every(({day, evidence}) => day === value || evidence !== best.evidence);
+  return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS)};
+}

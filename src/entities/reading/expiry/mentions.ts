@@ -1,0 +1,99 @@
+import {shareColumn, shareRow, bottomOf} from '../page/geometry';
+import type {Line} from '../page/lines';
+import type {Page} from '../page/page';
+import {anyOf, digitsOf} from '../page/text';
+import {findDates, type FoundDate} from './findDates';
+
+/** Why a date may be the expiry: its label, a mark such as ~ or 까지, or only that it is a date. */
+export type Evidence = 'label' | 'until' | 'none';
+
+export interface Mention {
+  day: string;
+  evidence: Evidence;
+  guessed: boolean;
+}
+
+const OTHER_SUBJECT = new RegExp(
+  anyOf(`환불 연장 취소 이벤트 행사 응모 추첨 발표 주문 발행 발급 구매 구입 결제 발송 배송 수신 받은 제조 유통 소비기
+    사용완료 refund exten[ds] event promotion order issue purchase since sent\\b`),
+  'i',
+);
+const EXPIRY_WORD = /유효|만료|기한|사용 ?기간|expir|valid/i;
+const UNTIL_BEFORE = /(?:[~∼〜–—-]|until|thru|through)\s*$/i;
+const UNTIL_AFTER = /까지|까치|까자/;
+const STARTS_RANGE = /^[일. ]*(?:\(.\))? ?(?:\d\d:\d\d)? ?(?:[~∼〜]|부터|[–—-] ?(?:$|\d))/;
+const CHAT_STAMP = /요일|오전|오후|\d:\d\d|(?:mon|tues|wednes|thurs|fri|satur|sun)day/i;
+const TIME_OR_REMARK = /\d\d?(?::\d\d)+|\d+ ?[시분초]|[(※*/].*/g;
+
+/** The line that a wrapped range ends on. */
+function restOfRange(line: Line, lines: Line[]): Line | undefined {
+  const {frame} = line;
+  if (!frame) return lines[lines.indexOf(line) + 1];
+  return lines.find(({frame: other = frame}) =>
+    shareRow(frame, other)
+      ? other.left > frame.left
+      : other.top > frame.top &&
+        other.top < bottomOf(frame) + 2 * frame.height &&
+        shareColumn(frame, other),
+  );
+}
+
+/** Words before a date say what it is; words after it do so only when it has no label of its own. */
+function isAboutSomethingElse(before: string, after: string, labelled: boolean): boolean {
+  if (labelled) return /환불|연장|취소|refund/i.test(before.replace(/\(.*?\)/g, ''));
+  return OTHER_SUBJECT.test(before) || OTHER_SUBJECT.test(after.replace(TIME_OR_REMARK, ''));
+}
+
+function mentionIn(text: string, dates: FoundDate[], at: number, labelled: boolean): Mention[] {
+  const {day, start, end, guessed} = dates[at]!;
+  const previous = dates[at - 1];
+  const next = dates[at + 1];
+  const after = text.slice(end, next?.start);
+  const between = text.slice(previous?.end ?? 0, start);
+  const joins = (gap: string) => STARTS_RANGE.test(gap) || /^[일\W]*(to )?$/.test(gap);
+  const endsRange = previous !== undefined && joins(between);
+  const before = endsRange ? text.slice(dates[at - 2]?.end ?? 0, start) : between;
+  const hasLabel = labelled && at <= Number(endsRange);
+  if (!day || (next ? joins(after) : STARTS_RANGE.test(after))) return [];
+  if (isAboutSomethingElse(before, next ? '' : after, hasLabel)) return [];
+
+  const runsBackwards = endsRange && (previous.day ?? '') > day;
+  const hasUnreadEnd = !next && digitsOf(after.replace(TIME_OR_REMARK, '')).length > 3;
+  const mention = {day, guessed: guessed || runsBackwards || hasUnreadEnd};
+  if (hasLabel || EXPIRY_WORD.test(before)) return [{...mention, evidence: 'label'}];
+  if (
+    endsRange ||
+    UNTIL_BEFORE.test(before) ||
+    UNTIL_AFTER.test(after) ||
+    EXPIRY_WORD.test(after)
+  ) {
+    return [{...mention, evidence: 'until'}];
+  }
+  const isOnlyMonthAndDay = digitsOf(text.slice(start, end)).length <= 4;
+  return CHAT_STAMP.test(text) || isOnlyMonthAndDay ? [] : [{...mention, evidence: 'none'}];
+}
+
+/** The page's dates, less the starts of ranges and those that are plainly something else. */
+export function mentionsOn(page: Page, today: string): Mention[] {
+  const read = new Set<Line>();
+  return page.lines.flatMap(line => {
+    if (read.has(line)) return [];
+    const field = page.fieldOn(line);
+    let text = field?.value ?? line.text;
+    if (!/\d/.test(text)) return [];
+    const rest = restOfRange(line, page.lines);
+    if (rest && !page.fieldOn(rest) && (/([~-]|부터)$/.test(text) || /^~/.test(rest.text))) {
+      const isRange =
+        findDates(text, today).length === 1 &&
+        !/기한/.test(line.text.replace(/(사용|유효|교환)기한/, ''));
+      if (isRange) {
+        text += ` ${rest.text}`;
+        read.add(rest);
+      }
+    }
+    if (field && field.kind !== 'expiry' && field.kind !== 'other' && !EXPIRY_WORD.test(text))
+      return [];
+    const dates = findDates(text, today);
+    return dates.flatMap((_, at) => mentionIn(text, dates, at, field?.kind === 'expiry'));
+  });
+}

@@ -1,0 +1,2 @@
+export {readBarcode, readVoucher} from './readVoucher';
+export type {ReadField, Reading} from './readVoucher';

@@ -1,0 +1,47 @@
+import {bottomOf, middleOf, rightOf, sitsUnder, typeSize, widthInSyllables} from '../page/geometry';
+import type {Line} from '../page/lines';
+import {hasHangul} from '../page/text';
+import {isSentence} from './wording';
+
+const MOST_LINES = 3;
+const NARROWEST_COLUMN = 7;
+
+const count = (text: string, pattern: RegExp) => text.split(pattern).length;
+const isLeftOpen = (text: string) =>
+  /[+&,/]$|\d\.$/.test(text) || count(text, /[([]/) > count(text, /[)\]]/);
+
+/** With no frames to go by: one line stops short, or the next can't stand alone. */
+const readsOn = (upper: Line, lower: Line) =>
+  isLeftOpen(upper.text) ||
+  /^[+&]|^[^(]*\)/.test(lower.text) ||
+  (widthInSyllables(upper.text) > 11 && (hasHangul(lower.text) || lower.key.length <= 3));
+
+function wrapsOnto(upper: Line, lower: Line): boolean {
+  if (widthInSyllables(upper.text) < NARROWEST_COLUMN && !isLeftOpen(upper.text)) return false;
+  if (isSentence(lower.text) || (isSentence(upper.text) && !lower.text.startsWith('(')))
+    return false;
+  const [a, b] = [upper.frame, lower.frame];
+  if (!a || !b) return readsOn(upper, lower);
+  const hangsUnderValue =
+    upper.label &&
+    b.left > a.left &&
+    b.left < rightOf(a) &&
+    middleOf(b) > bottomOf(a) &&
+    b.top < bottomOf(a) + a.height;
+  if (!hangsUnderValue && !sitsUnder(a, b, 1)) return false;
+  const ratio = typeSize(lower.text, b) / typeSize(upper.text, a);
+  // A few characters say little about their size.
+  const leeway = lower.key.length <= 3 || isLeftOpen(upper.text) ? 1.6 : 1.2;
+  return ratio < leeway && ratio > 1 / leeway && a.width > 0.6 * b.width;
+}
+
+/** A line with those of the `free` lines that it wraps onto. */
+export function wrappedFrom(first: Line, lines: Line[], free: ReadonlySet<Line>): Line[] {
+  const block = [first];
+  for (const line of lines.slice(lines.indexOf(first) + 1)) {
+    if (free.has(line) && wrapsOnto(block[block.length - 1]!, line)) block.push(line);
+    else if (!line.frame) break;
+    if (block.length === MOST_LINES) break;
+  }
+  return block;
+}

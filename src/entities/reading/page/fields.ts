@@ -1,0 +1,106 @@
+import type {Frame} from '../../../shared/device';
+import {centerOf, middleOf, rightOf, sitsUnder} from './geometry';
+import {withoutSeparator, type LabelKind} from './labels';
+import type {Line} from './lines';
+import {digitsOf, hasLetters} from './text';
+
+/** A label with its value. `line` holds the value, and may be the label's own line. */
+export interface Field {
+  kind: LabelKind;
+  value: string;
+  line: Line;
+}
+
+interface OpenLabel {
+  kind: LabelKind;
+  line: Line;
+}
+
+const DATE_LIKE = /\d ?[년월] ?\d|\d\d ?[.,/-] ?\d\d? ?[.,/-] ?\d|(^|\D)20\d\d(\d{4})?(?![ -]?\d)/;
+const COST_OF_NEXT_ROW = 2;
+
+const looksLikeDate = (text: string) => DATE_LIKE.test(text.replace(/O/g, '0'));
+const holdsWords = (kind: LabelKind) => kind === 'brand' || kind === 'name' || kind === 'other';
+
+function fits(kind: LabelKind, {text, label}: Line): boolean {
+  if (label) return false;
+  if (holdsWords(kind)) return true;
+  if (kind === 'expiry' || kind === 'otherDate')
+    return looksLikeDate(text) || /\d ?(일|개월)/.test(text);
+  return digitsOf(text).length >= 6 && !looksLikeDate(text.replace(/\d{4}([ -]\d{4})+/, ''));
+}
+
+/** Values sit to the right on the label's row, however far, or else just under it. */
+function distance(label: Frame, value: Frame): number {
+  const height = Math.max(label.height, value.height);
+  const drop = Math.abs(middleOf(value) - middleOf(label)) / height;
+  const reach = (value.left - rightOf(label)) / height;
+  if (value.left > centerOf(label) && drop < 0.6 + 0.03 * reach) return drop + 0.03 * reach;
+  return sitsUnder(label, value, 1.5) ? COST_OF_NEXT_ROW + drop : Infinity;
+}
+
+function pairByPlace(labels: OpenLabel[], lines: Line[]): Map<Line, OpenLabel> {
+  const pairs = new Map<Line, OpenLabel>();
+  const waiting = new Set(labels);
+  labels
+    .flatMap(label =>
+      lines
+        .map(line => ({label, line, cost: distance(label.line.frame!, line.frame!)}))
+        .filter(({line, cost}) => cost < Infinity && fits(label.kind, line)),
+    )
+    .sort((a, b) => a.cost - b.cost)
+    .forEach(({label, line}) => {
+      if (!pairs.has(line) && waiting.delete(label)) pairs.set(line, label);
+    });
+  return pairs;
+}
+
+/**
+ * Without frames a table comes as all its labels and then all its values. Dates and numbers are
+ * known by their form, and a value in words lies just before the next label's value.
+ */
+function pairByOrder(labels: OpenLabel[], lines: Line[]): Map<Line, OpenLabel> {
+  const pairs = new Map<Line, OpenLabel>();
+  const valueAt = new Map<OpenLabel | undefined, number>();
+  const following = (label: OpenLabel) => lines.slice(lines.indexOf(label.line) + 1);
+  const take = (label: OpenLabel, choices: (Line | undefined)[]) => {
+    const value = choices.find(line => line && !pairs.has(line) && fits(label.kind, line));
+    if (!value) return;
+    pairs.set(value, label);
+    valueAt.set(label, lines.indexOf(value));
+  };
+  for (const label of labels.filter(({kind}) => !holdsWords(kind))) {
+    const isUnderBars = ({text}: Line) => /^\d{4}([ -]+\d{4}){2}/.test(text);
+    take(
+      label,
+      following(label).filter(line => label.kind === 'code' || !isUnderBars(line)),
+    );
+  }
+  labels.forEach((label, at) => {
+    if (!holdsWords(label.kind)) return;
+    const next = following(label)[0];
+    const choices = [
+      ...[next, ...lines].filter(line => line?.text.startsWith(':')),
+      next,
+      lines[(valueAt.get(labels[at + 1]) ?? NaN) - 1],
+      lines[(valueAt.get(labels[at - 1]) ?? NaN) + 1],
+    ];
+    take(
+      label,
+      choices.filter(line => line && hasLetters(line.text)),
+    );
+  });
+  return pairs;
+}
+
+export function fieldsOf(lines: Line[]): Field[] {
+  const open = lines.flatMap(line =>
+    line.label && !line.label.rest ? [{kind: line.label.kind, line}] : [],
+  );
+  const pairs = lines[0]?.frame ? pairByPlace(open, lines) : pairByOrder(open, lines);
+  return lines.flatMap(line => {
+    if (line.label?.rest) return [{kind: line.label.kind, value: line.label.rest, line}];
+    const label = pairs.get(line);
+    return label ? [{kind: label.kind, value: withoutSeparator(line.text), line}] : [];
+  });
+}

@@ -1,0 +1,49 @@
+import type {Frame} from '../../../shared/device';
+
+export const rightOf = (frame: Frame) => frame.left + frame.width;
+export const bottomOf = (frame: Frame) => frame.top + frame.height;
+export const centerOf = (frame: Frame) => frame.left + frame.width / 2;
+export const middleOf = (frame: Frame) => frame.top + frame.height / 2;
+
+export const shareColumn = (a: Frame, b: Frame) => a.left < rightOf(b) && b.left < rightOf(a);
+
+export const shareRow = (a: Frame, b: Frame) =>
+  Math.abs(middleOf(a) - middleOf(b)) < Math.max(a.height, b.height) / 2;
+
+/** Whether `lower` is set flush left with `upper` or centred on it, within `gap` line heights. */
+export function sitsUnder(upper: Frame, lower: Frame, gap: number): boolean {
+  const height = Math.max(upper.height, lower.height);
+  const offset = Math.min(
+    Math.abs(upper.left - lower.left),
+    Math.abs(centerOf(upper) - centerOf(lower)),
+  );
+  return (
+    offset < height &&
+    middleOf(lower) > bottomOf(upper) &&
+    lower.top - bottomOf(upper) < gap * height
+  );
+}
+
+const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+
+/** About how wide a text is, in Hangul syllables. */
+export function widthInSyllables(text: string): number {
+  const wide = count(text, /[가-힣▶■※MW]/g);
+  const narrow = count(text, /[ .,:;!'|()[\]ijlrtfI-]/g);
+  return wide + 0.32 * narrow + 0.63 * (text.length - wide - narrow);
+}
+
+/** A frame's height depends on which letters it holds, so their width has the greater say. */
+export const typeSize = (text: string, frame: Frame) =>
+  (0.7 * frame.width) / widthInSyllables(text) + 0.3 * frame.height;
+
+/** The frame as it would be had the photo been level. Rows drop by `slope` for each pixel right. */
+export function levelled(frame: Frame, slope: number): Frame {
+  const height = Math.max(frame.height - frame.width * Math.abs(slope), frame.height / 4);
+  return {
+    left: frame.left + middleOf(frame) * slope,
+    top: middleOf(frame) - centerOf(frame) * slope - height / 2,
+    width: frame.width,
+    height,
+  };
+}

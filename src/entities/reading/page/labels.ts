@@ -1,0 +1,95 @@
+import {cheapest, keyOf, misreadCost, words} from './text';
+
+const KOREAN = {
+  expiry: `유효기간 유효기한 유효일자 유효일 사용기한 사용기간 사용가능기간 사용유효기간 교환기간 교환기한
+    교환유효기간 쿠폰유효기간 이용기간 이용기한 등록기한 만료일 만료일자 만료일시 만료기한 만료 기간 기한`,
+  brand: `교환처 사용처 이용처 사용매장 교환매장 이용매장 사용가능매장 사용가능처 교환장소 사용장소 브랜드
+    브랜드명 가맹점 매장명`,
+  name: '상품명 상품이름 제품명 쿠폰명 교환상품 교환상품명 상품권명 메뉴명 선물명 품명',
+  code: `쿠폰번호 바코드번호 바코드 교환번호 교환권번호 상품권번호 인증번호 카드번호 핀번호 쿠폰코드 교환코드
+    선물번호`,
+  otherDate: `주문일 주문일자 주문일시 선물주문일 발행일 발행일자 발급일 발급일자 구매일 구매일자 구입일 결제일
+    결제일시 발송일 발송일자 수신일 받은날짜 받은날 등록일 사용일 사용일시 교환일 교환일시 시작일 제조일 제조일자
+    유통기한 소비기한 행사기간 이벤트기간 응모기간 판매기간 환불기간 연장기간`,
+  otherNumber: `주문번호 수신번호 발신번호 승인번호 거래번호 전화번호 대표번호 상품번호 상품코드 사업자번호
+    계좌번호 송장번호 운송장번호 고객센터 문의내용 문의전화 문의처 연락처 문의`,
+  other: `수량 교환수량 상품수량 금액 상품금액 가격 잔액 쿠폰상태 사용상태 보낸사람 보낸이 받는사람 받는이 발행처
+    발행사 공급자 판매처 사용법 사용자 사용방법 이용안내 사용안내 유의사항 주의사항`,
+};
+
+export type LabelKind = keyof typeof KOREAN;
+
+export interface Label {
+  kind: LabelKind;
+  /** What follows the label on its own line. */
+  rest: string;
+}
+
+const ENGLISH: [LabelKind, RegExp][] = [
+  [
+    'expiry',
+    /^(expir(es|y|ation)|exp)\b\.?( (date|on))?|^(valid|good|use|redeem) (until|till|thru|through|to|by)\b/i,
+  ],
+  ['brand', /^(brand|store|merchant) ?(:|$)|^redeem at\b/i],
+  ['name', /^(item|product)( name)? ?(:|$)/i],
+  ['code', /^((coupon|voucher|card|gift|pin) ?(code|number|no\b\.?|번호)|(barcode|code|pin)\b)/i],
+  ['otherDate', /^(issued|ordered|purchased|valid from|(issue|order|purchase) date)\b( on\b)?/i],
+  ['otherNumber', /^(order ?(number|no\b\.?|id\b|#)|(tel|phone)\b)/i],
+];
+
+const SPELLINGS = (Object.keys(KOREAN) as LabelKind[])
+  .flatMap(kind => words(KOREAN[kind]).map(word => ({kind, word})))
+  .sort((a, b) => b.word.length - a.word.length);
+
+const LONG_WORDS = SPELLINGS.map(({word}) => word).filter(word => word.length > 2);
+const LATER_LABEL = new RegExp(`[^가-힣](?:${LONG_WORDS.join('|')}) ?[:~\\d]`, 'g');
+// A bullet is often read as one stray character.
+const BULLET =
+  /^[^0-9a-z가-힣]*(?:(?:[0-9a-z][^0-9a-z가-힣]*|[가-힣] (?=[가-힣]{3,} ?:))(?=[가-힣]))?/i;
+const PARTICLE = /^(은|는|이|가|을|를|의|에|에서|로부터|부터)( |$)/;
+
+/** The text after its first `count` characters that are not spaces. */
+function after(text: string, count: number): string {
+  let end = 0;
+  for (let seen = 0; seen < count; end++) if (text[end] !== ' ') seen++;
+  return text.slice(end);
+}
+
+/** A label that stands apart may be more misread than one that runs into other words. */
+function allowedCost(word: string, rest: string): number {
+  if (/^ ?([:;\]~\d]|$)/.test(rest)) return word.length === 2 ? 0 : Math.min(word.length - 1, 3);
+  if (word.length === 2 || PARTICLE.test(rest)) return -1;
+  return /^[가-힣]/.test(rest) ? 0 : Math.min(word.length - 2, 2);
+}
+
+function koreanLabel(text: string): Label | undefined {
+  const opening = /^[가-힣 ]*/.exec(text)![0].replace(/ /g, '');
+  const best = cheapest(SPELLINGS, ({word}) => {
+    if (word.length > opening.length) return Infinity;
+    if (word[0] !== opening[0] && word[1] !== opening[1] && word[2] !== opening[2]) return Infinity;
+    const cost = misreadCost(word, opening.slice(0, word.length));
+    return cost <= allowedCost(word, after(text, word.length)) ? cost - word.length : Infinity;
+  });
+  return best && {kind: best.kind, rest: after(text, best.word.length)};
+}
+
+function englishLabel(text: string): Label | undefined {
+  const found = ENGLISH.find(([, pattern]) => pattern.test(text));
+  return found && {kind: found[0], rest: text.replace(found[1], '')};
+}
+
+export const withoutSeparator = (text: string) => text.replace(/^[\s:;|\])>.,·]+/, '');
+
+/** The label that a line starts with, forgiving a bullet, spaced letters and a misread syllable. */
+export function labelOf(text: string): Label | undefined {
+  const bare = text.replace(BULLET, '');
+  const label = koreanLabel(bare) ?? englishLabel(bare);
+  return label && {kind: label.kind, rest: keyOf(label.rest) ? withoutSeparator(label.rest) : ''};
+}
+
+/** Where further labels start inside a line such as "수량: 1개 교환처: CU". */
+export function laterLabelOffsets(text: string): number[] {
+  return [...text.matchAll(LATER_LABEL)]
+    .map(match => match.index + 1)
+    .filter(offset => keyOf(text.slice(0, offset)).length > 2);
+}

@@ -1,0 +1,70 @@
+const FIRST_SYLLABLE = 0xac00;
+const SYLLABLES = 11172;
+const FINALS = 28;
+const VOWELS = 21;
+
+/** The cost of one wholly wrong, lost or added character: a syllable has three parts. */
+export const WHOLE_CHARACTER = 3;
+
+export const tidy = (text: string) => text.normalize('NFKC').replace(/\s+/g, ' ').trim();
+
+/** Only the letters and digits, in lower case: what two spellings are compared by. */
+export const keyOf = (text: string) =>
+  text.toLowerCase().replace(/[^0-9a-zà-öø-ÿ가-힣ぁ-ヺ一-龥]/g, '');
+
+export const hasHangul = (text: string) => /[가-힣]/.test(text);
+
+export const hasLetters = (text: string) => /\D/.test(keyOf(text));
+
+export const digitsOf = (text: string) => text.replace(/\D/g, '');
+
+/** Splits a list written as words with white space between them. */
+export const words = (list: string) => list.trim().split(/\s+/);
+
+export const anyOf = (list: string) => `(?:${words(list).join('|')})`;
+
+function swapCost(a: number, b: number): number {
+  if (a === b) return 0;
+  const x = a - FIRST_SYLLABLE;
+  const y = b - FIRST_SYLLABLE;
+  if (Math.min(x, y) < 0 || Math.max(x, y) >= SYLLABLES) return WHOLE_CHARACTER;
+  const differs = (step: number, kinds: number) =>
+    Number(Math.floor(x / step) % kinds !== Math.floor(y / step) % kinds);
+  return differs(1, FINALS) + differs(FINALS, VOWELS) + differs(FINALS * VOWELS, SYLLABLES);
+}
+
+/** Edit distance in syllable parts, so that 스티벅스 is 1 from 스타벅스 and 교환권 is 3 from 교환처. */
+export function misreadCost(a: string, b: string): number {
+  const row: number[] = [];
+  for (let j = 0; j <= b.length; j++) row.push(j * WHOLE_CHARACTER);
+  for (let i = 1; i <= a.length; i++) {
+    let diagonal = row[0]!;
+    row[0] = i * WHOLE_CHARACTER;
+    for (let j = 1; j <= b.length; j++) {
+      const swapped = diagonal + swapCost(a.charCodeAt(i - 1), b.charCodeAt(j - 1));
+      diagonal = row[j]!;
+      row[j] = Math.min(swapped, Math.min(diagonal, row[j - 1]!) + WHOLE_CHARACTER);
+    }
+  }
+  return row[b.length]!;
+}
+
+/** Whether two keys can be readings of the same printed words. */
+export function readAlike(a: string, b: string): boolean {
+  if (!a || !b || Math.abs(a.length - b.length) > 1) return false;
+  return misreadCost(a, b) <= Math.min(a.length, b.length) - 1;
+}
+
+/** The item with the lowest cost, the earliest of equals. An infinite cost rules an item out. */
+export function cheapest<T>(items: readonly T[], costOf: (item: T) => number): T | undefined {
+  let best: T | undefined;
+  let lowest = Infinity;
+  for (const item of items) {
+    const cost = costOf(item);
+    if (cost < lowest) {
+      best = item;
+      lowest = cost;
+    }
+  }
+  return best;
+}

@@ -2,6 +2,7 @@ import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
+import {recognition} from './recognition/vitePlugin.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -43,7 +44,11 @@ export default defineConfig(({mode}) => {
     root: here('.'),
     cacheDir: here('../node_modules/.vite/preview'),
     define,
-    plugins: [react({babel: {plugins: [WORKLETS]}}), {...libraryWorklets, apply: 'build'}],
+    plugins: [
+      react({babel: {plugins: [WORKLETS]}}),
+      {...libraryWorklets, apply: 'build'},
+      recognition(),
+    ],
     resolve: {
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
       extensions,

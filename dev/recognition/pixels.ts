@@ -1,0 +1,68 @@
+import type {Frame, Size} from '../../src/shared/device';
+
+export interface Gray extends Size {
+  data: Uint8ClampedArray;
+}
+
+/** A photo as seen scaled, and turned clockwise about its centre. */
+export interface View extends Size {
+  photo: ImageBitmap;
+  scale: number;
+  radians: number;
+}
+
+const WORKING_WIDTH = 1000;
+const MOST_ENLARGED = 4;
+const MOST_PIXELS = 8_000_000;
+
+/** Brings any photo to about one width, so that sizes in pixels mean the same on all of them. */
+export function viewOf(photo: ImageBitmap, quarterTurns = 0, tilt = 0): View {
+  const radians = (quarterTurns * Math.PI) / 2 - tilt;
+  const scale = Math.min(
+    Math.max(1, WORKING_WIDTH / (quarterTurns % 2 ? photo.height : photo.width)),
+    MOST_ENLARGED,
+    Math.sqrt(MOST_PIXELS / (photo.width * photo.height)),
+  );
+  const [cos, sin] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];
+  const span = (along: number, across: number) =>
+    Math.max(1, Math.round(scale * (along * cos + across * sin)));
+  return {
+    photo,
+    scale,
+    radians,
+    width: span(photo.width, photo.height),
+    height: span(photo.height, photo.width),
+  };
+}
+
+/** Draws a part of the view at any size, in one resampling from the photo. */
+export function render(
+  view: View,
+  part: Frame = {left: 0, top: 0, ...view},
+  {width, height}: Size = part,
+): ImageData {
+  const context = new OffscreenCanvas(width, height).getContext('2d', {willReadFrequently: true})!;
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.scale(width / part.width, height / part.height);
+  context.translate(view.width / 2 - part.left, view.height / 2 - part.top);
+  context.rotate(view.radians);
+  context.scale(view.scale, view.scale);
+  context.drawImage(view.photo, -view.photo.width / 2, -view.photo.height / 2);
+  return context.getImageData(0, 0, width, height);
+}
+
+export function grayOf({data: rgba, width, height}: ImageData): Gray {
+  const data = new Uint8ClampedArray(width * height);
+  for (let at = 0; at < data.length; at++) {
+    data[at] = (77 * rgba[4 * at]! + 150 * rgba[4 * at + 1]! + 29 * rgba[4 * at + 2]!) >> 8;
+  }
+  return {data, width, height};
+}
+
+export function negativeOf(gray: Gray): Gray {
+  const data = new Uint8ClampedArray(gray.data.length);
+  for (let at = 0; at < data.length; at++) data[at] = 255 - gray.data[at]!;
+  return {...gray, data};
+}

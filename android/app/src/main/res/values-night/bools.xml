@@ -1,0 +1,3 @@
+<resources>
+    <bool name="light_page">false</bool>
+</resources>

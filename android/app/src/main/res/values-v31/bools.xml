@@ -1,0 +1,3 @@
+<resources>
+    <bool name="skip_launch_screen">false</bool>
+</resources>

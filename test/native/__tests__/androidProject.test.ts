@@ -1,0 +1,119 @@
+import {existsSync, readFileSync} from 'node:fs';
+import {XMLParser} from 'fast-xml-parser';
+import {strFromU8, unzipSync} from 'fflate';
+import {name as appName} from '../../../app.json';
+import {dependencies} from '../../../package.json';
+import {inProject, readText} from '../projectFiles';
+
+const SOURCES = 'android/app/src';
+const NOTIFEE_CORE =
+  'node_modules/@notifee/react-native/android/libs/app/notifee/core/202108261754/core-202108261754.aar';
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+});
+const xml = (path: string) => parser.parse(readText(path), true);
+const resource = (path: string) => xml(`${SOURCES}/main/res/${path}.xml`);
+const all = elements => [elements ?? []].flat();
+
+const {manifest} = xml(`${SOURCES}/main/AndroidManifest.xml`);
+
+function libraryManifests() {
+  const fromSource = Object.keys(dependencies)
+    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(path => existsSync(inProject(path)))
+    .map(xml);
+  const notifeeCore = unzipSync(readFileSync(inProject(NOTIFEE_CORE)))['AndroidManifest.xml'];
+  return [...fromSource, parser.parse(strFromU8(notifeeCore))];
+}
+
+/** As Gradle merges them, less the libraries that it fetches from Maven. */
+function permissionsOf(buildType: string) {
+  const own = ['main', buildType].map(set => xml(`${SOURCES}/${set}/AndroidManifest.xml`));
+  const declared = [...own, ...libraryManifests()].flatMap(file =>
+    all(file.manifest['uses-permission']),
+  );
+  const kept = new Set<string>(declared.map(({name}) => name));
+  declared.filter(({node}) => node === 'remove').forEach(({name}) => kept.delete(name));
+  return [...kept].map(name => name.replace('android.permission.', '')).sort();
+}
+
+it('has no internet, storage or exact-alarm permission in a release', () => {
+  expect(permissionsOf('release')).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_NOTIFICATION_POLICY',
+    'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ]);
+});
+
+it('can reach Metro in a debug build', () => {
+  expect(permissionsOf('debug')).toContain('INTERNET');
+});
+
+it.each(['cloud-backup', 'device-transfer'])('gives nothing to a %s', route => {
+  const {allowBackup, dataExtractionRules} = manifest.application;
+  expect(allowBackup).toBe('false');
+  expect(resource(dataExtractionRules.slice(1))['data-extraction-rules'][route]).toEqual({
+    exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map(domain => ({
+      domain,
+      path: '.',
+    })),
+  });
+});
+
+it('can see KakaoTalk and the SMS app', () => {
+  expect(manifest.queries).toEqual({
+    package: {name: 'com.kakao.talk'},
+    intent: {action: {name: 'android.intent.action.SENDTO'}, data: {scheme: 'smsto'}},
+  });
+});
+
+it('keeps its activity through a change of theme or language', () => {
+  const handled = manifest.application.activity.configChanges.split('|');
+  expect(handled).toEqual(expect.arrayContaining(['uiMode', 'locale', 'layoutDirection']));
+});
+
+it('starts the component that index.js registers', () => {
+  expect(readText(`${SOURCES}/main/java/app/dasseo/MainActivity.kt`)).toContain(
+    `getMainComponentName(): String = "${appName}"`,
+  );
+});
+
+it.each([
+  ['values', 'Dasseo'],
+  ['values-ko', '다써'],
+])('is named in %s', (folder, name) => {
+  expect(resource(`${folder}/strings`).resources.string).toEqual({name: 'app_name', '#text': name});
+});
+
+it.each([
+  ['values', '#FAF6EA'],
+  ['values-night', '#12100C'],
+])("launches on the theme's background in %s", (folder, background) => {
+  expect(resource(`${folder}/colors`).resources.color).toContainEqual({
+    name: 'background',
+    '#text': background,
+  });
+  const painted = resource('values/styles').resources.style.item.filter(
+    item => item['#text'] === '@color/background',
+  );
+  expect(painted.map(({name}) => name)).toEqual(
+    expect.arrayContaining(['android:windowBackground', 'android:windowSplashScreenBackground']),
+  );
+});
+
+it.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])('has every icon at %s', density => {
+  const {foreground, monochrome} = resource('mipmap-anydpi/ic_launcher')['adaptive-icon'];
+  const files = [foreground.drawable, monochrome.drawable, '@drawable/ic_notification'].map(
+    name => `${SOURCES}/main/res/${name.slice(1).replace('/', `-${density}/`)}.png`,
+  );
+  expect(files.filter(path => !existsSync(inProject(path)))).toEqual([]);
+});

@@ -1,0 +1,27 @@
+import {getBrightnessLevel, setBrightnessLevel} from '@adrianso/react-native-device-brightness';
+import {Platform} from 'react-native';
+
+const FULL = 1;
+const ANDROID_FOLLOW_SYSTEM = -1;
+
+let levelToRestore: number | null = null;
+let lastChange = Promise.resolve();
+
+async function change(full: boolean): Promise<void> {
+  if (full) {
+    // Android overrides the app's window alone. iOS changes the user's own setting.
+    levelToRestore ??=
+      Platform.OS === 'android' ? ANDROID_FOLLOW_SYSTEM : await getBrightnessLevel();
+    await setBrightnessLevel(FULL);
+  } else if (levelToRestore !== null) {
+    await setBrightnessLevel(levelToRestore);
+    levelToRestore = null;
+  }
+}
+
+/** One change at a time, or full brightness could be saved as the user's level. */
+export function setFullBrightness(full: boolean): Promise<void> {
+  const run = () => change(full);
+  lastChange = lastChange.then(run, run);
+  return lastChange;
+}

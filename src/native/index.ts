@@ -1,0 +1,28 @@
+import type {Device} from '../shared/device';
+import {camera} from './camera';
+import {gallery} from './gallery';
+import {gifts} from './gifts';
+import {photos, removeLeftoverPicks} from './photos';
+import {recognizer} from './recognizer';
+import {startReminders} from './reminders';
+import {screen} from './screen';
+import {storage} from './storage';
+import {clipboard, clock, haptics, system} from './system';
+
+export function startDevice(): Device {
+  removeLeftoverPicks().catch(console.warn);
+  return {
+    camera,
+    clipboard,
+    clock,
+    gallery,
+    gifts,
+    haptics,
+    photos,
+    recognizer,
+    reminders: startReminders(),
+    screen,
+    storage,
+    system,
+  };
+}

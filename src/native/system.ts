@@ -1,0 +1,45 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import {AppState, BackHandler, Linking} from 'react-native';
+import {trigger} from 'react-native-haptic-feedback';
+import {getLocales, getTimeZone} from 'react-native-localize';
+import {version} from '../../package.json';
+import {everyMinute, type Clipboard, type Clock, type Haptics, type System} from '../shared/device';
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  // Asked of the phone each time, since the JavaScript engine keeps the zone that it started in.
+  timeZone: getTimeZone,
+  onTick: listener => everyMinute(clock.now, listener),
+};
+
+export const system: System = {
+  appVersion: version,
+  languages: () => getLocales().map(locale => locale.languageTag),
+  onForegroundChange(listener) {
+    let reported: boolean | undefined;
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS's "inactive" counts as leaving: in the background it is too late to restore brightness.
+      const inForeground = state === 'active';
+      if (inForeground === reported) return;
+      reported = inForeground;
+      listener(inForeground);
+    });
+    return () => subscription.remove();
+  },
+  onBack(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+  openSettings: () => Linking.openSettings(),
+};
+
+export const clipboard: Clipboard = {
+  copy: async text => NativeClipboard.setString(text),
+};
+
+export const haptics: Haptics = {
+  tick: () => trigger('impactLight'),
+};

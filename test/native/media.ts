@@ -1,0 +1,79 @@
+import {randomUUID} from 'node:crypto';
+import type {Disk} from './disk';
+import {eventSource, nativeError} from './nativeModule';
+import type {OS} from './phone';
+
+export const SCREENSHOT = {width: 1080, height: 2400};
+
+const BACK_CAMERA = {
+  id: '0',
+  position: 'back',
+  physicalDevices: ['wide-angle-camera'],
+  formats: [],
+};
+
+/** Copies a photo into the temporary folder and describes it, as the picker does. */
+export function pickerAsset(os: OS, disk: Disk, size: typeof SCREENSHOT | null = SCREENSHOT) {
+  const fileName = `${os === 'android' ? 'rn_image_picker_lib_temp_' : ''}${randomUUID()}.png`;
+  const uri = `file://${disk.temporary}/${fileName}`;
+  disk.write(uri, size);
+  return {uri, fileName, fileSize: 482_113, type: 'image/png', ...size};
+}
+
+/** ML Kit's answer, with one line under another. */
+export function recognizedText(...blocks: string[][]) {
+  const recognizedLanguages = [{languageCode: 'ko'}];
+  let row = 0;
+  const line = (text: string) => {
+    const frame = {left: 60, top: 600 + 70 * row++, width: 30 * text.length, height: 36};
+    return {text, frame, recognizedLanguages, elements: [{text, frame}]};
+  };
+  return {
+    text: blocks.flat().join('\n'),
+    blocks: blocks.map(lines => ({
+      text: lines.join('\n'),
+      lines: lines.map(line),
+      recognizedLanguages,
+    })),
+  };
+}
+
+export function createMediaModules(os: OS, disk: Disk) {
+  async function measure(uri: string) {
+    const size = disk.read(uri);
+    if (!size) throw nativeError('PhotoCodec', 'The file is not an image');
+    return size;
+  }
+  return {
+    PhotoCodec: {
+      measure,
+      writeJpeg: jest.fn(async (uri: string, path: string, width: number, height: number) => {
+        await measure(uri);
+        disk.write(path, {width, height});
+      }),
+    },
+    ImagePicker: {
+      launchImageLibrary: jest.fn((_options, answer) => answer({assets: [pickerAsset(os, disk)]})),
+    },
+    TextRecognition: {recognize: jest.fn(async () => recognizedText())},
+    BarcodeScanning: {scan: jest.fn(async (): Promise<object[]> => [])},
+    CameraDevices: {
+      ...eventSource,
+      getConstants: jest.fn(() => ({availableCameraDevices: [BACK_CAMERA]})),
+    },
+    CameraView: {
+      requestCameraPermission: jest.fn(async () => 'granted'),
+      async takePhoto() {
+        const path = `${disk.temporary}/${randomUUID()}.jpg`;
+        disk.write(path, {width: 3024, height: 4032});
+        // The size is the sensor's. Android gives a bare path, and iOS a URL.
+        return {
+          path: os === 'ios' ? `file:///private${path}` : path,
+          width: 4032,
+          height: 3024,
+          orientation: 'landscape-right',
+        };
+      },
+    },
+  };
+}

@@ -72,7 +72,10 @@ it.each(['cloud-backup', 'device-transfer'])('gives nothing to a %s', route => {
 it('can see KakaoTalk and the SMS app', () => {
   expect(manifest.queries).toEqual({
     package: {name: 'com.kakao.talk'},
-    intent: {action: {name: 'android.intent.action.SENDTO'}, data: {scheme: 'smsto'}},
+    intent: [
+      {action: {name: 'android.provider.Telephony.SMS_DELIVER'}},
+      {action: {name: 'android.intent.action.SENDTO'}, data: {scheme: 'smsto'}},
+    ],
   });
 });
 

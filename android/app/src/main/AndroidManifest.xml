@@ -15,6 +15,10 @@
 
     <queries>
         <package android:name="com.kakao.talk" />
+        <!-- These two reveal the default SMS app. -->
+        <intent>
+            <action android:name="android.provider.Telephony.SMS_DELIVER" />
+        </intent>
         <intent>
             <action android:name="android.intent.action.SENDTO" />
             <data android:scheme="smsto" />

@@ -23,8 +23,6 @@ import {system} from './system';
 const CHANNEL = 'reminders';
 const SILENT_CHANNEL = 'silent-reminders';
 const FIRST_ANDROID_THAT_ASKS = 33;
-/** Android defers the alarms of a rarely opened app by a day at most. */
-const LONGEST_DELAY = 24 * 60 * 60_000;
 
 /** Creating them again renames them, and keeps what the user has set. */
 function createChannels(): Promise<void> {
@@ -91,13 +89,8 @@ async function listed(): Promise<ScheduledReminder[]> {
 
 /** A force stop clears Android's alarms but not notifee's list of them. This makes the list true. */
 async function restoreAlarms(): Promise<void> {
-  const reminders = await listed();
-  const now = Date.now();
-  const lost = reminders.filter(({fireAt}) => fireAt < now - LONGEST_DELAY);
-  await Promise.allSettled([
-    ...reminders.filter(({fireAt}) => fireAt > now).map(arm),
-    ...lost.map(({id}) => notifee.cancelTriggerNotification(id)),
-  ]);
+  const coming = (await listed()).filter(({fireAt}) => fireAt > Date.now());
+  await Promise.allSettled(coming.map(arm));
 }
 
 function collectTaps() {

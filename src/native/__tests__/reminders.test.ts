@@ -182,11 +182,11 @@ describe('on Android', () => {
     expect(await device.reminders.permissionStatus()).toBe('denied');
   });
 
-  it('sets the alarms again once a launch, and drops those that a force stop made it miss', async () => {
+  it('sets the coming alarms again once a launch, in case a force stop cleared them', async () => {
     const start = Date.now();
     const dueIn = (id, hours) => reminder({id, fireAt: start + hours * HOUR});
-    const [missed, late, coming] = [dueIn('missed', 1), dueIn('late', 47), dueIn('coming', 72)];
-    const {native} = await phoneWith('android', missed, late, coming);
+    const [late, coming] = [dueIn('late', 47), dueIn('coming', 72)];
+    const {native} = await phoneWith('android', late, coming);
     const setAlarm = native.NotifeeApiModule.createTriggerNotification.mockClear();
 
     jest.spyOn(Date, 'now').mockReturnValue(start + 48 * HOUR);

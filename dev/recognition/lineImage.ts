@@ -1,36 +1,49 @@
+import type {Span} from './columns';
 import type {FoundLine} from './findLines';
 import {grayOf, negativeOf, render, type Gray} from './pixels';
 
 /** One way to show a line to Tesseract. Its slips differ from one to the next. */
-export interface Cut {
-  height: number;
+export interface Look {
+  textHeight: number;
   stretch: number;
-  margin: number;
+  /** Above 1 the strokes get bolder. */
   gamma: number;
 }
 
-/** The line alone, black on white, at the cut's size. */
-export function lineImage({view, frame, isLight, paper, depth}: FoundLine, cut: Cut): Gray {
-  const fringe = 0.08 * frame.height;
+/** The Korean model's own input height, so that it scales nothing again. */
+const HEIGHT = 48;
+const SIDE = 8;
+const FRINGE = 3;
+
+/** Some columns of an image, centred on blank paper. */
+export function onPaper(image: Gray, {left, right}: Span = {left: 0, right: image.width}): Gray {
+  const width = right - left + 2 * SIDE;
+  const top = (HEIGHT - image.height) >> 1;
+  const data = new Uint8ClampedArray(width * HEIGHT).fill(255);
+  for (let y = 0; y < image.height; y++) {
+    const row = y * image.width;
+    data.set(image.data.subarray(row + left, row + right), (y + top) * width + SIDE);
+  }
+  return {data, width, height: HEIGHT};
+}
+
+/** The line alone, black on white. */
+export function lineImage(line: FoundLine, {textHeight, stretch, gamma}: Look): Gray {
+  const {view, frame, isLight, paper, depth} = line;
+  const zoom = textHeight / frame.height;
+  const fringe = FRINGE / zoom;
   const part = {
     left: frame.left - fringe,
     top: frame.top - fringe,
     width: frame.width + 2 * fringe,
     height: frame.height + 2 * fringe,
   };
-  const size = {
-    height: cut.height,
-    width: Math.ceil((cut.stretch * cut.height * part.width) / part.height),
-  };
+  const size = {width: Math.ceil(part.width * zoom * stretch), height: textHeight + 2 * FRINGE};
   const drawn = grayOf(render(view, part, size));
-  const tones = (isLight ? negativeOf(drawn) : drawn).data.map(
-    tone => 255 * Math.max(0, (tone - paper + depth) / (0.92 * depth)) ** cut.gamma,
+  const levels = Uint8ClampedArray.from(
+    {length: 256},
+    (_, tone) => 255 * Math.max(0, (tone - paper + depth) / (0.9 * depth)) ** gamma,
   );
-  const side = cut.height >> 2;
-  const [width, height] = [size.width + 2 * side, size.height + 2 * cut.margin];
-  const data = new Uint8ClampedArray(width * height).fill(255);
-  for (let y = 0; y < size.height; y++) {
-    data.set(tones.subarray(y * size.width, (y + 1) * size.width), (y + cut.margin) * width + side);
-  }
-  return {data, width, height};
+  const data = (isLight ? negativeOf(drawn) : drawn).data.map(tone => levels[tone]!);
+  return onPaper({...size, data});
 }

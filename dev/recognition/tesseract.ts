@@ -14,7 +14,6 @@ export interface Glyph {
   /** From 0 to 100. */
   confidence: number;
   left: number;
-  right: number;
   startsWord: boolean;
 }
 
@@ -42,6 +41,9 @@ export async function loadEngines(): Promise<void> {
   await Promise.all([engineFor('kor'), engineFor('eng')]);
 }
 
+/** Tesseract often sees a dot or a quote in the blank margin. */
+const isPhantom = ({text, left}: Glyph) => left === 0 && !/[\p{L}\p{N}]/u.test(text);
+
 export async function readGlyphs(
   {data, width, height}: Gray,
   language: Language,
@@ -58,8 +60,8 @@ export async function readGlyphs(
         text,
         confidence,
         left: bbox.x0,
-        right: bbox.x1,
         startsWord: at === 0,
       })),
-    );
+    )
+    .filter(glyph => !isPhantom(glyph));
 }

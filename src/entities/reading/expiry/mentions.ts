@@ -40,7 +40,10 @@ function restOfRange(line: Line, lines: Line[]): Line | undefined {
 
 /** Words before a date say what it is; words after it do so only when it has no label of its own. */
 function isAboutSomethingElse(before: string, after: string, labelled: boolean): boolean {
-  if (labelled) return /환불|연장|취소|refund/i.test(before.replace(/\(.*?\)/g, ''));
+  if (labelled)
+    return /환불|연장|취소|(만료|경과|종료)일? ?(후|시)|refund/i.test(
+      before.replace(/\(.*?\)/g, ''),
+    );
   return OTHER_SUBJECT.test(before) || OTHER_SUBJECT.test(after.replace(TIME_OR_REMARK, ''));
 }
 

@@ -66,3 +66,18 @@ export function recognizerFrom({readLines, readBarcodes}: Readers): Recognizer {
     },
   };
 }
+
+const PATIENCE_MS = 30_000;
+
+/** Never rejects or hangs: after a failure or 30 seconds, it gives whatever was read. */
+export function recognizeInTime(recognizer: Recognizer, imageUri: string) {
+  return new Promise<RecognitionResult>(resolve => {
+    let soFar: RecognitionResult = {lines: [], barcodes: []};
+    const settle = () => resolve(soFar);
+    const timer = setTimeout(settle, PATIENCE_MS);
+    void recognizer
+      .recognize(imageUri, progress => (soFar = progress))
+      .then(resolve, settle)
+      .finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,3 @@
+export * from './dates';
+export type {Dictionary} from './en';
+export * from './language';

@@ -1,0 +1,23 @@
+/** A calendar date as YYYY-MM-DD. It belongs to no time zone, and sorts as text. */
+export type Day = string;
+
+export const DAY_MS = 86_400_000;
+
+export const utcMidnight = (day: Day): number =>
+  Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)));
+
+const dayAtUtc = (instant: number): Day => new Date(instant).toISOString().slice(0, 10);
+
+/** Null for a date that doesn't exist: 30 February is never rolled over into March. */
+export function dayOf(year: number, month: number, date: number): Day | null {
+  const built = new Date(Date.UTC(year, month - 1, date));
+  const exists =
+    built.getUTCFullYear() === year && built.getUTCMonth() === month - 1 && year <= 9999;
+  return exists ? dayAtUtc(built.getTime()) : null;
+}
+
+export const addDays = (day: Day, count: number): Day =>
+  dayAtUtc(utcMidnight(day) + count * DAY_MS);
+
+export const daysBetween = (from: Day, to: Day): number =>
+  (utcMidnight(to) - utcMidnight(from)) / DAY_MS;

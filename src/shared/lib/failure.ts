@@ -1,0 +1,18 @@
+export interface Failure {
+  storageFull: boolean;
+  detail: string;
+}
+
+// Each library words it its own way, and iOS in the phone's language.
+const STORAGE_FULL =
+  /ENOSPC|SQLITE_FULL|disk is full|no space|enough space|out of space|quota|공간이 (부족|충분)/i;
+
+export function failureOf(error: unknown): Failure {
+  const detail = error instanceof Error ? error.message : String(error);
+  return {storageFull: STORAGE_FULL.test(String(error)), detail};
+}
+
+/** For housekeeping that the next start repeats, where failing costs the user nothing. */
+export function inBackground(work: Promise<unknown>): void {
+  work.catch(error => console.warn(error));
+}

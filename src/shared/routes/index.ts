@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {PickedImage, ScannedBarcode} from '../device';
+
+export type TabRoutes = Record<'Home' | 'Vouchers' | 'Calendar' | 'Settings', undefined>;
+
+export type StackRoutes = {
+  /** `adding` opens the Add sheet over whichever tab is showing. */
+  Tabs: {adding: boolean} | undefined;
+  Camera: undefined;
+  /** No images means manual entry. `liveBarcodes` are what the viewfinder saw. */
+  Review: {images: PickedImage[]; liveBarcodes?: ScannedBarcode[]};
+  Voucher: {id: string};
+  Edit: {id: string};
+  Gift: {id: string};
+  Photo: {photo: {name: string; aspect: number}; atTill?: boolean};
+  Alerts: undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const useRoutes = () => useNavigation<NativeStackNavigationProp<StackRoutes & TabRoutes>>();

@@ -1,0 +1,4 @@
+export * from './environment';
+export * from './hooks';
+export * from './reset';
+export type * from './types';

@@ -1,0 +1,39 @@
+// The whole icon set is 612 kB, so the app carries only the icons named here.
+import {icons} from '@iconify-json/streamline-pixel';
+import {writeFileSync} from 'node:fs';
+
+const IN_USE = {
+  alarm: 'interface-essential-alert',
+  bell: 'interface-essential-notification-alert',
+  bellAsleep: 'interface-essential-alarm-bell-sleep',
+  bellOff: 'interface-essential-alarm-bell-off',
+  bin: 'interface-essential-bin',
+  brokenFile: 'interface-essential-file-error',
+  calendar: 'interface-essential-calendar-date',
+  camera: 'photography-camera-1',
+  coffee: 'food-drink-coffee',
+  coupon: 'shopping-shipping-discount-coupon',
+  cog: 'interface-essential-setting-cog',
+  gallery: 'photography-photo-image',
+  home: 'interface-essential-home-2',
+  hourglass: 'interface-essential-waiting-hourglass-loading',
+  keyboard: 'computers-devices-electronics-keyboard',
+  pencil: 'interface-essential-pencil-edit-2',
+  search: 'interface-essential-search-1',
+  tickets: 'entertainment-events-hobbies-ticket',
+  warning: 'interface-essential-alert-triangle-1',
+  zoomIn: 'interface-essential-zoom-in',
+  zoomOut: 'interface-essential-zoom-out',
+};
+
+function pathsOf(name: string): string[] {
+  const paths = icons.icons[name]?.body.match(/(?<= d=")[^"]+/g);
+  if (!paths) throw new Error(`Streamline Pixel has no icon named ${name}`);
+  return paths;
+}
+
+const extracted = Object.entries(IN_USE).map(([ours, theirs]) => [ours, pathsOf(theirs)]);
+writeFileSync(
+  'src/shared/ui/glyphs/streamline.json',
+  `${JSON.stringify(Object.fromEntries(extracted), null, 2)}\n`,
+);

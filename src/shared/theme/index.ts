@@ -1,0 +1,4 @@
+export * from './context';
+export * from './libraryThemes';
+export * from './measures';
+export * from './palette';

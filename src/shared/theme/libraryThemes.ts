@@ -1,0 +1,73 @@
+import type {Theme} from '@react-navigation/native';
+import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {CORNER, FACES} from './measures';
+import type {Palette} from './palette';
+
+export function paperThemeOf(palette: Palette): MD3Theme {
+  const {background, foreground, secondary, danger, field, tag, backdrop} = palette;
+  return {
+    ...MD3LightTheme,
+    dark: palette.scheme === 'dark',
+    roundness: CORNER,
+    fonts: configureFonts({config: {fontFamily: FACES.plain, fontWeight: '400'}}),
+    colors: {
+      primary: foreground,
+      onPrimary: background,
+      primaryContainer: tag,
+      onPrimaryContainer: foreground,
+      secondary: foreground,
+      onSecondary: background,
+      secondaryContainer: tag,
+      onSecondaryContainer: foreground,
+      tertiary: foreground,
+      onTertiary: background,
+      tertiaryContainer: tag,
+      onTertiaryContainer: foreground,
+      error: danger,
+      onError: background,
+      errorContainer: field,
+      onErrorContainer: danger,
+      background,
+      onBackground: foreground,
+      surface: background,
+      onSurface: foreground,
+      surfaceVariant: field,
+      onSurfaceVariant: secondary,
+      surfaceDisabled: tag,
+      onSurfaceDisabled: secondary,
+      inverseSurface: foreground,
+      inverseOnSurface: background,
+      inversePrimary: background,
+      outline: foreground,
+      outlineVariant: tag,
+      shadow: foreground,
+      scrim: backdrop,
+      backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: background,
+        level2: background,
+        level3: background,
+        level4: background,
+        level5: background,
+      },
+    },
+  };
+}
+
+export function navigationThemeOf(palette: Palette): Theme {
+  const plain = {fontFamily: FACES.plain, fontWeight: 'normal'} as const;
+  const bold = {...plain, fontFamily: FACES.bold};
+  return {
+    dark: palette.scheme === 'dark',
+    fonts: {regular: plain, medium: plain, bold, heavy: bold},
+    colors: {
+      primary: palette.foreground,
+      background: palette.background,
+      card: palette.background,
+      text: palette.foreground,
+      border: palette.tag,
+      notification: palette.danger,
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import {raised, SUNK, themedStyles} from '../theme';
+import {Copy} from './Copy';
+
+const LABEL_TONES = {
+  primary: 'background',
+  plain: 'foreground',
+  danger: 'danger',
+  disabled: 'secondary',
+} as const;
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+export interface ActionButtonProps extends Action {
+  kind?: 'primary' | 'plain' | 'danger';
+  disabled?: boolean;
+  /** Ignores presses without changing its look, for a wait too short to show. */
+  busy?: boolean;
+}
+
+export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: ActionButtonProps) {
+  const styles = useStyles();
+  const look = disabled ? 'disabled' : kind;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={({pressed}) => [styles.button, styles[look], pressed && styles.sunk]}>
+      <Copy kind="strong" tone={LABEL_TONES[look]} centered>
+        {label}
+      </Copy>
+    </Pressable>
+  );
+}
+
+/** Lays buttons side by side, at equal widths. */
+export function ButtonRow({children}: {children: ReactNode}) {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = themedStyles(palette => ({
+  row: {flexDirection: 'row', alignSelf: 'stretch', gap: 12},
+  button: {flex: 1, minHeight: 52, justifyContent: 'center', padding: 6},
+  primary: {...raised(palette.foreground, palette.softShadow), backgroundColor: palette.foreground},
+  plain: {...raised(palette.foreground), backgroundColor: palette.background},
+  danger: {...raised(palette.danger), backgroundColor: palette.background},
+  disabled: {...raised(palette.tag), backgroundColor: palette.field},
+  sunk: SUNK,
+}));

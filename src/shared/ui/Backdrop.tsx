@@ -1,0 +1,15 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {usePalette} from '../theme';
+
+/** Hidden from screen readers and the Tab key, which have the overlay's own buttons. */
+export function Backdrop({onPress}: {onPress?(): void}) {
+  const {backdrop} = usePalette();
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[StyleSheet.absoluteFill, {backgroundColor: backdrop}]}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import {Text, type TextProps} from 'react-native';
+import {LETTERING, themedStyles} from '../theme';
+
+export type Tone = 'foreground' | 'secondary' | 'danger' | 'background';
+
+interface Props extends TextProps {
+  kind?: keyof typeof LETTERING;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+// These are large already; the rest follow the system's text size up to double.
+const LARGE_KINDS = new Set(['hero', 'title', 'digits']);
+
+/** All of the app's text. */
+export function Copy({kind = 'plain', tone = 'foreground', centered, style, ...rest}: Props) {
+  const styles = useStyles();
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={LARGE_KINDS.has(kind) ? 1.25 : 2}
+      style={[LETTERING[kind], styles[tone], centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  foreground: {color: palette.foreground},
+  secondary: {color: palette.secondary},
+  danger: {color: palette.danger},
+  background: {color: palette.background},
+  centered: {textAlign: 'center'},
+}));

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {Pressable, type PressableProps} from 'react-native';
+import {GUTTER, themedStyles} from '../theme';
+import type {Action} from './ActionButton';
+
+interface Props
+  extends Action, Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint'> {
+  /** What a swipe offers, for those who use a screen reader. */
+  shortcut?: Action;
+  children: ReactNode;
+}
+
+export function FlatRow({label, onPress, shortcut, ...rest}: Props) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityActions={shortcut && [{name: 'shortcut', label: shortcut.label}]}
+      onAccessibilityAction={() => shortcut?.onPress()}
+      onPress={() => onPress()}
+      style={({pressed}) => [styles.row, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    backgroundColor: palette.background,
+  },
+  pressed: {backgroundColor: palette.field},
+}));

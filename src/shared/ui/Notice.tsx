@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {CORNER, OUTLINE, themedStyles} from '../theme';
+import {Copy} from './Copy';
+import {Glyph, type GlyphName} from './glyphs/Glyph';
+import {layout} from './layout';
+
+interface Props {
+  title?: string;
+  text: string;
+  glyph?: GlyphName;
+  problem?: boolean;
+  children?: ReactNode;
+}
+
+export function Notice({title, text, glyph = 'warning', problem, children}: Props) {
+  const styles = useStyles();
+  const tone = problem ? 'danger' : 'secondary';
+  return (
+    <View role={problem ? 'alert' : undefined} style={[styles.notice, problem && styles.problem]}>
+      <View style={layout.row}>
+        <Glyph name={glyph} tone={tone} />
+        <View style={layout.fill}>
+          {title !== undefined && <Copy kind="strong">{title}</Copy>}
+          <Copy kind="small" tone={tone}>
+            {text}
+          </Copy>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  notice: {
+    gap: 12,
+    padding: 12,
+    borderWidth: OUTLINE,
+    borderColor: palette.tag,
+    borderRadius: CORNER,
+  },
+  problem: {borderColor: palette.danger},
+}));

@@ -1,0 +1,89 @@
+import type {ReactNode, Ref} from 'react';
+import {KeyboardAvoidingView, ScrollView, View, type ScrollViewProps} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStrings} from '../i18n';
+import {GUTTER, themedStyles} from '../theme';
+import {Copy} from './Copy';
+import {GlyphButton} from './GlyphButton';
+import {layout} from './layout';
+
+interface Props {
+  title: string;
+  /** Absent on the four tabs, whose bar keeps them clear of the home indicator. */
+  onBack?(): void;
+  tools?: ReactNode;
+  /** Stays in view, above the keyboard too. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({title, onBack, tools, footer, children}: Props) {
+  const styles = useStyles();
+  const {common} = useStrings();
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        style={[
+          layout.fill,
+          {marginTop: top, marginBottom: onBack ? bottom : 0, marginLeft: left, marginRight: right},
+        ]}>
+        <View style={styles.titleBar}>
+          {onBack && (
+            <View style={styles.back}>
+              <GlyphButton glyph="left" label={common.back} onPress={onBack} />
+            </View>
+          )}
+          <Copy kind="title" role="heading" numberOfLines={1} style={layout.fill}>
+            {title}
+          </Copy>
+          {tools}
+        </View>
+        <View style={layout.fill}>{children}</View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollerProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** For content with rows, which reach the screen's edges. */
+  bleed?: boolean;
+}
+
+export function Scroller({bleed, contentContainerStyle, ...rest}: ScrollerProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrolled, !bleed && styles.padded, contentContainerStyle]}
+      {...rest}
+    />
+  );
+}
+
+export function SectionTitle({children, inset}: {children: string; inset?: boolean}) {
+  const styles = useStyles();
+  return (
+    <Copy
+      kind="tinyStrong"
+      tone="secondary"
+      role="heading"
+      aria-level={2}
+      style={[styles.section, inset && styles.inset]}>
+      {children}
+    </Copy>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: {flex: 1, backgroundColor: palette.background},
+  titleBar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: GUTTER},
+  back: {marginLeft: -12, marginRight: 4},
+  footer: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 20},
+  scrolled: {flexGrow: 1, paddingBottom: 20},
+  padded: {gap: 12, paddingHorizontal: GUTTER},
+  section: {paddingTop: 12, letterSpacing: 1, textTransform: 'uppercase'},
+  inset: {paddingHorizontal: GUTTER, paddingTop: 24, paddingBottom: 12},
+}));

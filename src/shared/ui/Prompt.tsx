@@ -1,0 +1,79 @@
+import {useEffect, type ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {raised, themedStyles} from '../theme';
+import {ActionButton, ButtonRow, type ActionButtonProps} from './ActionButton';
+import {Backdrop} from './Backdrop';
+import {Copy} from './Copy';
+import {layout} from './layout';
+import {useOverlay} from './overlays';
+
+interface Props {
+  title: string;
+  lines?: string[];
+  actions: ActionButtonProps[];
+  /** For Back, and for a tap outside unless the prompt `insists`. */
+  onDismiss(): void;
+  insists?: boolean;
+  /** Drawn in a portal: it reaches the store and theme, but no screen's own context. */
+  children?: ReactNode;
+}
+
+/** A dialog, shown for as long as it is mounted. */
+export function Prompt({title, lines = [], actions, onDismiss, insists, children}: Props) {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const scale = useSharedValue(0.94);
+  const popIn = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+  useOverlay(onDismiss);
+  useEffect(() => scale.set(withSpring(1, {duration: 120})), [scale]);
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[layout.fill, layout.centered, layout.gutters]}>
+        <Backdrop onPress={insists ? undefined : onDismiss} />
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.card, {marginTop: top + 8, marginBottom: bottom + 8}, popIn]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Copy kind="heading" role="heading" centered>
+              {title}
+            </Copy>
+            {lines.map(line => (
+              <Copy key={line} kind="small" tone="secondary" centered>
+                {line}
+              </Copy>
+            ))}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <ButtonRow>
+              {actions.map(action => (
+                <ActionButton key={action.label} {...action} />
+              ))}
+            </ButtonRow>
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    ...raised(palette.foreground),
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 344,
+    backgroundColor: palette.background,
+  },
+  content: {gap: 12, padding: 16, paddingTop: 20},
+  actions: {padding: 16, paddingTop: 0, paddingBottom: 20},
+}));

@@ -1,0 +1,73 @@
+import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStrings} from '../i18n';
+import {CORNER, GUTTER, OUTLINE, themedStyles} from '../theme';
+import {Backdrop} from './Backdrop';
+import {Copy} from './Copy';
+import {GlyphButton} from './GlyphButton';
+import {layout} from './layout';
+import {useOverlay} from './overlays';
+
+const SPRING = {stiffness: 1400, damping: 70, mass: 1, overshootClamping: true};
+
+interface Props {
+  title: string;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, shown for as long as it is mounted. */
+export function Sheet({title, onDismiss, children}: Props) {
+  const styles = useStyles();
+  const {common} = useStrings();
+  const {top, bottom} = useSafeAreaInsets();
+  useOverlay(onDismiss);
+  return (
+    <Portal>
+      <Backdrop onPress={onDismiss} />
+      <BottomSheet
+        enablePanDownToClose
+        enableOverDrag={false}
+        topInset={top}
+        animationConfigs={SPRING}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={null}
+        onClose={onDismiss}>
+        <BottomSheetView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onDismiss}
+            style={[styles.sheet, {paddingBottom: bottom + 20}]}>
+            <View style={[layout.row, styles.titleBar]}>
+              <Copy kind="title" role="heading" style={layout.fill}>
+                {title}
+              </Copy>
+              <GlyphButton glyph="close" label={common.close} onPress={onDismiss} />
+            </View>
+            {children}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  sheet: {
+    borderWidth: OUTLINE,
+    borderBottomWidth: 0,
+    borderColor: palette.foreground,
+    borderTopLeftRadius: CORNER,
+    borderTopRightRadius: CORNER,
+    backgroundColor: palette.background,
+  },
+  titleBar: {paddingLeft: GUTTER, padding: 12},
+}));

@@ -1,0 +1,117 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {Platform, TextInput, View, type TextInputProps} from 'react-native';
+import {CORNER, FACES, OUTLINE, TARGET, themedStyles, usePalette} from '../theme';
+import {Copy} from './Copy';
+import {layout} from './layout';
+
+export interface FieldNote {
+  text: string;
+  /** A problem is red. Anything else only asks for a look. */
+  problem?: boolean;
+}
+
+interface CaptionedProps {
+  label?: string;
+  note?: FieldNote;
+  counter?: string;
+  children: ReactNode;
+}
+
+export function Captioned({label, note, counter, children}: CaptionedProps) {
+  return (
+    <View style={useStyles().captioned}>
+      {label !== undefined && (
+        <Copy kind="small" tone="secondary" aria-hidden>
+          {label}
+        </Copy>
+      )}
+      {children}
+      {(note || counter !== undefined) && (
+        <View style={layout.row}>
+          <Copy
+            kind={note?.problem ? 'small' : 'smallStrong'}
+            tone={note?.problem ? 'danger' : 'foreground'}
+            aria-live="polite"
+            style={layout.fill}>
+            {note?.text}
+          </Copy>
+          {counter !== undefined && (
+            <Copy kind="small" tone={note?.problem ? 'danger' : 'secondary'}>
+              {counter}
+            </Copy>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  labelHidden?: boolean;
+  note?: FieldNote;
+  counter?: string;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps) {
+  const {label, labelHidden, note, counter, before, after, ...input} = props;
+  const styles = useStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Captioned label={labelHidden ? undefined : label} note={note} counter={counter}>
+      <View style={[styles.box, (focused || note) && styles.marked, note?.problem && styles.wrong]}>
+        {before && <View style={styles.before}>{before}</View>}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={note?.text}
+          autoComplete="off"
+          maxFontSizeMultiplier={2}
+          keyboardAppearance={palette.scheme}
+          placeholderTextColor={palette.secondary}
+          cursorColor={palette.foreground}
+          selectionHandleColor={palette.foreground}
+          // iOS thins this colour itself and uses it for the caret; Android paints it solid.
+          selectionColor={Platform.OS === 'ios' ? palette.foreground : palette.softShadow}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+        {after}
+      </View>
+    </Captioned>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  captioned: {gap: 4},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: OUTLINE,
+    borderColor: palette.field,
+    borderRadius: CORNER,
+    backgroundColor: palette.field,
+  },
+  marked: {borderColor: palette.foreground},
+  wrong: {borderColor: palette.danger},
+  before: {paddingLeft: 12},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    fontFamily: FACES.plain,
+    fontSize: 16,
+    color: palette.foreground,
+  },
+  multiline: {height: 116, lineHeight: 24, textAlignVertical: 'top'},
+}));

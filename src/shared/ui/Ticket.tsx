@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {Pressable, View, type StyleProp, type ViewStyle} from 'react-native';
+import Svg, {Line} from 'react-native-svg';
+import {CORNER, OUTLINE, raised, SUNK, themedStyles, usePalette} from '../theme';
+import type {Action} from './ActionButton';
+
+interface Props {
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Ticket({action, style, children}: Props) {
+  const styles = useStyles();
+  // Clipping on the outer view would cut its shadow off.
+  const face = <View style={styles.face}>{children}</View>;
+  if (!action) return <View style={[styles.ticket, style]}>{face}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={action.label}
+      onPress={() => action.onPress()}
+      style={({pressed}) => [styles.ticket, style, pressed && styles.sunk]}>
+      {face}
+    </Pressable>
+  );
+}
+
+/** The tear-off line. iOS can't dash one side of a border. */
+export function Perforation() {
+  const {foreground} = usePalette();
+  return (
+    <Svg width="100%" height={OUTLINE} aria-hidden>
+      <Line
+        x2="100%"
+        y1={1}
+        y2={1}
+        stroke={foreground}
+        strokeWidth={OUTLINE}
+        strokeDasharray="6 4"
+      />
+    </Svg>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  ticket: {...raised(palette.foreground), backgroundColor: palette.background},
+  face: {borderRadius: CORNER - OUTLINE, overflow: 'hidden'},
+  sunk: SUNK,
+}));

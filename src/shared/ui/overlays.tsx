@@ -1,0 +1,29 @@
+import {createContext, use, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {Keyboard} from 'react-native';
+import {useDevice} from '../device';
+import {Covered} from './Covered';
+
+const CountOverlays = createContext<(count: (open: number) => number) => void>(() => {});
+
+export function OverlayHost({children}: {children: ReactNode}) {
+  const [open, setOpen] = useState(0);
+  return (
+    <CountOverlays value={setOpen}>
+      <Covered covered={open > 0}>{children}</Covered>
+    </CountOverlays>
+  );
+}
+
+/** For a dialog or sheet: while it is mounted, it takes Back and covers the app. */
+export function useOverlay(onBack: () => void) {
+  const {system} = useDevice();
+  const countOverlays = use(CountOverlays);
+  const back = useEffectEvent(onBack);
+
+  useEffect(() => system.onBack(() => back()), [system]);
+  useEffect(() => {
+    Keyboard.dismiss();
+    countOverlays(open => open + 1);
+    return () => countOverlays(open => open - 1);
+  }, [countOverlays]);
+}

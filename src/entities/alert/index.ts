@@ -1,0 +1,2 @@
+export * from './model/catchUp';
+export * from './model/slice';

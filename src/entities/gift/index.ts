@@ -1,0 +1,2 @@
+export * from './model/message';
+export * from './model/slice';

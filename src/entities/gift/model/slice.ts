@@ -1,0 +1,78 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
+import {allDataDeleted, type RootState} from '../../../shared/store';
+
+export const TEMPLATE_KEYS = ['basic', 'birthday', 'jobChange', 'thanks'] as const;
+export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
+
+const MAX_SENT_MESSAGES = 10;
+
+const wordingSchema = z.object({template: z.enum(TEMPLATE_KEYS).nullable(), text: z.string()});
+
+const draftSchema = wordingSchema.extend({
+  voucherId: z.string(),
+  /** The user's own words that templates were put over, newest last. */
+  replaced: z.array(wordingSchema),
+});
+
+const handOffSchema = z.object({
+  voucherId: z.string(),
+  message: z.string(),
+  copied: z.boolean(),
+  at: z.iso.datetime(),
+});
+
+export const giftsSchema = z.object({
+  drafts: z.array(draftSchema),
+  sentMessages: z.array(z.string()),
+  /** A gift that went to a messenger, until the user says whether it was sent. */
+  handOff: handOffSchema.nullable(),
+});
+
+export type Wording = z.infer<typeof wordingSchema>;
+export type GiftDraft = z.infer<typeof draftSchema>;
+export type HandOff = z.infer<typeof handOffSchema>;
+export type GiftsState = z.infer<typeof giftsSchema>;
+
+const initialState: GiftsState = {drafts: [], sentMessages: [], handOff: null};
+
+const draftsBut = (voucherId: string, {drafts}: GiftsState) =>
+  drafts.filter(draft => draft.voucherId !== voucherId);
+
+const slice = createSlice({
+  name: 'gifts',
+  initialState,
+  reducers: {
+    draftWritten(state, {payload}: PayloadAction<GiftDraft>) {
+      state.drafts = [...draftsBut(payload.voucherId, state), payload];
+    },
+    draftDropped(state, {payload: voucherId}: PayloadAction<string>) {
+      state.drafts = draftsBut(voucherId, state);
+    },
+    messageSent(state, {payload}: PayloadAction<string>) {
+      state.sentMessages = [...new Set([payload, ...state.sentMessages])].slice(
+        0,
+        MAX_SENT_MESSAGES,
+      );
+    },
+    handOffBegan(state, {payload}: PayloadAction<HandOff>) {
+      state.handOff = payload;
+    },
+    messageCopied(state) {
+      if (state.handOff) state.handOff.copied = true;
+    },
+    handOffEnded(state) {
+      state.handOff = null;
+    },
+  },
+  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+});
+
+export const giftsReducer = slice.reducer;
+export const {draftWritten, draftDropped, messageSent, handOffBegan, messageCopied, handOffEnded} =
+  slice.actions;
+
+export const selectDraft = (state: RootState, voucherId: string): GiftDraft | undefined =>
+  state.gifts.drafts.find(draft => draft.voucherId === voucherId);
+export const selectSentMessages = (state: RootState): string[] => state.gifts.sentMessages;
+export const selectHandOff = (state: RootState): HandOff | null => state.gifts.handOff;

@@ -1,0 +1,2 @@
+export * from './model/reminderRules';
+export * from './model/settings';

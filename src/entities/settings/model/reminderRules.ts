@@ -1,0 +1,55 @@
+import {addDays, instantOf, wallClock, type Day} from '../../../shared/lib';
+import type {Settings} from './settings';
+
+export const REMINDER_TOGGLES = [
+  {setting: 'remind7', daysLeft: 7},
+  {setting: 'remind3', daysLeft: 3},
+  {setting: 'remind1', daysLeft: 1},
+  {setting: 'remindToday', daysLeft: 0},
+] as const;
+
+const JUST_EXPIRED = {daysLeft: -1, time: '00:05'};
+
+function rulesOf(settings: Settings) {
+  const chosen = REMINDER_TOGGLES.filter(({setting}) => settings[setting]).map(({daysLeft}) => ({
+    daysLeft,
+    time: settings.remindTime,
+  }));
+  return settings.remindToday ? [...chosen, JUST_EXPIRED] : chosen;
+}
+
+export interface DueReminder<Group> {
+  at: number;
+  /** -1 for the morning after the last day. */
+  daysLeft: number;
+  group: Group;
+}
+
+interface Span {
+  timeZone: string;
+  after: number;
+  until?: number;
+  /** Only this many of the soonest moments are needed; later ones may be incomplete. */
+  soonest?: number;
+}
+
+/** When the settings call for a reminder about each expiry day. `groups` go soonest first. */
+export function remindersDue<Group extends {day: Day}>(
+  groups: Group[],
+  settings: Settings,
+  {timeZone, after, until = Infinity, soonest = Infinity}: Span,
+): DueReminder<Group>[] {
+  const firstDay = wallClock(after, timeZone).day;
+  const due = rulesOf(settings).flatMap(({daysLeft, time}) => {
+    const firstExpiry = addDays(firstDay, daysLeft);
+    const found: DueReminder<Group>[] = [];
+    for (const group of groups) {
+      if (group.day < firstExpiry) continue;
+      const at = instantOf(addDays(group.day, -daysLeft), time, timeZone);
+      if (at > until || found.length === soonest) break;
+      if (at > after) found.push({at, daysLeft, group});
+    }
+    return found;
+  });
+  return due.sort((a, b) => a.at - b.at);
+}

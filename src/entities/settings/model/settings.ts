@@ -1,0 +1,45 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
+import {allDataDeleted, type RootState} from '../../../shared/store';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+export const settingsSchema = z.object({
+  remind7: z.boolean(),
+  remind3: z.boolean(),
+  remind1: z.boolean(),
+  remindToday: z.boolean(),
+  remindTime: z.iso.time({precision: -1}),
+  theme: z.enum(THEME_CHOICES),
+  sortOrder: z.enum(['expiry', 'brand']),
+  askedToNotify: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  remind7: true,
+  remind3: true,
+  remind1: true,
+  remindToday: true,
+  remindTime: '09:00',
+  theme: 'system',
+  sortOrder: 'expiry',
+  askedToNotify: false,
+};
+
+const slice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged(state, {payload}: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, payload);
+    },
+  },
+  extraReducers: builder => builder.addCase(allDataDeleted, () => DEFAULT_SETTINGS),
+});
+
+export const settingsReducer = slice.reducer;
+export const {settingsChanged} = slice.actions;
+
+export const selectSettings = (state: RootState): Settings => state.settings;

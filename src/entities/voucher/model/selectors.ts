@@ -1,0 +1,67 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {addDays, compareText, type Day} from '../../../shared/lib';
+import {selectToday, type RootState} from '../../../shared/store';
+import {groupByStatus} from './status';
+import {LIMITS, type Voucher} from './voucher';
+
+const SOON_DAYS = 7;
+
+export const selectVouchers = (state: RootState): Voucher[] => state.vouchers.items;
+
+export const selectVoucher = (state: RootState, id: string): Voucher | undefined =>
+  selectVouchers(state).find(voucher => voucher.id === id);
+
+export const selectHasVouchers = (state: RootState): boolean => selectVouchers(state).length > 0;
+
+export const selectIsFull = (state: RootState): boolean =>
+  selectVouchers(state).length >= LIMITS.vouchers;
+
+export const selectByExpiry = createSelector([selectVouchers], vouchers =>
+  [...vouchers].sort((a, b) => compareText(a.expiryDate, b.expiryDate)),
+);
+
+export const selectUnused = createSelector(
+  [selectByExpiry, selectToday],
+  (vouchers, today) => groupByStatus(vouchers, today).unused,
+);
+
+export const selectExpiringSoon = createSelector([selectUnused, selectToday], (unused, today) => {
+  const lastDay = addDays(today, SOON_DAYS);
+  return unused.filter(voucher => voucher.expiryDate <= lastDay);
+});
+
+export const selectSavedBrands = createSelector([selectVouchers], vouchers =>
+  [...new Set(vouchers.map(voucher => voucher.brand))].filter(Boolean),
+);
+
+/** Another voucher with this code, an unused one if there is one. Empty codes never match. */
+export function selectDuplicate(state: RootState, code: string): Voucher | undefined {
+  const matches = (voucher: Voucher) => code !== '' && voucher.barcodeValue === code;
+  return selectUnused(state).find(matches) ?? selectVouchers(state).find(matches);
+}
+
+export interface ExpiryGroup {
+  day: Day;
+  vouchers: [Voucher, ...Voucher[]];
+}
+
+function groupByExpiry(sorted: Voucher[]): ExpiryGroup[] {
+  const groups: ExpiryGroup[] = [];
+  for (const voucher of sorted) {
+    const last = groups.at(-1);
+    if (last?.day === voucher.expiryDate) last.vouchers.push(voucher);
+    else groups.push({day: voucher.expiryDate, vouchers: [voucher]});
+  }
+  return groups;
+}
+
+export const selectVouchersByDay = createSelector(
+  [selectByExpiry],
+  sorted =>
+    new Map<Day, Voucher[]>(groupByExpiry(sorted).map(group => [group.day, group.vouchers])),
+);
+
+/** The vouchers that reminders and alerts are about, soonest day first. */
+export const selectUnspentByDay = createSelector([selectByExpiry], sorted =>
+  groupByExpiry(sorted.filter(voucher => !voucher.usedAt)),
+);

@@ -1,0 +1,89 @@
+import {memo, useState} from 'react';
+import {Image, View} from 'react-native';
+import {useDevice} from '../../../shared/device';
+import {useStrings} from '../../../shared/i18n';
+import {PRINT, themedStyles} from '../../../shared/theme';
+import {Copy, Glyph, layout} from '../../../shared/ui';
+import type {Photo} from '../model/voucher';
+
+function useSource(photo: Photo | null) {
+  const {photos} = useDevice();
+  const [missingName, setMissingName] = useState<string>();
+  if (!photo || photo.name === missingName) return null;
+  return {source: {uri: photos.uriOf(photo.name)}, onError: () => setMissingName(photo.name)};
+}
+
+interface ThumbnailProps {
+  photo: Photo | null;
+  width: number;
+  height: number;
+  corner?: number;
+}
+
+/** The top of the photo, where vouchers have their picture, and not their barcode. */
+export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}: ThumbnailProps) {
+  const styles = useStyles();
+  const source = useSource(photo);
+  const frame = [styles.frame, {width, height, borderRadius: corner}];
+  if (!photo || !source) {
+    return (
+      <View style={[frame, layout.centered]}>
+        <Glyph name="tickets" size={height * 0.55} tone="secondary" />
+      </View>
+    );
+  }
+  return (
+    <View style={frame}>
+      <Image
+        {...source}
+        resizeMethod="resize"
+        fadeDuration={0}
+        accessibilityIgnoresInvertColors
+        style={[styles.paper, {width, height: Math.max(height, width / photo.aspect)}]}
+      />
+    </View>
+  );
+});
+
+/** All of the photo, as wide as it is told to be. */
+export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
+  const styles = useStyles();
+  const {voucher} = useStrings();
+  const source = useSource(photo);
+  if (!source) {
+    return (
+      <View style={[layout.centered, layout.stack]}>
+        <Glyph name="brokenFile" size={42} tone="secondary" />
+        <Copy kind="small" tone="secondary">
+          {voucher.photoMissing}
+        </Copy>
+      </View>
+    );
+  }
+  return (
+    <Image
+      {...source}
+      aria-label={voucher.photo}
+      // Android would otherwise decode it at the size shown, and zooming would blur it.
+      resizeMethod="scale"
+      accessibilityIgnoresInvertColors
+      style={[styles.paper, {width, height: width / photo.aspect}]}
+    />
+  );
+}
+
+const FRAMED_WIDTH = 272;
+
+/** The whole photo, centred in a band of the given height. */
+export function FramedPhoto({photo, height}: {photo: Photo; height: number}) {
+  return (
+    <View style={[useStyles().frame, layout.centered, {height}]}>
+      <WholePhoto photo={photo} width={Math.min(FRAMED_WIDTH, height * photo.aspect)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  frame: {overflow: 'hidden', backgroundColor: palette.field},
+  paper: {backgroundColor: PRINT.white},
+}));

@@ -1,0 +1,32 @@
+import {useDates, useStrings} from '../../../shared/i18n';
+import {daysBetween, wallClock} from '../../../shared/lib';
+import {selectTimeZone, selectToday, useAppSelector} from '../../../shared/store';
+import {dDayLabel, standingOf, statusOf} from '../model/status';
+import type {Voucher} from '../model/voucher';
+
+const URGENT_DAYS = 3;
+
+/** How a voucher reads today, on a row, a card and its own screen. */
+export function useSummary(voucher: Voucher) {
+  const strings = useStrings().voucher;
+  const dates = useDates();
+  const today = useAppSelector(selectToday);
+  const timeZone = useAppSelector(selectTimeZone);
+
+  const status = statusOf(voucher, today);
+  const gifted = standingOf(voucher, today) === 'gifted';
+  const daysLeft = daysBetween(today, voucher.expiryDate);
+
+  let when = dates.brief(voucher.expiryDate, today);
+  if (status === 'expired') when = strings.expiredAgo(-daysLeft);
+  if (voucher.usedAt) {
+    const usedOn = dates.brief(wallClock(Date.parse(voucher.usedAt), timeZone).day, today);
+    when = gifted ? strings.giftedOn(usedOn) : strings.usedOn(usedOn);
+  }
+  const tag =
+    status === 'unused'
+      ? {label: dDayLabel(daysLeft), urgent: daysLeft <= URGENT_DAYS}
+      : {label: gifted ? strings.gifted : strings.status[status]};
+  const spoken = [voucher.name, voucher.brand, when, status === 'unused' && tag.label];
+  return {status, tag, when, label: spoken.filter(Boolean).join(', ')};
+}

@@ -1,0 +1,38 @@
+import type {Middleware} from '@reduxjs/toolkit';
+import {
+  appResumed,
+  environmentObserved,
+  type AppDispatch,
+  type RootState,
+} from '../../../shared/store';
+import {applyPlan} from './applyPlan';
+
+const PLAN_INPUTS = ['vouchers', 'settings', 'environment', 'permission'] as const;
+
+/** The one caller of the scheduler: no screen schedules or cancels, so none can forget to. */
+export const keepReminders: Middleware<object, RootState, AppDispatch> = ({dispatch, getState}) => {
+  let running = false;
+  let outdated = false;
+  let settled = true;
+
+  async function run() {
+    running = true;
+    while (outdated) {
+      outdated = false;
+      settled = await dispatch(applyPlan()).catch(() => false);
+    }
+    running = false;
+  }
+
+  return next => action => {
+    const before = getState();
+    const result = next(action);
+    const after = getState();
+    const retry = !settled && environmentObserved.match(action);
+    if (retry || appResumed.match(action) || PLAN_INPUTS.some(key => before[key] !== after[key])) {
+      outdated = true;
+      if (!running) void run();
+    }
+    return result;
+  };
+};

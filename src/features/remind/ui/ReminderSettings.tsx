@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {REMINDER_TOGGLES, selectSettings, settingsChanged} from '../../../entities/settings';
+import {useStrings} from '../../../shared/i18n';
+import {useAppDispatch, useAppSelector} from '../../../shared/store';
+import {Copy, FlatRow, Glyph, layout, ToggleRow, type Action} from '../../../shared/ui';
+import {changePermission, selectPermission} from '../model/permission';
+import {TimePrompt} from './TimePrompt';
+
+function ValueRow({label, value, onPress}: Action & {value: string}) {
+  return (
+    <FlatRow label={`${label}, ${value}`} onPress={onPress}>
+      <Copy style={layout.fill}>{label}</Copy>
+      <Copy kind="strong">{value}</Copy>
+      <Glyph name="right" size={20} tone="secondary" />
+    </FlatRow>
+  );
+}
+
+export function ReminderSettings() {
+  const strings = useStrings().settings;
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const permission = useAppSelector(selectPermission);
+  const [choosingTime, setChoosingTime] = useState(false);
+
+  return (
+    <>
+      {REMINDER_TOGGLES.map(({setting, daysLeft}) => (
+        <ToggleRow
+          key={setting}
+          label={daysLeft === 0 ? strings.expiryDay : strings.daysBefore(daysLeft)}
+          on={settings[setting]}
+          onChange={on => dispatch(settingsChanged({[setting]: on}))}
+        />
+      ))}
+      <ValueRow
+        label={strings.time}
+        value={settings.remindTime}
+        onPress={() => setChoosingTime(true)}
+      />
+      <ValueRow
+        label={strings.permission}
+        value={strings.permissionStatus[permission ?? 'undetermined']}
+        onPress={() => dispatch(changePermission())}
+      />
+      {choosingTime && (
+        <TimePrompt
+          time={settings.remindTime}
+          onChoose={remindTime => dispatch(settingsChanged({remindTime}))}
+          onClose={() => setChoosingTime(false)}
+        />
+      )}
+    </>
+  );
+}

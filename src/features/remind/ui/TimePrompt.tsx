@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStrings} from '../../../shared/i18n';
+import {layout, Prompt, TextField} from '../../../shared/ui';
+
+const MOST = {hour: 23, minute: 59};
+const UNITS = ['hour', 'minute'] as const;
+
+function twoDigits(typed: string, most: number): string | null {
+  const digits = typed.normalize('NFKC').trim();
+  return /^\d\d?$/.test(digits) && Number(digits) <= most ? digits.padStart(2, '0') : null;
+}
+
+interface Props {
+  time: string;
+  onChoose(time: string): void;
+  onClose(): void;
+}
+
+export function TimePrompt({time, onChoose, onClose}: Props) {
+  const {settings, common} = useStrings();
+  const initial = {hour: time.slice(0, 2), minute: time.slice(3)};
+  const [typed, setTyped] = useState<Record<keyof typeof MOST, string | null>>(initial);
+
+  function save() {
+    onChoose(`${typed.hour}:${typed.minute}`);
+    onClose();
+  }
+
+  return (
+    <Prompt
+      title={settings.time}
+      onDismiss={onClose}
+      actions={[
+        {label: common.cancel, onPress: onClose},
+        {
+          label: common.save,
+          kind: 'primary',
+          disabled: !typed.hour || !typed.minute,
+          onPress: save,
+        },
+      ]}>
+      <View style={styles.units}>
+        {UNITS.map(unit => (
+          <View key={unit} style={layout.fill}>
+            <TextField
+              selectTextOnFocus
+              inputMode="numeric"
+              label={settings[unit]}
+              defaultValue={initial[unit]}
+              note={typed[unit] ? undefined : {text: settings.upTo(MOST[unit]), problem: true}}
+              onChangeText={text =>
+                setTyped(last => ({...last, [unit]: twoDigits(text, MOST[unit])}))
+              }
+            />
+          </View>
+        ))}
+      </View>
+    </Prompt>
+  );
+}
+
+const styles = StyleSheet.create({units: {flexDirection: 'row', gap: 12}});

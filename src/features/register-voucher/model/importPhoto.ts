@@ -1,0 +1,33 @@
+import {nanoid} from 'nanoid/non-secure';
+import type {Photo} from '../../../entities/voucher';
+import type {PhotoFiles, PickedImage, Size} from '../../../shared/device';
+
+export const MAX_PHOTO_MB = 50;
+const LONG_EDGE = 1600;
+// Any narrower, and a long screenshot loses its barcode.
+const MIN_SHORT_EDGE = 720;
+
+export class PhotoRefused extends Error {
+  constructor(readonly reason: 'notAnImage' | 'tooLarge') {
+    super(reason);
+  }
+}
+
+export function storedSizeOf({width, height}: Size): Size {
+  const wanted = Math.max(
+    LONG_EDGE / Math.max(width, height),
+    MIN_SHORT_EDGE / Math.min(width, height),
+  );
+  const scale = Math.min(1, wanted);
+  return {width: Math.round(width * scale), height: Math.round(height * scale)};
+}
+
+/** Copies a picked image into the app's storage, resized. */
+export async function importPhoto(photos: PhotoFiles, image: PickedImage): Promise<Photo> {
+  if ((image.bytes ?? 0) > MAX_PHOTO_MB * 1024 * 1024) throw new PhotoRefused('tooLarge');
+  const from = await photos.measure(image).catch(() => {
+    throw new PhotoRefused('notAnImage');
+  });
+  const name = await photos.store(image, {from, to: storedSizeOf(from)}, nanoid());
+  return {name, aspect: from.width / from.height};
+}

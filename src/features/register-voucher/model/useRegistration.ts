@@ -1,0 +1,51 @@
+import {useEffect, useRef, useState} from 'react';
+import {addVoucher, type VoucherDetails} from '../../../entities/voucher';
+import type {StackRoutes} from '../../../shared/routes';
+import {useAppDispatch} from '../../../shared/store';
+import {openPhotoQueue, type PhotoQueue, type QueuedPhoto} from './photoQueue';
+
+/** Steps through the picked photos, or through one voucher with no photo when there are none. */
+export function useRegistration(
+  {images, liveBarcodes}: StackRoutes['Review'],
+  onFinish: (savedIds: string[]) => void,
+) {
+  const dispatch = useAppDispatch();
+  const queue = useRef<PhotoQueue>(null);
+  const [progress, setProgress] = useState<Record<number, QueuedPhoto>>({});
+  const [{at, savedIds}, setStep] = useState({at: 0, savedIds: [] as string[]});
+
+  useEffect(() => {
+    const opened = dispatch(
+      openPhotoQueue(images, liveBarcodes ?? [], (index, photo) =>
+        setProgress(all => ({...all, [index]: photo})),
+      ),
+    );
+    queue.current = opened;
+    return () => {
+      queue.current = null;
+      opened.close();
+    };
+  }, [dispatch, images, liveBarcodes]);
+
+  function advance(saved: string[]) {
+    if (!queue.current) return;
+    if (at + 1 < images.length) setStep({at: at + 1, savedIds: saved});
+    else onFinish(saved);
+  }
+
+  const current: QueuedPhoto = progress[at] ?? {};
+  return {
+    at,
+    current,
+    async save(details: VoucherDetails) {
+      const saving = dispatch(addVoucher(details, current.photo ?? null));
+      await queue.current?.keep(at, saving);
+      advance([...savedIds, (await saving).id]);
+    },
+    skip() {
+      queue.current?.skip(at);
+      advance(savedIds);
+    },
+    retry: () => queue.current?.retry(at),
+  };
+}

@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {useDevice, type PickedImage} from '../../../shared/device';
+import {useStrings} from '../../../shared/i18n';
+import {failureOf} from '../../../shared/lib';
+import {useRoutes} from '../../../shared/routes';
+import {useOnePress, useToast} from '../../../shared/ui';
+
+export const MAX_PHOTOS_AT_ONCE = 30;
+
+/** The three ways to begin a voucher. `onLeave` is called as one of them opens its screen. */
+export function useSources(onLeave: () => void) {
+  const {camera, gallery} = useDevice();
+  const {add, common} = useStrings();
+  const routes = useRoutes();
+  const toast = useToast();
+  const [obstacle, setObstacle] = useState<{text: string; denied?: boolean}>();
+
+  function review(images: PickedImage[]) {
+    onLeave();
+    routes.navigate('Review', {images});
+  }
+
+  const [takePhoto] = useOnePress(async () => {
+    if ((await camera.requestPermission()) === 'denied') {
+      return setObstacle({text: add.denied.camera, denied: true});
+    }
+    onLeave();
+    routes.navigate('Camera');
+  });
+
+  const [choosePhotos] = useOnePress(async () => {
+    try {
+      const picked = await gallery.pick(MAX_PHOTOS_AT_ONCE);
+      if (picked === 'denied') return setObstacle({text: add.denied.gallery, denied: true});
+      // Older Android pickers ignore the limit.
+      const surplus = picked.length - MAX_PHOTOS_AT_ONCE;
+      if (surplus > 0) toast(add.tooMany(MAX_PHOTOS_AT_ONCE, surplus));
+      if (picked.length > 0) review(picked.slice(0, MAX_PHOTOS_AT_ONCE));
+    } catch (error) {
+      setObstacle({text: add.galleryFailed(common.cause(failureOf(error)))});
+    }
+  });
+
+  return {obstacle, takePhoto, choosePhotos, enterManually: () => review([])};
+}

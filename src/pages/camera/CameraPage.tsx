@@ -1,0 +1,95 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {useDevice, type ScannedBarcode, type Shutter} from '../../shared/device';
+import {useStrings} from '../../shared/i18n';
+import {failureOf} from '../../shared/lib';
+import type {RouteProps} from '../../shared/routes';
+import {CORNER, GUTTER, OUTLINE, PRINT, themedStyles} from '../../shared/theme';
+import {ActionButton, ButtonRow, Copy, Page, Placard, useOnePress} from '../../shared/ui';
+
+// A code last seen longer ago than this may belong to another voucher.
+const SIGHTING_MS = 1500;
+
+export function CameraPage({navigation}: RouteProps<'Camera'>) {
+  const styles = useStyles();
+  const {add, camera, common} = useStrings();
+  const device = useDevice();
+  const {Viewfinder} = device.camera;
+  const focused = useIsFocused();
+  const shutter = useRef<Shutter>(null);
+  const [inForeground, setInForeground] = useState(true);
+  const [ready, setReady] = useState(false);
+  const [inSight, setInSight] = useState<ScannedBarcode[]>();
+  const [failure, setFailure] = useState<string>();
+  const fail = (error: unknown) => setFailure(common.cause(failureOf(error)));
+
+  useEffect(() => device.system.onForegroundChange(setInForeground), [device]);
+  useEffect(() => {
+    if (!inSight) return;
+    const timer = setTimeout(() => setInSight(undefined), SIGHTING_MS);
+    return () => clearTimeout(timer);
+  }, [inSight]);
+
+  const [capture, capturing] = useOnePress(async () => {
+    const image = await shutter.current?.capture().catch(fail);
+    if (image && navigation.isFocused()) {
+      navigation.replace('Review', {images: [image], liveBarcodes: inSight});
+    }
+  });
+
+  if (failure !== undefined) {
+    const actions = [
+      {label: common.retry, onPress: () => navigation.replace('Camera')},
+      {label: add.manual, onPress: () => navigation.replace('Review', {images: []})},
+    ];
+    return (
+      <Page title={camera.title} onBack={navigation.goBack}>
+        <Placard glyph="camera" title={camera.failed} hint={failure} actions={actions} />
+      </Page>
+    );
+  }
+
+  const footer = (
+    <>
+      <Copy kind={inSight ? 'smallStrong' : 'small'} centered aria-live="polite">
+        {inSight ? camera.barcodeFound : camera.aim}
+      </Copy>
+      <ButtonRow>
+        <ActionButton
+          kind="primary"
+          label={add.camera}
+          disabled={!ready}
+          busy={capturing}
+          onPress={capture}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Page title={camera.title} onBack={navigation.goBack} footer={footer}>
+      <View style={styles.frame}>
+        <Viewfinder
+          ref={shutter}
+          active={focused && inForeground}
+          onReady={() => setReady(true)}
+          onBarcodes={barcodes => barcodes.length > 0 && setInSight(barcodes)}
+          onError={fail}
+        />
+      </View>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  frame: {
+    flex: 1,
+    marginHorizontal: GUTTER,
+    marginBottom: 4,
+    borderWidth: OUTLINE,
+    borderColor: palette.foreground,
+    borderRadius: CORNER,
+    overflow: 'hidden',
+    backgroundColor: PRINT.black,
+  },
+}));

@@ -1,0 +1,43 @@
+import type {ComponentProps, RefObject} from 'react';
+import type {VoucherDetails} from '../../entities/voucher';
+import type {QueuedPhoto} from '../../features/register-voucher';
+import {useStrings} from '../../shared/i18n';
+import {Page, Scroller, type Action} from '../../shared/ui';
+import {DatePrompt} from '../../widgets/month-grid';
+import {LeaveGuard, SaveBar, useVoucherForm, VoucherFields} from '../../widgets/voucher-form';
+import {ReviewPhoto} from './ReviewPhoto';
+
+interface Props {
+  heading: Omit<ComponentProps<typeof Page>, 'children'>;
+  /** Absent for manual entry. */
+  queued?: QueuedPhoto;
+  alternative?: Action;
+  justArrived: boolean;
+  otherLosses: string[];
+  finished: RefObject<boolean>;
+  onSave(details: VoucherDetails): Promise<void>;
+}
+
+export function ReviewForm(props: Props) {
+  const {heading, queued, alternative, justArrived, otherLosses, finished, onSave} = props;
+  const strings = useStrings();
+  const form = useVoucherForm({base: queued?.reading, onSave});
+  const stillReading = queued !== undefined && !queued.reading;
+  // Someone who has typed it all needn't wait for the reader, only for the photo.
+  const mustWait = stillReading && !(queued.photo && form.valid);
+  const losses = form.changed ? [strings.form.discardChanges, ...otherLosses] : otherLosses;
+
+  return (
+    <Page
+      {...heading}
+      footer={
+        <SaveBar form={form} alternative={alternative} disabled={mustWait} busy={justArrived} />
+      }>
+      <Scroller>
+        {queued && <ReviewPhoto photo={queued.photo} reading={stillReading} />}
+        <VoucherFields form={form} reading={queued?.reading} DatePicker={DatePrompt} />
+      </Scroller>
+      <LeaveGuard losses={losses} finished={finished} />
+    </Page>
+  );
+}

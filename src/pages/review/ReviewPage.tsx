@@ -1,0 +1,67 @@
+import {useRef} from 'react';
+import {MAX_PHOTO_MB, PhotoRefused, useRegistration} from '../../features/register-voucher';
+import {useStrings} from '../../shared/i18n';
+import {failureOf} from '../../shared/lib';
+import type {RouteProps} from '../../shared/routes';
+import {Copy, Page, Placard, useJustChanged, useToast} from '../../shared/ui';
+import {LeaveGuard} from '../../widgets/voucher-form';
+import {ReviewForm} from './ReviewForm';
+
+export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
+  const {common, review} = useStrings();
+  const toast = useToast();
+  const finished = useRef(false);
+
+  const {at, current, save, skip, retry} = useRegistration(route.params, ([id, ...others]) => {
+    finished.current = true;
+    navigation.goBack();
+    if (id === undefined) return;
+    const open = {label: review.open, onPress: () => navigation.navigate('Voucher', {id})};
+    toast(review.saved(others.length + 1), others.length === 0 ? open : undefined);
+  });
+  const justArrived = useJustChanged(at);
+
+  const total = route.params.images.length;
+  const heading = {
+    title: total === 0 ? review.manualTitle : review.title,
+    onBack: navigation.goBack,
+    tools: total > 1 && (
+      <Copy kind="small" tone="secondary">
+        {review.position(at + 1, total)}
+      </Copy>
+    ),
+  };
+  const alternative =
+    total > 1
+      ? {label: review.skip, onPress: skip}
+      : {label: review.retake, onPress: () => navigation.popTo('Tabs', {adding: true})};
+  const losses = total > 1 ? [review.unsavedPhotos(total - at)] : [];
+
+  if (current.failure) {
+    const {error} = current.failure;
+    const refusals = {notAnImage: review.notAnImage, tooLarge: review.tooLarge(MAX_PHOTO_MB)};
+    const refused = error instanceof PhotoRefused;
+    return (
+      <Page {...heading}>
+        <Placard
+          glyph="brokenFile"
+          title={review.refusedTitle}
+          hint={refused ? refusals[error.reason] : common.cause(failureOf(error))}
+          actions={refused ? [alternative] : [{label: common.retry, onPress: retry}, alternative]}
+        />
+        <LeaveGuard losses={losses} finished={finished} />
+      </Page>
+    );
+  }
+  return (
+    <ReviewForm
+      key={at}
+      heading={heading}
+      {...(total > 0 && {queued: current, alternative})}
+      justArrived={justArrived}
+      otherLosses={losses}
+      finished={finished}
+      onSave={save}
+    />
+  );
+}

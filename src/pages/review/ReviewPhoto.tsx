@@ -1,0 +1,73 @@
+import {Pressable, View} from 'react-native';
+import {WholePhoto, type Photo} from '../../entities/voucher';
+import {useStrings} from '../../shared/i18n';
+import {useRoutes} from '../../shared/routes';
+import {CORNER, raised, themedStyles} from '../../shared/theme';
+import {Glyph, Working} from '../../shared/ui';
+
+const HEIGHT = 168;
+const WIDTH = 216;
+// On most vouchers the name, code and date sit this far down, under the picture.
+const DETAILS_AT = 0.66;
+
+/** The part of the photo to check the fields against. A tap shows all of it. */
+function Excerpt({photo}: {photo: Photo}) {
+  const styles = useStyles();
+  const {voucher} = useStrings();
+  const routes = useRoutes();
+
+  const height = WIDTH / photo.aspect;
+  const spare = HEIGHT - height;
+  const top = spare > 0 ? spare / 2 : Math.max(spare, HEIGHT / 2 - height * DETAILS_AT);
+  return (
+    <Pressable
+      role="button"
+      aria-label={voucher.viewPhoto}
+      onPress={() => routes.navigate('Photo', {photo})}
+      style={({pressed}) => [styles.window, pressed && styles.pressed]}>
+      <View style={{top}}>
+        <WholePhoto photo={photo} width={WIDTH} />
+      </View>
+      <View style={styles.zoom}>
+        <Glyph name="zoomIn" size={21} />
+      </View>
+    </Pressable>
+  );
+}
+
+export function ReviewPhoto({photo, reading}: {photo: Photo | undefined; reading: boolean}) {
+  const styles = useStyles();
+  const {review} = useStrings();
+  // The spinner lies over the photo, so that the fields don't jump when it goes.
+  return (
+    <View>
+      {photo ? <Excerpt photo={photo} /> : <View style={styles.window} />}
+      {reading && (
+        <View style={styles.spinner}>
+          <Working label={review.reading} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  window: {
+    height: HEIGHT,
+    alignItems: 'center',
+    borderRadius: CORNER,
+    overflow: 'hidden',
+    backgroundColor: palette.field,
+  },
+  pressed: {backgroundColor: palette.tag},
+  spinner: {
+    ...raised(palette.foreground),
+    position: 'absolute',
+    top: HEIGHT / 2 - 24,
+    alignSelf: 'center',
+    padding: 12,
+    pointerEvents: 'none',
+    backgroundColor: palette.background,
+  },
+  zoom: {position: 'absolute', right: 6, bottom: 6},
+}));

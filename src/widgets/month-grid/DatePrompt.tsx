@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStrings} from '../../shared/i18n';
+import type {Day} from '../../shared/lib';
+import {selectToday, useAppSelector} from '../../shared/store';
+import {Prompt} from '../../shared/ui';
+import {MonthGrid} from './MonthGrid';
+
+interface Props {
+  title: string;
+  chosen: Day | null;
+  onChoose(day: Day): void;
+  onClose(): void;
+}
+
+export function DatePrompt({title, chosen, onChoose, onClose}: Props) {
+  const {common} = useStrings();
+  const today = useAppSelector(selectToday);
+  const [month, setMonth] = useState(chosen ?? today);
+
+  function choose(day: Day) {
+    onClose();
+    onChoose(day);
+  }
+
+  return (
+    <Prompt title={title} onDismiss={onClose} actions={[{label: common.cancel, onPress: onClose}]}>
+      <View style={styles.sixWeeks}>
+        <MonthGrid month={month} onMonthChange={setMonth} chosen={chosen} onChoose={choose} />
+      </View>
+    </Prompt>
+  );
+}
+
+// A steady height keeps the arrows under the thumb from month to month.
+const styles = StyleSheet.create({sixWeeks: {minHeight: 364, marginHorizontal: -12}});

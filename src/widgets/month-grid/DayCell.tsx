@@ -1,0 +1,86 @@
+import {createContext, memo, use} from 'react';
+import {Pressable, View} from 'react-native';
+import type {DateData} from 'react-native-calendars';
+import {useDates, useStrings} from '../../shared/i18n';
+import type {Day} from '../../shared/lib';
+import {CORNER, OUTLINE, themedStyles} from '../../shared/theme';
+import {Copy} from '../../shared/ui';
+
+export interface DayMark {
+  count: number;
+  /** Whether any of them is still unused. */
+  live: boolean;
+}
+
+interface Grid {
+  today: Day;
+  chosen: Day | null;
+  markOf?(day: Day): DayMark;
+  onChoose(day: Day): void;
+}
+
+// The library freezes its theme and memoises its days, so cells take their state from here.
+export const GridContext = createContext<Grid | null>(null);
+
+interface CellProps extends Partial<DayMark> {
+  day: Day;
+  isToday: boolean;
+  isChosen: boolean;
+  onChoose(day: Day): void;
+}
+
+const Cell = memo(function Cell({day, isToday, isChosen, count, live, onChoose}: CellProps) {
+  const styles = useStyles();
+  const {calendar} = useStrings();
+  const spoken = useDates().format(day, 'spoken');
+  return (
+    <Pressable
+      role="button"
+      aria-label={count ? `${spoken}, ${calendar.expiring(count)}` : spoken}
+      accessibilityState={{selected: isChosen}}
+      accessibilityHint={isToday ? calendar.today : undefined}
+      onPress={() => onChoose(day)}
+      style={({pressed}) => [styles.cell, pressed && styles.pressed]}>
+      <Copy
+        centered
+        tone={isChosen ? 'background' : 'foreground'}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.number, isToday && styles.today, isChosen && styles.chosen]}>
+        {Number(day.slice(8))}
+      </Copy>
+      {Boolean(count) && <View style={[styles.dot, live && styles.liveDot]} />}
+    </Pressable>
+  );
+});
+
+export function DayCell({date}: {date?: DateData}) {
+  const grid = use(GridContext);
+  if (!grid || !date) return null;
+  const day = date.dateString;
+  return (
+    <Cell
+      {...grid.markOf?.(day)}
+      day={day}
+      isToday={day === grid.today}
+      isChosen={day === grid.chosen}
+      onChoose={grid.onChoose}
+    />
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  cell: {alignSelf: 'stretch', alignItems: 'center', minHeight: 48, gap: 2, borderRadius: CORNER},
+  pressed: {backgroundColor: palette.field},
+  number: {
+    width: 36,
+    paddingVertical: 4,
+    borderWidth: OUTLINE,
+    borderColor: 'transparent',
+    borderRadius: CORNER,
+    overflow: 'hidden',
+  },
+  today: {borderColor: palette.foreground},
+  chosen: {borderColor: palette.foreground, backgroundColor: palette.foreground},
+  dot: {width: 7, height: 7, borderWidth: OUTLINE, borderColor: palette.secondary},
+  liveDot: {borderColor: palette.danger, backgroundColor: palette.danger},
+}));

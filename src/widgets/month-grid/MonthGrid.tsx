@@ -1,0 +1,77 @@
+import moment from 'moment';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Calendar} from 'react-native-calendars';
+import {useDates, useStrings} from '../../shared/i18n';
+import type {Day} from '../../shared/lib';
+import {selectToday, useAppSelector} from '../../shared/store';
+import {Copy, GlyphButton, layout} from '../../shared/ui';
+import {DayCell, GridContext, type DayMark} from './DayCell';
+
+const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+const NoHeader = () => null;
+
+// Keyed by month: moved any other way, the library announces the month in English.
+const Weeks = memo(function Weeks({month}: {month: Day}) {
+  return (
+    <Calendar
+      key={month}
+      current={month}
+      hideExtraDays
+      theme={BARE}
+      style={styles.weeks}
+      customHeader={NoHeader}
+      dayComponent={DayCell}
+    />
+  );
+});
+
+interface Props {
+  /** Any day of the month to show. */
+  month: Day;
+  onMonthChange(month: Day): void;
+  chosen: Day | null;
+  onChoose(day: Day): void;
+  markOf?(day: Day): DayMark;
+}
+
+export function MonthGrid({month, onMonthChange, ...grid}: Props) {
+  const {calendar} = useStrings();
+  const dates = useDates();
+  const today = useAppSelector(selectToday);
+  const step = (months: number) =>
+    onMonthChange(moment.utc(month).locale('en').add(months, 'month').format('YYYY-MM-DD'));
+
+  return (
+    <View>
+      <View style={layout.row}>
+        <GlyphButton glyph="left" label={calendar.previousMonth} onPress={() => step(-1)} />
+        <Copy kind="strong" centered aria-live="polite" style={layout.fill}>
+          {dates.format(month, 'month')}
+        </Copy>
+        <GlyphButton glyph="right" label={calendar.nextMonth} onPress={() => step(1)} />
+      </View>
+      <View style={styles.weekdays} aria-hidden>
+        {dates.weekdays.map(weekday => (
+          <Copy
+            key={weekday}
+            kind="small"
+            tone="secondary"
+            centered
+            maxFontSizeMultiplier={1.3}
+            style={layout.fill}>
+            {weekday}
+          </Copy>
+        ))}
+      </View>
+      <GridContext value={{...grid, today}}>
+        <Weeks month={`${month.slice(0, 7)}-01`} />
+      </GridContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: {flexDirection: 'row', paddingTop: 4, paddingBottom: 8},
+  weeks: {paddingLeft: 0, paddingRight: 0},
+});

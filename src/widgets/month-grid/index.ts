@@ -1,0 +1,2 @@
+export {DatePrompt} from './DatePrompt';
+export {MonthGrid} from './MonthGrid';

@@ -1,0 +1,1 @@
+export {selectFound} from './selectors';

@@ -1,0 +1,55 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {selectSettings} from '../../entities/settings';
+import {
+  groupByStatus,
+  selectByExpiry,
+  selectSavedBrands,
+  type Voucher,
+} from '../../entities/voucher';
+import {withoutSeparators} from '../../shared/lib';
+import {selectToday, type RootState} from '../../shared/store';
+
+const selectBrandRanks = createSelector([selectSavedBrands], brands => {
+  const {compare} = new Intl.Collator('ko', {sensitivity: 'base'});
+  const ranks = new Map<string, number>();
+  let rank = 0;
+  [...brands].sort(compare).forEach((brand, at, sorted) => {
+    if (compare(brand, sorted[at - 1] ?? brand) !== 0) rank++;
+    ranks.set(brand, rank);
+  });
+  return ranks;
+});
+
+// The sort is stable, so one brand's vouchers stay in expiry order.
+const selectByBrand = createSelector([selectByExpiry, selectBrandRanks], (vouchers, ranks) => {
+  const rankOf = ({brand}: Voucher) => ranks.get(brand) ?? ranks.size;
+  return [...vouchers].sort((a, b) => rankOf(a) - rankOf(b));
+});
+
+const selectSorted = (state: RootState) =>
+  selectSettings(state).sortOrder === 'brand' ? selectByBrand(state) : selectByExpiry(state);
+
+const fold = (text: string) => withoutSeparators(text).toLowerCase();
+
+const searchTexts = new WeakMap<Voucher, string>();
+
+function searchTextOf(voucher: Voucher): string {
+  let text = searchTexts.get(voucher);
+  if (text === undefined) {
+    // Brand and name run together, as people say them. The number stands apart.
+    text = `${fold(voucher.brand + voucher.name)} ${fold(voucher.barcodeValue)}`;
+    searchTexts.set(voucher, text);
+  }
+  return text;
+}
+
+export const selectFound = createSelector(
+  [selectSorted, selectToday, (_: RootState, query: string) => fold(query)],
+  (vouchers, today, query) =>
+    groupByStatus(
+      query ? vouchers.filter(voucher => searchTextOf(voucher).includes(query)) : vouchers,
+      today,
+    ),
+  // The default would keep a result for every query ever typed.
+  {memoize: lruMemoize, argsMemoize: lruMemoize},
+);

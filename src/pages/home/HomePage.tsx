@@ -1,0 +1,80 @@
+import {StyleSheet, View} from 'react-native';
+import {selectExpiringSoon, selectHasVouchers, selectUnused} from '../../entities/voucher';
+import {AddButton, CLEAR_OF_ADD_BUTTON} from '../../features/register-voucher';
+import {RemindersOffBanner} from '../../features/remind';
+import {useStrings} from '../../shared/i18n';
+import {useRoutes} from '../../shared/routes';
+import {useAppSelector} from '../../shared/store';
+import {Chip, Copy, layout, Page, Placard, Scroller, SectionTitle} from '../../shared/ui';
+import {VoucherRow} from '../../widgets/voucher-row';
+import {Bell} from './Bell';
+import {SoonStrip} from './SoonStrip';
+
+const LATER_ROWS = 5;
+
+function Overview() {
+  const {home} = useStrings();
+  const routes = useRoutes();
+  const unused = useAppSelector(selectUnused);
+  const soon = useAppSelector(selectExpiringSoon);
+  const later = unused.slice(soon.length, soon.length + LATER_ROWS);
+  const showsAll = unused.length > 0 && unused.length === soon.length + later.length;
+
+  return (
+    <Scroller bleed contentContainerStyle={CLEAR_OF_ADD_BUTTON}>
+      <RemindersOffBanner />
+      <View accessible style={[layout.gutters, styles.count]}>
+        <Copy kind="hero">{unused.length}</Copy>
+        <Copy style={layout.fill}>{` ${home.unusedCount(unused.length)}`}</Copy>
+      </View>
+      <SectionTitle inset>{home.expiringSoon}</SectionTitle>
+      {soon.length > 0 ? (
+        <SoonStrip vouchers={soon} />
+      ) : (
+        <Copy tone="secondary" style={layout.gutters}>
+          {home.nothingSoon}
+        </Copy>
+      )}
+      {later.length > 0 && <SectionTitle inset>{home.later}</SectionTitle>}
+      {later.map((voucher, place) => (
+        <VoucherRow key={place} voucher={voucher} />
+      ))}
+      {!showsAll && (
+        <View style={[layout.gutters, styles.more]}>
+          <Chip label={home.seeAll} onPress={() => routes.navigate('Vouchers')} />
+        </View>
+      )}
+    </Scroller>
+  );
+}
+
+export function HomePage() {
+  const {appName, home} = useStrings();
+  const routes = useRoutes();
+  const hasVouchers = useAppSelector(selectHasVouchers);
+  const addFirst = {label: home.addFirst, onPress: () => routes.navigate('Tabs', {adding: true})};
+
+  return (
+    <Page title={appName} tools={<Bell />}>
+      {hasVouchers ? (
+        <Overview />
+      ) : (
+        <>
+          <RemindersOffBanner />
+          <Placard
+            glyph="tickets"
+            title={home.emptyTitle}
+            hint={home.emptyHint}
+            actions={[addFirst]}
+          />
+        </>
+      )}
+      <AddButton />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {flexDirection: 'row', alignItems: 'baseline', gap: 4},
+  more: {paddingTop: 16},
+});

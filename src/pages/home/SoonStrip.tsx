@@ -1,0 +1,64 @@
+import {memo} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {Thumbnail, useSummary, type Voucher} from '../../entities/voucher';
+import {useRoutes} from '../../shared/routes';
+import {GUTTER, LIFT, OUTLINE} from '../../shared/theme';
+import {Copy, layout, Perforation, Tag, Ticket} from '../../shared/ui';
+
+const WIDTH = 156;
+const GAP = 16;
+
+const Card = memo(function Card({voucher}: {voucher: Voucher}) {
+  const routes = useRoutes();
+  const {tag, label} = useSummary(voucher);
+  return (
+    <Ticket
+      style={styles.card}
+      action={{label, onPress: () => routes.navigate('Voucher', {id: voucher.id})}}>
+      <Thumbnail photo={voucher.photo} width={WIDTH - 2 * OUTLINE} height={112} />
+      <Perforation />
+      <View style={styles.stub}>
+        <Copy kind="smallStrong" numberOfLines={1}>
+          {voucher.name}
+        </Copy>
+        <View style={styles.facts}>
+          <Copy kind="small" tone="secondary" numberOfLines={1} style={layout.fill}>
+            {voucher.brand}
+          </Copy>
+          <Tag {...tag} />
+        </View>
+      </View>
+    </Ticket>
+  );
+});
+
+const renderCard = ({item}: {item: Voucher}) => <Card voucher={item} />;
+const placeOf = (_: unknown, index: number) => ({
+  index,
+  length: WIDTH + GAP,
+  offset: GUTTER + index * (WIDTH + GAP),
+});
+
+export function SoonStrip({vouchers}: {vouchers: Voucher[]}) {
+  return (
+    <FlatList
+      horizontal
+      data={vouchers}
+      renderItem={renderCard}
+      getItemLayout={placeOf}
+      initialNumToRender={3}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.cards}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {flexGrow: 0},
+  cards: {paddingLeft: GUTTER, paddingRight: LIFT, paddingBottom: LIFT},
+  card: {width: WIDTH, marginRight: GAP},
+  stub: {gap: 2, padding: 10},
+  facts: {flexDirection: 'row', alignItems: 'center', gap: 4},
+});

@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {selectSettings, settingsChanged} from '../../entities/settings';
+import {STATUSES, type Status} from '../../entities/voucher';
+import {selectFound} from '../../features/find-vouchers';
+import {AddButton} from '../../features/register-voucher';
+import {useStrings} from '../../shared/i18n';
+import {useAppDispatch, useAppSelector} from '../../shared/store';
+import {
+  Chip,
+  ChipChoices,
+  Glyph,
+  GlyphButton,
+  layout,
+  Page,
+  Placard,
+  TextField,
+} from '../../shared/ui';
+import {VoucherList} from './VoucherList';
+
+const EMPTY_GLYPHS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as const;
+
+export function VouchersPage() {
+  const {list, tabs, voucher} = useStrings();
+  const dispatch = useAppDispatch();
+  const [tab, setTab] = useState<Status>('unused');
+  const [query, setQuery] = useState('');
+  const sortOrder = useAppSelector(state => selectSettings(state).sortOrder);
+  const found = useAppSelector(state => selectFound(state, query));
+
+  const toggleSort = () =>
+    dispatch(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));
+  const elsewhere = STATUSES.filter(status => found[status].length > 0).map(status => ({
+    label: list.matchesElsewhere(voucher.status[status], found[status].length),
+    onPress: () => setTab(status),
+  }));
+  const empty = query.trim() ? (
+    <Placard glyph="search" title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
+  ) : (
+    <Placard glyph={EMPTY_GLYPHS[tab]} {...list.empty[tab]} />
+  );
+
+  return (
+    <Page
+      title={tabs.Vouchers}
+      tools={<Chip label={list.sort[sortOrder]} hint={list.sortHint} onPress={toggleSort} />}>
+      <View style={[layout.gutters, layout.stack, styles.controls]}>
+        <TextField
+          labelHidden
+          label={list.search}
+          placeholder={list.searchHint}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={query}
+          onChangeText={setQuery}
+          before={<Glyph name="search" size={21} tone="secondary" />}
+          after={
+            query !== '' && (
+              <GlyphButton glyph="close" label={list.clearSearch} onPress={() => setQuery('')} />
+            )
+          }
+        />
+        <ChipChoices
+          tabs
+          label={tabs.Vouchers}
+          options={STATUSES}
+          chosen={tab}
+          labelOf={status => `${voucher.status[status]} ${found[status].length}`}
+          onChoose={setTab}
+        />
+      </View>
+      <VoucherList vouchers={found[tab]} view={`${tab} ${sortOrder} ${query}`} empty={empty} />
+      <AddButton />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({controls: {paddingBottom: 8}});

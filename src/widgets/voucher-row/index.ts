@@ -1,0 +1,1 @@
+export {VoucherRow} from './VoucherRow';

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import {footerOf} from '../../../entities/gift';
+import {FramedPhoto, type Voucher} from '../../../entities/voucher';
+import {selectLanguage, useAppSelector} from '../../../shared/store';
+import {Copy, Perforation, Ticket} from '../../../shared/ui';
+
+export function GiftPreview({voucher, message}: {voucher: Voucher; message: string}) {
+  const language = useAppSelector(selectLanguage);
+  const words = message.trim();
+  return (
+    <Ticket>
+      {voucher.photo && (
+        <>
+          <FramedPhoto photo={voucher.photo} height={208} />
+          <Perforation />
+        </>
+      )}
+      <View style={styles.text}>
+        {words !== '' && <Copy>{words}</Copy>}
+        <Copy kind="small" tone="secondary">
+          {footerOf(voucher, language)}
+        </Copy>
+      </View>
+    </Ticket>
+  );
+}
+
+const styles = StyleSheet.create({text: {gap: 8, padding: 12}});

@@ -1,0 +1,1 @@
+export {GiftPage} from './GiftPage';

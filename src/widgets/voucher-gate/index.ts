@@ -1,0 +1,1 @@
+export {VoucherGate} from './VoucherGate';

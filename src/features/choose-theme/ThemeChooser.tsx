@@ -1,0 +1,87 @@
+import {Pressable, View} from 'react-native';
+import {selectSettings, settingsChanged, THEME_CHOICES} from '../../entities/settings';
+import type {ColorScheme} from '../../shared/device';
+import {useStrings} from '../../shared/i18n';
+import {useAppDispatch, useAppSelector} from '../../shared/store';
+import {
+  CORNER,
+  OUTLINE,
+  PALETTES,
+  raised,
+  SUNK,
+  themedStyles,
+  usePalette,
+} from '../../shared/theme';
+import {Copy, Glyph, layout} from '../../shared/ui';
+
+/** A tiny voucher list in that scheme's colours. */
+function Miniature({scheme}: {scheme: ColorScheme}) {
+  const styles = useStyles();
+  const {background, foreground, secondary, danger} = PALETTES[scheme];
+  return (
+    <View style={[styles.miniature, {backgroundColor: background}]}>
+      <View style={[styles.title, {backgroundColor: foreground}]} />
+      {[danger, secondary].map(tag => (
+        <View key={tag} style={styles.line}>
+          <View style={[styles.text, {backgroundColor: secondary}]} />
+          <View style={[styles.tag, {backgroundColor: tag}]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ThemeChooser() {
+  const styles = useStyles();
+  const {settings} = useStrings();
+  const {scheme} = usePalette();
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector(state => selectSettings(state).theme);
+
+  return (
+    <View style={[layout.gutters, layout.stack]}>
+      <View role="radiogroup" aria-label={settings.theme} style={styles.choices}>
+        {THEME_CHOICES.map(theme => (
+          <Pressable
+            key={theme}
+            role="radio"
+            aria-label={settings.themes[theme]}
+            aria-checked={theme === chosen}
+            onPress={() => dispatch(settingsChanged({theme}))}
+            style={({pressed}) => [layout.fill, layout.stack, pressed && styles.sunk]}>
+            <View style={[styles.frame, theme === chosen && styles.chosen]}>
+              <View style={styles.halves}>
+                {theme !== 'dark' && <Miniature scheme="light" />}
+                {theme !== 'light' && <Miniature scheme="dark" />}
+              </View>
+            </View>
+            <View style={[styles.line, layout.centered]}>
+              {theme === chosen && <Glyph name="check" size={20} />}
+              <Copy kind={theme === chosen ? 'smallStrong' : 'small'}>
+                {settings.themes[theme]}
+              </Copy>
+            </View>
+          </Pressable>
+        ))}
+      </View>
+      {chosen === 'system' && (
+        <Copy kind="small" tone="secondary">
+          {settings.systemIs[scheme]}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  choices: {flexDirection: 'row', gap: 12},
+  frame: {borderWidth: OUTLINE, borderColor: palette.secondary, borderRadius: CORNER},
+  chosen: raised(palette.foreground, palette.softShadow),
+  sunk: SUNK,
+  halves: {flexDirection: 'row', borderRadius: CORNER - OUTLINE, overflow: 'hidden'},
+  miniature: {flex: 1, gap: 8, paddingHorizontal: 8, paddingVertical: 12},
+  title: {width: '60%', height: 8},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  text: {flex: 1, height: 4},
+  tag: {width: 8, height: 8},
+}));

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useStrings} from '../../shared/i18n';
+import {failureOf, withoutSeparators} from '../../shared/lib';
+import {useAppDispatch} from '../../shared/store';
+import {Prompt, TextField, useOnePress, useToast} from '../../shared/ui';
+import {deleteAllData} from './deleteAllData';
+
+export function DeleteAllPrompt({onClose}: {onClose(): void}) {
+  const {common, erase} = useStrings();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [confirmed, setConfirmed] = useState(false);
+
+  const [confirm, busy] = useOnePress(async () => {
+    await dispatch(deleteAllData()).then(
+      () => toast(erase.done),
+      error => toast(erase.failed(common.cause(failureOf(error)))),
+    );
+    onClose();
+  });
+
+  return (
+    <Prompt
+      title={erase.title}
+      lines={[erase.hint]}
+      onDismiss={onClose}
+      actions={[
+        {label: common.cancel, onPress: onClose},
+        {label: common.delete, kind: 'danger', disabled: !confirmed, busy, onPress: confirm},
+      ]}>
+      <TextField
+        label={erase.typeWord(erase.word)}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onChangeText={typed => setConfirmed(withoutSeparators(typed).toUpperCase() === erase.word)}
+      />
+    </Prompt>
+  );
+}

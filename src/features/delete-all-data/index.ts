@@ -1,0 +1,1 @@
+export {DeleteAllPrompt} from './DeleteAllPrompt';

@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import type {Voucher} from '../../entities/voucher';
+import {useStrings} from '../../shared/i18n';
+import {failureOf} from '../../shared/lib';
+import {useAppDispatch} from '../../shared/store';
+import {GlyphButton, Prompt, useOnePress, useToast} from '../../shared/ui';
+import {deleteVoucher} from './deleteVoucher';
+
+export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete(): void}) {
+  const {common, detail} = useStrings();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [asking, setAsking] = useState(false);
+  const cancel = () => setAsking(false);
+
+  const [confirm] = useOnePress(async () => {
+    onDelete();
+    await dispatch(deleteVoucher(voucher)).then(
+      () => toast(detail.deletedToast),
+      error => toast(detail.notDeleted(common.cause(failureOf(error)))),
+    );
+  });
+
+  return (
+    <>
+      <GlyphButton glyph="bin" label={common.delete} onPress={() => setAsking(true)} />
+      {asking && (
+        <Prompt
+          title={detail.deleteTitle}
+          lines={[detail.deleteHint]}
+          onDismiss={cancel}
+          actions={[
+            {label: common.cancel, onPress: cancel},
+            {label: common.delete, kind: 'danger', onPress: confirm},
+          ]}
+        />
+      )}
+    </>
+  );
+}

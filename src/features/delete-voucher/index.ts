@@ -1,0 +1,2 @@
+export {DeleteButton} from './DeleteButton';
+export {sweepPhotos} from './deleteVoucher';

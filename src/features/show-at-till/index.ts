@@ -1,0 +1,1 @@
+export {useFullBrightness} from './useFullBrightness';

@@ -1,0 +1,61 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {alertDeleted, alertRead, type Alert} from '../../entities/alert';
+import {useDates, useStrings} from '../../shared/i18n';
+import {wallClock} from '../../shared/lib';
+import {useRoutes} from '../../shared/routes';
+import {selectTimeZone, selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
+import {themedStyles} from '../../shared/theme';
+import {Copy, Glyph, layout, SwipeRow} from '../../shared/ui';
+
+const GLYPHS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
+
+export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
+  const styles = useStyles();
+  const {alerts, common, reminders} = useStrings();
+  const dates = useDates();
+  const dispatch = useAppDispatch();
+  const routes = useRoutes();
+  const today = useAppSelector(selectToday);
+  const {day, time} = wallClock(Date.parse(alert.firedAt), useAppSelector(selectTimeZone));
+
+  const news = reminders.daysLeft(alert.type === 'expired' ? -1 : alert.offsetDays);
+  const when = `${dates.brief(day, today)} ${time}`;
+  const spoken = [alert.voucherName, news, when, !alert.read && alerts.unread];
+
+  function open() {
+    dispatch(alertRead(alert.id));
+    routes.navigate('Voucher', {id: alert.voucherId});
+  }
+
+  return (
+    <SwipeRow
+      destructive
+      identity={alert.id}
+      label={spoken.filter(Boolean).join(', ')}
+      action={{label: common.delete, onPress: () => dispatch(alertDeleted(alert.id))}}
+      onPress={open}>
+      <Glyph name={GLYPHS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
+      <View style={layout.fill}>
+        <Copy kind={alert.read ? 'plain' : 'strong'} numberOfLines={1}>
+          {alert.voucherName}
+        </Copy>
+        <View style={styles.facts}>
+          <Copy kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">
+            {news}
+          </Copy>
+          <Copy kind="small" tone="secondary">
+            {when}
+          </Copy>
+        </View>
+      </View>
+      <View style={[styles.dot, !alert.read && styles.unread]} />
+    </SwipeRow>
+  );
+});
+
+const useStyles = themedStyles(palette => ({
+  facts: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8},
+  dot: {width: 8, height: 8},
+  unread: {backgroundColor: palette.danger},
+}));

@@ -1,0 +1,34 @@
+import {allAlertsRead, selectAlerts, selectUnreadCount, type Alert} from '../../entities/alert';
+import {useStrings} from '../../shared/i18n';
+import type {RouteProps} from '../../shared/routes';
+import {useAppDispatch, useAppSelector} from '../../shared/store';
+import {ActionButton, ButtonRow, Page, Placard, RowList} from '../../shared/ui';
+import {AlertRow} from './AlertRow';
+
+const renderAlert = ({item}: {item: Alert}) => <AlertRow alert={item} />;
+
+export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
+  const strings = useStrings().alerts;
+  const dispatch = useAppDispatch();
+  const alerts = useAppSelector(selectAlerts);
+  const allRead = useAppSelector(selectUnreadCount) === 0;
+
+  const footer = alerts.length > 0 && (
+    <ButtonRow>
+      <ActionButton
+        label={strings.markAllRead}
+        disabled={allRead}
+        onPress={() => dispatch(allAlertsRead())}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Page title={strings.title} onBack={navigation.goBack} footer={footer}>
+      {alerts.length > 0 ? (
+        <RowList data={alerts} renderItem={renderAlert} />
+      ) : (
+        <Placard glyph="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,1 @@
+export {AlertsPage} from './AlertsPage';

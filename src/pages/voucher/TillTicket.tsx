@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {Barcode, barcodeProblem, groupDigits, type Voucher} from '../../entities/voucher';
+import {useStrings} from '../../shared/i18n';
+import {PRINT} from '../../shared/theme';
+import {Copy, layout, Notice, Ticket} from '../../shared/ui';
+import {PhotoButton} from './PhotoButton';
+
+// What fits on one line of the largest digits, on a 320 px screen.
+const LARGE_DIGITS = 17;
+
+export function drawnFormatOf({barcodeValue, barcodeFormat}: Voucher) {
+  const drawable = barcodeValue !== '' && !barcodeProblem(barcodeValue, barcodeFormat);
+  return drawable && barcodeFormat !== 'NONE' ? barcodeFormat : null;
+}
+
+/** What the cashier scans or types in. */
+export function TillTicket({voucher}: {voucher: Voucher}) {
+  const {detail} = useStrings();
+  const {barcodeValue, photo} = voucher;
+  const format = drawnFormatOf(voucher);
+  const digits = groupDigits(barcodeValue);
+
+  if (!barcodeValue && !photo) return <Notice glyph="coupon" text={detail.noBarcode} />;
+  return (
+    <View style={layout.stack}>
+      {!format && photo && <PhotoButton photo={photo} atTill />}
+      {barcodeValue !== '' && (
+        <Ticket>
+          <View style={styles.paper}>
+            {format && <Barcode value={barcodeValue} format={format} />}
+            <Copy
+              selectable
+              centered
+              kind={digits.length > LARGE_DIGITS ? 'heading' : 'digits'}
+              style={styles.digits}>
+              {digits}
+            </Copy>
+          </View>
+        </Ticket>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    gap: 8,
+    paddingTop: 24,
+    paddingBottom: 16,
+    paddingHorizontal: 2,
+    backgroundColor: PRINT.white,
+  },
+  digits: {paddingHorizontal: 8, color: PRINT.black},
+});

@@ -1,0 +1,115 @@
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
+import {statusOf, type Voucher} from '../../entities/voucher';
+import {DeleteButton} from '../../features/delete-voucher';
+import {useMoves} from '../../features/move-voucher';
+import {RemindersLeft} from '../../features/remind';
+import {useFullBrightness} from '../../features/show-at-till';
+import {useStrings} from '../../shared/i18n';
+import {useRoutes, type RouteProps} from '../../shared/routes';
+import {selectToday, useAppSelector} from '../../shared/store';
+import {
+  ActionButton,
+  ButtonRow,
+  Copy,
+  GlyphButton,
+  Page,
+  Scroller,
+  SectionTitle,
+  useJustChanged,
+} from '../../shared/ui';
+import {VoucherGate} from '../../widgets/voucher-gate';
+import {ExtendOffer} from './ExtendOffer';
+import {Heading} from './Heading';
+import {PhotoButton} from './PhotoButton';
+import {drawnFormatOf, TillTicket} from './TillTicket';
+
+function Actions({voucher}: {voucher: Voucher}) {
+  const {gift, usage} = useStrings();
+  const routes = useRoutes();
+  const moves = useMoves();
+  const used = voucher.usedAt !== null;
+  const justToggled = useJustChanged(used);
+  return (
+    <ButtonRow>
+      <ActionButton label={gift.title} onPress={() => routes.navigate('Gift', {id: voucher.id})} />
+      <ActionButton
+        kind="primary"
+        label={used ? usage.undoUsed : usage.markUsed}
+        busy={justToggled}
+        onPress={() => (used ? moves.undoUsed(voucher) : moves.markUsed(voucher))}
+      />
+    </ButtonRow>
+  );
+}
+
+function Passage({title, text}: {title: string; text: string | null}) {
+  if (!text) return null;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Copy selectable>{text}</Copy>
+    </>
+  );
+}
+
+function Details({voucher}: {voucher: Voucher}) {
+  const {detail, form} = useStrings();
+  const routes = useRoutes();
+  const status = statusOf(voucher, useAppSelector(selectToday));
+  const ticketEnd = useRef(Infinity);
+  const [ticketInView, setTicketInView] = useState(true);
+  const drawn = drawnFormatOf(voucher) !== null;
+  useFullBrightness(ticketInView && (drawn || voucher.photo !== null));
+
+  const tools = (
+    <>
+      <GlyphButton
+        glyph="pencil"
+        label={detail.edit}
+        onPress={() => routes.navigate('Edit', {id: voucher.id})}
+      />
+      <DeleteButton voucher={voucher} onDelete={routes.goBack} />
+    </>
+  );
+  return (
+    <Page
+      title={detail.title}
+      onBack={routes.goBack}
+      tools={tools}
+      footer={<Actions voucher={voucher} />}>
+      <Scroller
+        scrollEventThrottle={16}
+        onScroll={event => setTicketInView(event.nativeEvent.contentOffset.y < ticketEnd.current)}>
+        <Heading voucher={voucher} />
+        <View
+          onLayout={({nativeEvent: {layout}}) => (ticketEnd.current = layout.y + layout.height)}>
+          <TillTicket voucher={voucher} />
+        </View>
+        {status === 'expired' && <ExtendOffer voucher={voucher} />}
+        <Passage title={detail.giftMessage} text={voucher.giftMessage} />
+        <Passage title={form.memo} text={voucher.memo} />
+        {status === 'unused' && (
+          <>
+            <SectionTitle>{detail.reminders}</SectionTitle>
+            <RemindersLeft expiryDate={voucher.expiryDate} />
+          </>
+        )}
+        {drawn && voucher.photo && (
+          <>
+            <SectionTitle>{detail.photo}</SectionTitle>
+            <PhotoButton photo={voucher.photo} />
+          </>
+        )}
+      </Scroller>
+    </Page>
+  );
+}
+
+export function VoucherPage({route: {params}}: RouteProps<'Voucher'>) {
+  return (
+    <VoucherGate id={params.id}>
+      {voucher => <Details key={params.id} voucher={voucher} />}
+    </VoucherGate>
+  );
+}

@@ -1,0 +1,1 @@
+export {VoucherPage} from './VoucherPage';

@@ -1,0 +1,40 @@
+import {useLayoutEffect, useMemo, useSyncExternalStore, type ReactNode} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {useDevice, type ThemeChoice} from '../shared/device';
+import {LanguageContext, type Language} from '../shared/i18n';
+import {PaletteContext, PALETTES, paperThemeOf} from '../shared/theme';
+import {layout, OverlayHost} from '../shared/ui';
+import {CrashGuard} from './CrashGuard';
+
+interface Props {
+  theme: ThemeChoice;
+  language: Language;
+  children: ReactNode;
+}
+
+/** What every screen stands on: language, theme, safe areas, gestures and a place for dialogs. */
+export function Surface({theme, language, children}: Props) {
+  const {screen} = useDevice();
+  const systemScheme = useSyncExternalStore(screen.onSystemSchemeChange, screen.systemScheme);
+  const palette = PALETTES[theme === 'system' ? systemScheme : theme];
+  const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
+  useLayoutEffect(() => screen.setSystemBars(palette.scheme), [screen, palette]);
+
+  return (
+    <GestureHandlerRootView style={[layout.fill, {backgroundColor: palette.background}]}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <LanguageContext value={language}>
+          <PaletteContext value={palette}>
+            <CrashGuard>
+              <PaperProvider theme={paperTheme}>
+                <OverlayHost>{children}</OverlayHost>
+              </PaperProvider>
+            </CrashGuard>
+          </PaletteContext>
+        </LanguageContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

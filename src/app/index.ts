@@ -1,0 +1,3 @@
+export {App} from './App';
+export type {StoredPart} from './storage/format';
+export type {RootState} from './store/rootReducer';

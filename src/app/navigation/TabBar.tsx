@@ -1,0 +1,62 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {Pressable, View} from 'react-native';
+import {useStrings} from '../../shared/i18n';
+import type {TabRoutes} from '../../shared/routes';
+import {CORNER, themedStyles} from '../../shared/theme';
+import {Copy, Glyph, type GlyphName} from '../../shared/ui';
+
+const TABS: {name: keyof TabRoutes; glyph: GlyphName}[] = [
+  {name: 'Home', glyph: 'home'},
+  {name: 'Vouchers', glyph: 'coupon'},
+  {name: 'Calendar', glyph: 'calendar'},
+  {name: 'Settings', glyph: 'cog'},
+];
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const styles = useStyles();
+  const {tabs} = useStrings();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {TABS.map(({name, glyph}) => {
+        const current = state.routes[state.index]?.name === name;
+        const tone = current ? 'foreground' : 'secondary';
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-label={tabs[name]}
+            aria-selected={current}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}>
+            {({pressed}) => (
+              <>
+                <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
+                  <Glyph name={glyph} size={26} tone={tone} />
+                </View>
+                <Copy
+                  kind={current ? 'tinyStrong' : 'tiny'}
+                  tone={tone}
+                  maxFontSizeMultiplier={1.3}>
+                  {tabs[name]}
+                </Copy>
+              </>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  bar: {flexDirection: 'row', backgroundColor: palette.background},
+  tab: {flex: 1, alignItems: 'center', gap: 4, paddingTop: 8, paddingBottom: 12},
+  pill: {
+    paddingHorizontal: 15,
+    paddingVertical: 3,
+    borderRadius: CORNER,
+    backgroundColor: palette.background,
+  },
+  pressed: {backgroundColor: palette.field},
+  current: {backgroundColor: palette.tag},
+}));

@@ -1,0 +1,54 @@
+import type {
+  NotificationPermission,
+  ScheduledReminder,
+  ThemeChoice,
+  Unsubscribe,
+} from '../../src/shared/device';
+
+export function createSignal<Args extends unknown[] = []>() {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    listeners,
+    emit: (...args: Args) => [...listeners].forEach(listener => listener(...args)),
+    on(listener: (...args: Args) => void): Unsubscribe {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+const FACTORY_STATE = {
+  clockOffset: 0,
+  notificationPermission: 'undetermined' as NotificationPermission,
+  cameraAllowed: true,
+  galleryAllowed: true,
+  kakaoTalkInstalled: true,
+  storageFull: false,
+  fullBrightness: false,
+  themeChoice: 'system' as ThemeChoice,
+  settingsOpened: false,
+  clipboard: '',
+  pending: [] as ScheduledReminder[],
+  delivered: [] as ScheduledReminder[],
+  lastHandOff: null as {channel: string; text: string; photoName: string | null} | null,
+};
+
+export type PhoneState = typeof FACTORY_STATE;
+
+const changes = createSignal();
+let state: PhoneState = {
+  ...FACTORY_STATE,
+  ...JSON.parse(localStorage.getItem('phone') ?? '{}'),
+  fullBrightness: false,
+};
+
+/** What the operating system would know. Like it, this outlives a restart of the app. */
+export const phone = {
+  get: () => state,
+  onChange: changes.on,
+  set(update: Partial<PhoneState>) {
+    state = {...state, ...update};
+    localStorage.setItem('phone', JSON.stringify(state));
+    changes.emit();
+  },
+};

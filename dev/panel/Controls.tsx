@@ -1,0 +1,94 @@
+import {useSyncExternalStore} from 'react';
+import type {NotificationPermission} from '../../src/shared/device';
+import {DAY_MS} from '../../src/shared/lib';
+import {clock, setClock} from '../device/clock';
+import {phone, type PhoneState} from '../device/phone';
+import {leaveAndReturn, pressBack} from '../device/system';
+import {Section, stamp, usePhone} from './parts';
+
+const JUMPS = {'+1 hour': DAY_MS / 24, '+1 day': DAY_MS, '+1 week': 7 * DAY_MS};
+const SWITCHES = [
+  ['cameraAllowed', 'Camera allowed'],
+  ['galleryAllowed', 'Gallery allowed'],
+  ['kakaoTalkInstalled', 'KakaoTalk installed'],
+  ['storageFull', 'Storage full'],
+] as const;
+
+export function ClockControls() {
+  const now = useSyncExternalStore(clock.onTick, () => stamp(clock.now()));
+  const [next] = usePhone().pending;
+  return (
+    <Section title="Clock">
+      <p>
+        <input
+          type="datetime-local"
+          aria-label="Date and time"
+          min="2000-01-01T00:00"
+          value={now.replace(' ', 'T')}
+          onChange={({target}) =>
+            target.value && target.validity.valid && setClock(Date.parse(target.value))
+          }
+        />
+        <button onClick={() => setClock(Date.now())}>Real time</button>
+      </p>
+      <p>
+        {Object.entries(JUMPS).map(([label, span]) => (
+          <button key={label} onClick={() => setClock(clock.now() + span)}>
+            {label}
+          </button>
+        ))}
+        <button disabled={!next} onClick={() => next && setClock(next.fireAt)}>
+          To next reminder
+        </button>
+      </p>
+    </Section>
+  );
+}
+
+function changeInSettings(update: Partial<PhoneState>) {
+  phone.set({...update, settingsOpened: false});
+  leaveAndReturn();
+}
+
+export function SystemControls() {
+  const state = usePhone();
+  return (
+    <Section title="Phone">
+      {state.settingsOpened && (
+        <p role="status">The app opened the system settings. Change them here.</p>
+      )}
+      <p>
+        <label>
+          Permission to notify{' '}
+          <select
+            value={state.notificationPermission}
+            onChange={({target}) =>
+              changeInSettings({notificationPermission: target.value as NotificationPermission})
+            }>
+            <option value="undetermined">not asked</option>
+            <option>granted</option>
+            <option>denied</option>
+          </select>
+        </label>
+      </p>
+      <p>
+        {SWITCHES.map(([key, label]) => (
+          <label key={key}>
+            <input
+              type="checkbox"
+              checked={state[key]}
+              onChange={({target}) => changeInSettings({[key]: target.checked})}
+            />
+            {label}
+          </label>
+        ))}
+      </p>
+      <p>Brightness: {state.fullBrightness ? 'full' : 'normal'}</p>
+      <p>
+        <button onClick={pressBack}>Android ◁ key (Esc)</button>
+        <button onClick={() => location.assign('?samples')}>Load samples</button>
+        <button onClick={() => location.assign('?samples=1000')}>Load 1,000</button>
+      </p>
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import {useSyncExternalStore, type ReactNode} from 'react';
+import {wallClock} from '../../src/shared/lib';
+import {clock} from '../device/clock';
+import {phone} from '../device/phone';
+
+export const usePhone = () => useSyncExternalStore(phone.onChange, phone.get);
+
+export function stamp(instant: number): string {
+  const {day, time} = wallClock(instant, clock.timeZone());
+  return `${day} ${time}`;
+}
+
+export function Section({title, children}: {title: string; children: ReactNode}) {
+  return (
+    <section aria-label={title}>
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}

@@ -1,0 +1,38 @@
+import {createStore, setMany} from 'idb-keyval';
+import {decode, encode} from '../../src/app/storage/format';
+import {openSlots} from '../../src/app/storage/slots';
+import {LIMITS, type VouchersState} from '../../src/entities/voucher';
+import {wallClock} from '../../src/shared/lib';
+import {clock} from '../device/clock';
+import {storage} from '../device/storage';
+import {drawPhoto} from './drawPhoto';
+import {PRODUCTS, sampleVouchers} from './vouchers';
+
+const DEFAULT_COUNT = 14;
+// Past this many, vouchers borrow an earlier one's picture, each as a file of its own.
+const DRAWN = 2 * PRODUCTS.length;
+
+/** Puts made-up vouchers into storage, in place of earlier samples and beside anything else. */
+export async function loadSamples(count: number) {
+  const slots = await openSlots(storage, 'vouchers');
+  const stored = decode('vouchers', await slots.readCurrent(), {items: []})?.data as
+    VouchersState | undefined;
+  const own = stored?.items.filter(({id}) => !id.startsWith('sample-')) ?? [];
+
+  const today = wallClock(clock.now(), clock.timeZone()).day;
+  const samples = sampleVouchers(
+    Math.min(count || DEFAULT_COUNT, LIMITS.vouchers - own.length),
+    today,
+    clock.now(),
+  );
+  const pictures = await Promise.all(
+    samples
+      .slice(0, DRAWN)
+      .map((voucher, at) => drawPhoto(voucher, PRODUCTS[at % PRODUCTS.length]!)),
+  );
+  await setMany(
+    samples.map(({photo}, at) => [photo!.name, pictures[at % DRAWN]]),
+    createStore('dasseo-photos', 'photos'),
+  );
+  await slots.write(encode({items: [...own, ...samples]}));
+}

@@ -1,6 +1,6 @@
 import type {Span} from './columns';
 import type {FoundLine} from './findLines';
-import {grayOf, negativeOf, render, type Gray} from './pixels';
+import {grayOf, negativeOf, render, sharpened, type Gray} from './pixels';
 
 /** One way to show a line to Tesseract. Its slips differ from one to the next. */
 export interface Look {
@@ -8,6 +8,8 @@ export interface Look {
   stretch: number;
   /** Above 1 the strokes get bolder. */
   gamma: number;
+  /** How strongly the blur of enlarged small print is undone. */
+  sharpen: number;
 }
 
 /** The Korean model's own input height, so that it scales nothing again. */
@@ -28,7 +30,7 @@ export function onPaper(image: Gray, {left, right}: Span = {left: 0, right: imag
 }
 
 /** The line alone, black on white. */
-export function lineImage(line: FoundLine, {textHeight, stretch, gamma}: Look): Gray {
+export function lineImage(line: FoundLine, {textHeight, stretch, gamma, sharpen}: Look): Gray {
   const {view, frame, isLight, paper, depth} = line;
   const zoom = textHeight / frame.height;
   const fringe = FRINGE / zoom;
@@ -39,7 +41,7 @@ export function lineImage(line: FoundLine, {textHeight, stretch, gamma}: Look): 
     height: frame.height + 2 * fringe,
   };
   const size = {width: Math.ceil(part.width * zoom * stretch), height: textHeight + 2 * FRINGE};
-  const drawn = grayOf(render(view, part, size));
+  const drawn = sharpened(grayOf(render(view, part, size)), Math.round(zoom * view.scale), sharpen);
   const levels = Uint8ClampedArray.from(
     {length: 256},
     (_, tone) => 255 * Math.max(0, (tone - paper + depth) / (0.9 * depth)) ** gamma,

@@ -9,6 +9,8 @@ export interface Mark {
   area: number;
   /** How far its darkest pixel is from the paper. */
   depth: number;
+  /** In how many places it runs on into a wide dark area, as a letter never does. */
+  leaks: number;
 }
 
 const CELL = 4;
@@ -16,6 +18,7 @@ const WIDEST_STROKE_CELLS = 3;
 const FAINTEST_INK = 30;
 const TALLEST_LETTER = 100;
 const SMALLEST_AREA = 5;
+const MOST_LEAKS = 3;
 
 export const widthOf = ({left, right}: Mark) => right - left;
 export const heightOf = ({top, bottom}: Mark) => bottom - top;
@@ -27,6 +30,7 @@ export function absorb(mark: Mark, other: Mark): void {
   mark.bottom = Math.max(mark.bottom, other.bottom);
   mark.depth = Math.max(mark.depth, other.depth);
   mark.area += other.area;
+  mark.leaks += other.leaks;
 }
 
 function cellExtremes({data, width, height}: Gray): {lightest: Gray; darkest: Gray} {
@@ -72,15 +76,21 @@ function inkByRow(gray: Gray): Mark[][] {
   return Array.from({length: gray.height}, (_, y) => {
     const runs: Mark[] = [];
     const row = Math.floor(y / CELL) * lightest.width;
+    const darkens = (from: number, to: number, {depth}: Mark) =>
+      Number(
+        paper[row + Math.floor(from / CELL)]! - paper[row + Math.floor(to / CELL)]! > 0.7 * depth,
+      );
     let run: Mark | undefined;
     for (let x = 0; x < gray.width; x++) {
       const cell = row + Math.floor(x / CELL);
       const depth = paper[cell]! - gray.data[y * gray.width + x]!;
       if (depth < FAINTEST_INK || depth < 0.4 * (paper[cell]! - ink[cell]!)) {
+        if (run) run.leaks = darkens(run.left, run.left - 1, run) + darkens(x - 1, x, run);
         run = undefined;
         continue;
       }
-      if (!run) runs.push((run = {left: x, top: y, right: x, bottom: y + 1, area: 0, depth}));
+      if (!run)
+        runs.push((run = {left: x, top: y, right: x, bottom: y + 1, area: 0, depth, leaks: 0}));
       run.right++;
       run.area++;
       run.depth = Math.max(run.depth, depth);
@@ -93,7 +103,9 @@ function canBeLetter(mark: Mark): boolean {
   const [width, height] = [widthOf(mark), heightOf(mark)];
   const isRule =
     width > TALLEST_LETTER && (width > 10 * height || mark.area < 0.12 * width * height);
-  return mark.area >= SMALLEST_AREA && height <= TALLEST_LETTER && !isRule;
+  return (
+    mark.area >= SMALLEST_AREA && height <= TALLEST_LETTER && mark.leaks <= MOST_LEAKS && !isRule
+  );
 }
 
 /** The dark marks that are small enough to be letters. */

@@ -66,3 +66,12 @@ export function negativeOf(gray: Gray): Gray {
   for (let at = 0; at < data.length; at++) data[at] = 255 - gray.data[at]!;
   return {...gray, data};
 }
+
+/** An unsharp mask: sets each pixel off from its four neighbours at `reach`. */
+export function sharpened(gray: Gray, reach: number, amount: number): Gray {
+  const {data, width} = gray;
+  const near = (at: number, step: number) =>
+    (data[at - step] ?? data[at]!) + (data[at + step] ?? data[at]!);
+  const blurred = (at: number) => (near(at, reach) + near(at, reach * width)) / 4;
+  return {...gray, data: data.map((tone, at) => tone + amount * (tone - blurred(at)))};
+}

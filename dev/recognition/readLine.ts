@@ -1,72 +1,102 @@
-import type {TextLine} from '../../src/shared/device';
 import type {FoundLine} from './findLines';
 import type {Look} from './lineImage';
+import {mended} from './mend';
 import {confidenceOf, readScripts, type Piece} from './readScripts';
 
-export interface ReadLine extends Required<TextLine> {
+export interface ReadLine {
+  /** The likeliest text, then a rival where the looks were split over a number. */
+  texts: string[];
   confidence: number;
 }
 
 const LOOKS: Look[] = [
-  {textHeight: 26, stretch: 1, gamma: 1},
-  {textHeight: 32, stretch: 1.05, gamma: 0.75},
-  {textHeight: 22, stretch: 1.1, gamma: 1.3},
-  {textHeight: 30, stretch: 0.9, gamma: 1.5},
-  {textHeight: 28, stretch: 1.2, gamma: 0.6},
+  {textHeight: 26, stretch: 1, gamma: 1, sharpen: 0.6},
+  {textHeight: 32, stretch: 1.05, gamma: 0.75, sharpen: 0},
+  {textHeight: 22, stretch: 1.1, gamma: 1.3, sharpen: 1},
+  {textHeight: 30, stretch: 0.9, gamma: 1.5, sharpen: 1.2},
+  {textHeight: 28, stretch: 1.15, gamma: 1, sharpen: 0.3},
 ];
-const HOPELESS = 88;
+const HOPELESS = 90;
 const CERTAIN = 98.5;
 const SAME_PLACE = 0.3;
-const WORD_GAP = 0.3;
+const NARROWEST_SPACE = 0.17;
+const WIDEST_LETTER_GAP = 0.4;
+const CLOSE_VOTE = 0.3;
 
-/** Tesseract's confidence is 100 plus five times the logarithm of the probability. */
-const probabilityOf = ({confidence}: Piece) => Math.exp((confidence - 100) / 5);
+const digitsOf = ({text}: Piece) => text.replace(/\D/g, '');
+const lettersOf = (pieces: Piece[]) =>
+  pieces.map(({text}) => text.replace(/[^\p{L}\p{N}]/gu, '')).join('');
 
-const textOf = (pieces: Piece[]) =>
-  pieces
-    .map(({text, left}, at) => (at && left - pieces[at - 1]!.right > WORD_GAP ? ` ${text}` : text))
-    .join('');
-
-const lettersOf = (pieces: Piece[]) => textOf(pieces).replace(/[^\p{L}\p{N}]/gu, '');
-
-const highest = <T>(items: T[], scoreOf: (item: T) => number) =>
-  items.reduce((best, item) => (scoreOf(item) > scoreOf(best) ? item : best));
-
-/** The reading that the others back most, with each of its pieces put to the vote. */
-function consensusOf(readings: Piece[][]): Piece[] {
-  const rivalsOf = (piece: Piece) =>
-    readings
-      .flat()
-      .filter(
-        ({left, right}) =>
-          Math.max(Math.abs(left - piece.left), Math.abs(right - piece.right)) < SAME_PLACE,
-      );
-  const votesFor = (piece: Piece) =>
-    rivalsOf(piece).reduce(
-      (sum, rival) => sum + (rival.text === piece.text ? probabilityOf(rival) : 0),
-      0,
-    );
-  const backing = (pieces: Piece[]) =>
-    pieces.reduce((sum, piece) => sum + votesFor(piece) * (piece.right - piece.left), 0);
-  return highest(readings, backing).map(piece => ({
-    ...highest(rivalsOf(piece), votesFor),
-    left: piece.left,
-    right: piece.right,
-  }));
+function textOf(pieces: Piece[]): string {
+  const spaced = pieces.map(({text, left, startsWord}, at) => {
+    const gap = left - (pieces[at - 1]?.right ?? left);
+    return gap > (startsWord ? NARROWEST_SPACE : WIDEST_LETTER_GAP) ? ` ${text}` : text;
+  });
+  return mended(spaced.join(''));
 }
 
-/** Looks at a line in up to `mostLooks` ways, and stops once most of the readings agree. */
+const sumOf = <T>(items: T[], valueOf: (item: T) => number) =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);
+
+const ranked = <T>(items: T[], scoreOf: (item: T) => number) =>
+  items.map(item => ({item, score: scoreOf(item)})).sort((a, b) => b.score - a.score);
+
+/** All that was read in a piece's place, the best backed first. */
+function ballotFor(piece: Piece, readings: Piece[][]) {
+  const {left, right} = piece;
+  const votes = readings
+    .flat()
+    .filter(
+      other => Math.max(Math.abs(other.left - left), Math.abs(other.right - right)) < SAME_PLACE,
+    )
+    .flatMap(other => (other.secondOpinion ? [other, other.secondOpinion] : [other]));
+  const agreement = (a: Piece, b: Piece) =>
+    a.text === b.text ? 1 : 0.8 * Number(lettersOf([a]) === lettersOf([b]));
+  return ranked(
+    votes.map(vote => ({...vote, left, right})),
+    choice => sumOf(votes, vote => agreement(vote, choice) * Math.exp((vote.confidence - 100) / 5)),
+  );
+}
+
+function verdictOn(readings: Piece[][]): ReadLine {
+  const backing = (piece: Piece) =>
+    (ballotFor(piece, readings)[0]!.score * (piece.right - piece.left)) /
+    (piece.secondOpinion ? 2 : 1);
+  const base = ranked(readings, pieces => sumOf(pieces, backing))[0]!.item;
+  const ballots = base.map(piece => ballotFor(piece, readings));
+  const winners = ballots.map(([winner]) => winner!.item);
+  const rivals = ballots.map(([winner, ...rest]) => {
+    const digits = digitsOf(winner!.item);
+    const rival = rest.find(
+      ({item}) => digitsOf(item) !== digits && digitsOf(item).length === digits.length,
+    );
+    return rival && rival.score > CLOSE_VOTE * winner!.score ? rival.item : winner!.item;
+  });
+  const text = textOf(winners);
+  const isDate = /\d\d\D{1,3}\d\d?[월.,/-] ?\d/.test(text);
+  return {
+    texts: isDate ? [...new Set([text, textOf(rivals)])] : [text],
+    confidence: confidenceOf(winners),
+  };
+}
+
+function isSettled(readings: Piece[][]): boolean {
+  const last = readings.at(-1)!;
+  if (readings.every(pieces => confidenceOf(pieces) < HOPELESS)) return true;
+  if (readings.length === 1)
+    return last.every(piece => piece.confidence > CERTAIN && !digitsOf(piece));
+  return (
+    readings.filter(other => lettersOf(other) === lettersOf(last)).length >
+    Math.max(1, 0.67 * readings.length)
+  );
+}
+
+/** Looks at a line in up to `mostLooks` ways until the readings agree, and puts them to the vote. */
 export async function readLine(line: FoundLine, mostLooks = LOOKS.length): Promise<ReadLine> {
   const readings: Piece[][] = [];
   for (const look of LOOKS.slice(0, mostLooks)) {
-    const pieces = await readScripts(line, look);
-    readings.push(pieces);
-    const agreeing = readings.filter(other => lettersOf(other) === lettersOf(pieces)).length;
-    if (agreeing > Math.max(1, readings.length / 2)) break;
-    if (readings.every(one => confidenceOf(one) < HOPELESS)) break;
-    if (readings.flat().every(({confidence}) => confidence > CERTAIN) && readings.length === 1)
-      break;
+    readings.push(await readScripts(line, look));
+    if (isSettled(readings)) break;
   }
-  const pieces = consensusOf(readings);
-  return {text: textOf(pieces), confidence: confidenceOf(pieces), frame: line.frame};
+  return verdictOn(readings);
 }

@@ -13,7 +13,7 @@ async function clearCharacters(lines: FoundLine[]): Promise<number> {
   const tried = await Promise.all(lines.slice(0, LINES_TRIED).map(line => readLine(line, 1)));
   return tried
     .filter(({confidence}) => confidence > CLEAR)
-    .flatMap(({text}) => text.match(/[\p{L}\p{N}]/gu) ?? []).length;
+    .flatMap(({texts}) => texts[0]!.match(/[\p{L}\p{N}]/gu) ?? []).length;
 }
 
 /** A photo may lie on its side or upside down with nothing in the file to say so. */
@@ -31,8 +31,9 @@ async function uprightLines(photo: ImageBitmap): Promise<FoundLine[]> {
 /** Frames are those of the photo once upright, level and scaled. */
 export async function readLines(photo: ImageBitmap): Promise<TextLine[]> {
   const found = await uprightLines(photo);
-  const lines = await Promise.all(found.map(line => readLine(line)));
-  return lines
-    .filter(({confidence}) => confidence > LEGIBLE)
-    .map(({text, frame}) => ({text, frame}));
+  const lines = found.map(async line => {
+    const {texts, confidence} = await readLine(line);
+    return confidence > LEGIBLE ? texts.map(text => ({text, frame: line.frame})) : [];
+  });
+  return (await Promise.all(lines)).flat();
 }

@@ -5,17 +5,25 @@ import type {Gray} from './pixels';
 import {readGlyphs, type Glyph} from './tesseract';
 
 /** One Hangul syllable, or a run of other characters. */
-export interface Piece extends Span {
-  text: string;
-  confidence: number;
+export interface Piece extends Span, Glyph {
+  /** The other model's reading of a long number. */
+  secondOpinion?: Piece;
 }
 
-const SURE_SYLLABLE = 96;
+const SURE = 96;
 const CLEAR_LATIN = 96.5;
+const TOUCHING_COLUMNS = 6;
+// What BH, C], L+ and the like look like to the Korean model.
+const LATIN_IN_DISGUISE = /[매배태때이미디나내]/;
+// Unlike "of" and "Lt", which are what 아 and 나 look like to the English one.
+const TRUE_LATIN = /[A-Z][A-Z+\])\d]|[[(\d][A-Z]|[A-Za-z][a-z]{2}|\d ?(?:m|k?g)/;
 
-export const isSyllable = ({text}: {text: string}) => /^[가-힣]$/.test(text);
+const isSyllable = ({text}: Glyph) => /^[가-힣]$/.test(text);
+const isKoreanPrint = (glyph: Glyph) => isSyllable(glyph) || glyph.text === ':';
 
-export function confidenceOf(parts: {text: string; confidence: number}[]): number {
+const isLongNumber = ({text}: Glyph) => /^\W*(?:\d\W*){6,}$/.test(text);
+
+export function confidenceOf(parts: Glyph[]): number {
   const length = parts.reduce((sum, {text}) => sum + text.length, 0);
   return (
     parts.reduce((sum, {text, confidence}) => sum + text.length * confidence, 0) / (length || 1)
@@ -27,56 +35,75 @@ const spelled = (glyphs: Glyph[]) => ({
   confidence: confidenceOf(glyphs),
 });
 
-/** Neighbours that pass the test go together; every other item stands alone. */
-function runsOf<T>(items: T[], test: (item: T) => boolean): T[][] {
+/** Splits a list between every two neighbours that don't go together. */
+function runsOf<T>(items: T[], together: (previous: T, item: T, at: number) => boolean): T[][] {
   const runs: T[][] = [];
   items.forEach((item, at) => {
-    if (at && test(item) && test(items[at - 1]!)) runs.at(-1)!.push(item);
+    if (at && together(items[at - 1]!, item, at)) runs.at(-1)!.push(item);
     else runs.push([item]);
   });
   return runs;
 }
 
 async function asKorean(image: Gray, ink: Float32Array, syllableWidth: number): Promise<Piece[]> {
-  const runs = runsOf(await readGlyphs(image, 'kor'), glyph => !isSyllable(glyph));
+  const glyphs = await readGlyphs(image, 'kor');
+  const endsLabel = (at: number) =>
+    glyphs[at]!.text === ':' && (!at || isSyllable(glyphs[at - 1]!));
+  const runs = runsOf(glyphs, (a, b, at) => !isSyllable(a) && !isSyllable(b) && !endsLabel(at - 1));
   const guesses = runs.map(([first]) => ({left: first!.left, isSyllable: isSyllable(first!)}));
   const spans = spansOf(guesses, ink, syllableWidth);
   return runs
-    .map((run, at) => ({...spelled(run), ...spans[at]!}))
+    .map((run, at) => ({...run[0]!, ...spelled(run), ...spans[at]!}))
     .filter(({left, right}) => left < right);
 }
 
-async function asLatin(image: Gray, pieces: Span[]): Promise<Piece> {
-  const span = {left: pieces[0]!.left, right: pieces.at(-1)!.right};
-  const glyphs = await readGlyphs(
-    onPaper(image, {left: span.left - 1, right: span.right + 1}),
-    'eng',
-  );
-  return {...spelled(glyphs), ...span};
+async function asLatin(image: Gray, {left, right}: Span, startsWord = false): Promise<Piece> {
+  const glyphs = await readGlyphs(onPaper(image, {left: left - 1, right: right + 1}), 'eng');
+  return {...spelled(glyphs), left, right, startsWord};
+}
+
+function betterOf(korean: Piece, latin: Piece): Piece {
+  const isNonsense = /[^ -~×※]/.test(korean.text);
+  const allowance = /[a-z]/i.test(latin.text) ? 1.5 : 0;
+  const latinWins = latin.text && (isNonsense || latin.confidence + allowance > korean.confidence);
+  const [winner, loser] = latinWins ? [latin, korean] : [korean, latin];
+  return isLongNumber(winner) ? {...winner, secondOpinion: loser} : winner;
 }
 
 /** The Korean model has no Latin letters: it gives digits, loose jamo or doubtful syllables for them. */
 async function withLatin(image: Gray, pieces: Piece[]): Promise<Piece[]> {
-  const latin = await asLatin(image, pieces);
-  const lead = latin.confidence - confidenceOf(pieces);
-  if (!pieces.some(isSyllable)) {
-    const isNonsense = /[^ -~×※]/.test(pieces[0]!.text);
-    const handicap = /[a-z]/i.test(latin.text) ? 1.5 : 0;
-    return latin.text && (isNonsense || lead > -handicap) ? [latin] : pieces;
-  }
-  if (latin.confidence > CLEAR_LATIN && lead > 1 && /^[^|]*[a-z+][^|]*$/i.test(latin.text))
-    return [latin];
-  return rereadWhere(image, pieces, piece => !isSyllable(piece));
+  const first = pieces[0]!;
+  const latin = await asLatin(
+    image,
+    {left: first.left, right: pieces.at(-1)!.right},
+    first.startsWord,
+  );
+  if (pieces.length === 1 && !isSyllable(first)) return [betterOf(first, latin)];
+  const isClearer = latin.confidence > Math.max(CLEAR_LATIN, confidenceOf(pieces));
+  if (isClearer && TRUE_LATIN.test(latin.text) && !/[|}]/.test(latin.text)) return [latin];
+  return rereadWhere(image, pieces, piece => !isKoreanPrint(piece));
 }
 
 async function rereadWhere(image: Gray, pieces: Piece[], test: (piece: Piece) => boolean) {
-  const runs = runsOf(pieces, test).map(run => (test(run[0]!) ? withLatin(image, run) : run));
-  return (await Promise.all(runs)).flat();
+  const runs = runsOf(pieces, (a, b) => test(a) && test(b));
+  const reread = await Promise.all(runs.map(run => (test(run[0]!) ? withLatin(image, run) : run)));
+  return reread.flat();
+}
+
+function mayBeLatin(piece: Piece, line: Piece[]): boolean {
+  if (!isSyllable(piece)) return !isKoreanPrint(piece);
+  const touches = (other: Piece) =>
+    Math.max(other.left - piece.right, piece.left - other.right) <= TOUCHING_COLUMNS;
+  const isDoubtful = (other: Piece) => !isKoreanPrint(other) || other.confidence < SURE;
+  return (
+    isDoubtful(piece) ||
+    (LATIN_IN_DISGUISE.test(piece.text) && line.some(other => touches(other) && isDoubtful(other)))
+  );
 }
 
 /**
  * Reads a line in Korean, and its other stretches again in English. Tesseract would choose one
- * language for a whole word, which garbles 콜라1.25L. Spans are in syllable widths from the left.
+ * language for a whole word, which garbles 콜라1.25L. Spans are in text heights from the left.
  */
 export async function readScripts(line: FoundLine, look: Look): Promise<Piece[]> {
   const image = lineImage(line, look);
@@ -85,13 +112,12 @@ export async function readScripts(line: FoundLine, look: Look): Promise<Piece[]>
   if (whole.left === whole.right) return [];
   const unit = look.textHeight * look.stretch;
   const korean = await asKorean(image, ink, unit);
-  const isDoubtful = (piece: Piece) => !isSyllable(piece) || piece.confidence < SURE_SYLLABLE;
-  const sure = korean.filter(piece => !isDoubtful(piece)).length;
-  let pieces = await rereadWhere(image, korean, isDoubtful);
+  const sure = korean.filter(piece => !mayBeLatin(piece, korean)).length;
+  let pieces = await rereadWhere(image, korean, piece => mayBeLatin(piece, korean));
   if (!korean.length || (sure && sure * unit < (whole.right - whole.left) / 3)) {
-    const latin = await asLatin(image, [whole]);
-    if (/[a-z]{3}|^[a-z]+$/i.test(latin.text) && latin.confidence > confidenceOf(pieces))
-      pieces = [latin];
+    const latin = await asLatin(image, whole);
+    const isWords = /[a-z]{3}|^[a-z]+$/i.test(latin.text);
+    if (isWords && latin.confidence > Math.max(SURE, confidenceOf(pieces))) pieces = [latin];
   }
   const place = (column: number) => (column - whole.left) / unit;
   return pieces.map(piece => ({...piece, left: place(piece.left), right: place(piece.right)}));

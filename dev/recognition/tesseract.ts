@@ -1,6 +1,6 @@
 import englishUrl from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
 import koreanUrl from '@tesseract.js-data/kor/4.0.0_best_int/kor.traineddata.gz?url';
-import {createWorker, OEM, PSM, type Worker} from 'tesseract.js';
+import {createWorker, OEM, PSM, type Line, type Worker} from 'tesseract.js';
 import corePath from 'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm.js?url';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import type {Gray} from './pixels';
@@ -11,11 +11,14 @@ export type Language = keyof typeof MODELS;
 
 export interface Glyph {
   text: string;
-  /** From 0 to 100. */
+  /** 100 plus five times the logarithm of its probability. */
   confidence: number;
   left: number;
   startsWord: boolean;
 }
+
+// One syllable that the model doesn't know scores near 0, which would sink its whole line.
+const LOWEST_CONFIDENCE = 84;
 
 const engines: Partial<Record<Language, Promise<Worker>>> = {};
 
@@ -44,6 +47,19 @@ export async function loadEngines(): Promise<void> {
 /** Tesseract often sees a dot or a quote in the blank margin. */
 const isPhantom = ({text, left}: Glyph) => left === 0 && !/[\p{L}\p{N}]/u.test(text);
 
+/** Tesseract makes a word of almost every syllable; only the line's text has the true spaces. */
+function glyphsOf(line: Line): Glyph[] {
+  const spaced = line.text.match(/\s*\S/g) ?? [];
+  return line.words
+    .flatMap(word => word.symbols)
+    .map(({text, confidence, bbox}, at) => ({
+      text,
+      confidence: Math.max(confidence, LOWEST_CONFIDENCE),
+      left: bbox.x0,
+      startsWord: /^\s/.test(spaced[at] ?? ''),
+    }));
+}
+
 export async function readGlyphs(
   {data, width, height}: Gray,
   language: Language,
@@ -54,14 +70,6 @@ export async function readGlyphs(
   return (page.blocks ?? [])
     .flatMap(block => block.paragraphs)
     .flatMap(paragraph => paragraph.lines)
-    .flatMap(line => line.words)
-    .flatMap(word =>
-      word.symbols.map(({text, confidence, bbox}, at) => ({
-        text,
-        confidence,
-        left: bbox.x0,
-        startsWord: at === 0,
-      })),
-    )
+    .flatMap(glyphsOf)
     .filter(glyph => !isPhantom(glyph));
 }

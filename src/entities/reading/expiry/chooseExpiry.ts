@@ -26,6 +26,10 @@ function countedFromIssue({fields}: Page, today: string): string[] {
   return [addDays(issued, days - 1), addDays(issued, days)];
 }
 
+/** Two such dates are likely one date read twice, and nothing says which reading is right. */
+const isOneDigitOff = (a: string, b: string) =>
+  [...a].filter((digit, at) => digit !== b[at]).length === 1;
+
 export function chooseExpiry(page: Page, today: string): Finding & {others: string[]} {
   const weight = ({evidence, day}: Mention) =>
     2 * STRENGTH[evidence] + Number(isPlausible(day, today));
@@ -40,6 +44,9 @@ export function chooseExpiry(page: Page, today: string): Finding & {others: stri
     best.evidence !== 'none' &&
     !best.guessed &&
     isPlausible(value, today) &&
-    ranked.every(({day, evidence}) => day === value || evidence !== best.evidence);
+    ranked.every(
+      ({day, evidence}) =>
+        day === value || (evidence !== best.evidence && !isOneDigitOff(day, value)),
+    );
   return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS)};
 }

@@ -1,12 +1,21 @@
 import type {BrandBook} from '../brand/brandBook';
 import {keyOf, readAlike} from '../page/text';
 
-const TAG = /^[[(【{]([^\])】}]+)[\])】}] ?|^([^_[\]]{2,12})[_\]] ?/;
+const TAG = new RegExp(
+  [
+    /^[[【]([^\]】]+)[\]】] ?/,
+    // A square bracket is easily read as a round one, a letter or a digit.
+    /^\[([^(]*?[가-힣])[1lIJ|] ?/,
+    /^[[({]([^()\]]+)[)}\]] ?/,
+    /^(?:[1lI|](?=[가-힣]))?([^_[\]]{2,12})[_\]] ?/,
+  ]
+    .map(({source}) => source)
+    .join('|'),
+);
 
 /** The X of "[X] name" or "X_name", which may be the brand. */
 export function brandTagOf(name: string): string {
-  const match = TAG.exec(name);
-  return (match?.[1] ?? match?.[2] ?? '').trim();
+  return TAG.exec(name)?.slice(1).find(Boolean)?.trim() ?? '';
 }
 
 /** Drops the tag where it only repeats the brand. */

@@ -46,7 +46,7 @@ export function chooseTitle(page: Page, book: BrandBook, labelledBrand: string):
   const field = page.fields.find(({kind, value}) => kind === 'name' && hasLetters(value));
   if (field) {
     return {
-      name: textOf(field.value, wrappedFrom(field.line, lines, free)),
+      name: textOf(field.value, wrappedFrom(field.line, lines, details)),
       heading: '',
       unsure: false,
     };
@@ -60,7 +60,7 @@ export function chooseTitle(page: Page, book: BrandBook, labelledBrand: string):
   const candidates: Candidate[] = [];
   for (const line of free) {
     if (taken.has(line) || !hasLetters(line.text)) continue;
-    const block = wrappedFrom(line, lines, free);
+    const block = wrappedFrom(line, lines, details);
     block.forEach(part => taken.add(part));
     candidates.push({
       block,

@@ -1,7 +1,7 @@
 import {bottomOf, middleOf, rightOf, sitsUnder, typeSize, widthInSyllables} from '../page/geometry';
 import type {Line} from '../page/lines';
 import {hasHangul} from '../page/text';
-import {isSentence} from './wording';
+import {isPackaging, isSentence, soundsLikeProduct} from './wording';
 
 const MOST_LINES = 3;
 const NARROWEST_COLUMN = 7;
@@ -20,11 +20,13 @@ function wrapsOnto(upper: Line, lower: Line): boolean {
   if (widthInSyllables(upper.text) < NARROWEST_COLUMN && !isLeftOpen(upper.text)) return false;
   if (isSentence(lower.text) || (isSentence(upper.text) && !lower.text.startsWith('(')))
     return false;
+  if (isPackaging(lower) && !soundsLikeProduct(lower.text) && !/[()]/.test(lower.text))
+    return false;
   const [a, b] = [upper.frame, lower.frame];
   if (!a || !b) return readsOn(upper, lower);
   const hangsUnderValue =
     upper.label &&
-    b.left > a.left &&
+    b.left > a.left - 2 * a.height &&
     b.left < rightOf(a) &&
     middleOf(b) > bottomOf(a) &&
     b.top < bottomOf(a) + a.height;
@@ -35,11 +37,11 @@ function wrapsOnto(upper: Line, lower: Line): boolean {
   return ratio < leeway && ratio > 1 / leeway && a.width > 0.6 * b.width;
 }
 
-/** A line with those of the `free` lines that it wraps onto. */
-export function wrappedFrom(first: Line, lines: Line[], free: ReadonlySet<Line>): Line[] {
+/** A line with the lines that it wraps onto, none of them among the voucher's `details`. */
+export function wrappedFrom(first: Line, lines: Line[], details: Line[]): Line[] {
   const block = [first];
   for (const line of lines.slice(lines.indexOf(first) + 1)) {
-    if (free.has(line) && wrapsOnto(block[block.length - 1]!, line)) block.push(line);
+    if (!details.includes(line) && wrapsOnto(block[block.length - 1]!, line)) block.push(line);
     else if (!line.frame) break;
     if (block.length === MOST_LINES) break;
   }

@@ -44,8 +44,8 @@ const SPELLINGS = (Object.keys(KOREAN) as LabelKind[])
 const LONG_WORDS = SPELLINGS.map(({word}) => word).filter(word => word.length > 2);
 const LATER_LABEL = new RegExp(`[^가-힣](?:${LONG_WORDS.join('|')}) ?[:~\\d]`, 'g');
 // A bullet is often read as one stray character.
-const BULLET =
-  /^[^0-9a-z가-힣]*(?:(?:[0-9a-z][^0-9a-z가-힣]*|[가-힣] (?=[가-힣]{3,} ?:))(?=[가-힣]))?/i;
+const BULLET = /^[^0-9a-z가-힣]*(?:[0-9a-z]{1,2}[^0-9a-z가-힣]*(?=[가-힣]{3}))?/i;
+const BULLET_AS_SYLLABLE = /^[가-힣] ?(?=[가-힣]{3,4} ?[:\d])/;
 const PARTICLE = /^(은|는|이|가|을|를|의|에|에서|로부터|부터)( |$)/;
 
 /** The text after its first `count` characters that are not spaces. */
@@ -83,7 +83,10 @@ export const withoutSeparator = (text: string) => text.replace(/^[\s:;|\])>.,·]
 /** The label that a line starts with, forgiving a bullet, spaced letters and a misread syllable. */
 export function labelOf(text: string): Label | undefined {
   const bare = text.replace(BULLET, '');
-  const label = koreanLabel(bare) ?? englishLabel(bare);
+  const label =
+    koreanLabel(bare) ??
+    (BULLET_AS_SYLLABLE.test(bare) ? koreanLabel(bare.slice(1).trim()) : undefined) ??
+    englishLabel(bare);
   return label && {kind: label.kind, rest: keyOf(label.rest) ? withoutSeparator(label.rest) : ''};
 }
 

@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself, and Jest doesn't.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -13,9 +13,13 @@ const UNTRANSPILED = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: '<rootDir>/test/resolver.js',
   testMatch: ['**/__tests__/**/*.test.{ts,tsx,js}'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
+  // The package exports nothing for `require`.
+  moduleNameMapper: {
+    '^@bwip-js/react-native$': '<rootDir>/node_modules/@bwip-js/react-native/dist/bwip-js-rn.mjs',
+  },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],

@@ -1,1 +1,11 @@
+import '@shopify/flash-list/jestSetup';
+import {View} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// React Native's mock of View lacks this method.
+View.prototype.getBoundingClientRect = () => ({width: 390, height: 844});

@@ -1,0 +1,41 @@
+/** Rows and photos on one disk, which can fill up, or stop dead as when the app is killed. */
+export function fakeDisk() {
+  const disk = {rows: new Map(), photos: new Map(), full: false, writesLeft: Infinity};
+  const alive = () => (disk.writesLeft-- > 0 ? Promise.resolve() : new Promise(() => {}));
+
+  const storage = {
+    get: jest.fn(async key => disk.rows.get(key) ?? null),
+    keys: async () => [...disk.rows.keys()],
+    set: jest.fn(async (key, value) => {
+      await alive();
+      if (disk.full) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+      // A phone stores UTF-8, which turns half an emoji into U+FFFD.
+      disk.rows.set(key, Buffer.from(value).toString());
+    }),
+    async remove(keys) {
+      await alive();
+      keys.forEach(key => disk.rows.delete(key));
+    },
+  };
+
+  const photos = {
+    async measure({size}) {
+      if (!size) throw new Error('Not decodable');
+      return size;
+    },
+    async store(image, {to}, id) {
+      await alive();
+      if (disk.full) throw new Error('write failed: ENOSPC (No space left on device)');
+      disk.photos.set(`${id}.jpg`, {...image, size: to});
+      return `${id}.jpg`;
+    },
+    release: jest.fn(async () => {}),
+    uriOf: name => `file:///photos/${name}`,
+    list: async () => [...disk.photos.keys()],
+    async remove(name) {
+      await alive();
+      disk.photos.delete(name);
+    },
+  };
+  return {disk, storage, photos};
+}

@@ -3,6 +3,7 @@ import {XMLParser} from 'fast-xml-parser';
 import {strFromU8, unzipSync} from 'fflate';
 import {name as appName} from '../../../app.json';
 import {dependencies} from '../../../package.json';
+import {PALETTES} from '../../../src/shared/theme';
 import {inProject, readText} from '../projectFiles';
 
 const SOURCES = 'android/app/src';
@@ -98,8 +99,8 @@ it.each([
 });
 
 it.each([
-  ['values', '#FAF6EA'],
-  ['values-night', '#12100C'],
+  ['values', PALETTES.light.background],
+  ['values-night', PALETTES.dark.background],
 ])("launches on the theme's background in %s", (folder, background) => {
   expect(resource(`${folder}/colors`).resources.color).toContainEqual({
     name: 'background',

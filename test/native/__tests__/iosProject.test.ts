@@ -4,7 +4,12 @@ import {parse as parseProject} from '@bacons/xcode/json';
 import {parse as parsePlist} from 'plist';
 import {name as appName} from '../../../app.json';
 import {version} from '../../../package.json';
-import {FONT_FILES, inProject, readText} from '../projectFiles';
+import {FACES, PALETTES} from '../../../src/shared/theme';
+import {inProject, readText} from '../projectFiles';
+
+const FONT_FILES = Object.values(FACES)
+  .map(face => `${face}.ttf`)
+  .sort();
 
 const appFile = (name: string) => readText(`ios/Dasseo/${name}`);
 const info: any = parsePlist(appFile('Info.plist'));
@@ -104,5 +109,8 @@ it("launches on the theme's background, by day and by night", () => {
     appearances?.[0].value ?? 'light',
     hex(color.components),
   ]);
-  expect(Object.fromEntries(byScheme)).toEqual({light: '#FAF6EA', dark: '#12100C'});
+  expect(Object.fromEntries(byScheme)).toEqual({
+    light: PALETTES.light.background,
+    dark: PALETTES.dark.background,
+  });
 });

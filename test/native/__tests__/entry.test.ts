@@ -1,0 +1,58 @@
+import {name as appName} from '../../../app.json';
+import {recognizedText} from '../media';
+import {EVENT_TYPE} from '../notifications';
+import {bootPhone, PLATFORMS} from '../phone';
+
+/** Starts the app as a phone does: runs index.js, then mounts what it registered. */
+async function launch({ReactNative}) {
+  // The phone's module registry is fresh, so it has yet to be set up.
+  require('../../setup');
+  const register = jest.spyOn(ReactNative.AppRegistry, 'registerComponent');
+  const {createElement} = require('react');
+  const {act, fireEventAsync, renderAsync, waitFor} = require('@testing-library/react-native/pure');
+  require('../../../index');
+
+  const [, provideRoot]: any = register.mock.calls.find(([name]) => name === appName);
+  const screen = await renderAsync(createElement(provideRoot()));
+  const press = async (name: string) =>
+    fireEventAsync.press(await screen.findByRole('button', {name}));
+  return {screen, press, act, waitFor};
+}
+
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-03-05T12:00+09:00')}));
+afterEach(() => jest.useRealTimers());
+
+it.each(PLATFORMS)('registers a voucher from the gallery and reminds of it on %s', async os => {
+  const phone = bootPhone(os);
+  const {native, notifications, disk, settings} = phone;
+  native.TextRecognition.recognize.mockResolvedValue(
+    recognizedText(['상품명 소금빵 4개입 선물 상자', '교환처 달빛제과', '유효기간 2027.03.15']),
+  );
+  native.BarcodeScanning.scan.mockResolvedValue([{format: 1, value: '98510574607725'}]);
+
+  const {screen, press, act, waitFor} = await launch(phone);
+  await press('Add your first voucher');
+  await press('Choose from gallery');
+  await screen.findByDisplayValue('2027-03-15');
+  await press('Save');
+  await press('Allow');
+
+  await waitFor(() => expect(notifications.pending.size).toBe(5));
+  const pending = [...notifications.pending.values()];
+  expect(pending.map(({trigger}) => trigger.timestamp)).toEqual(
+    ['08T09:00', '12T09:00', '14T09:00', '15T09:00', '16T00:05'].map(time =>
+      Date.parse(`2027-03-${time}+09:00`),
+    ),
+  );
+  expect(JSON.stringify(pending)).toContain('소금빵 4개입 선물 상자');
+  expect(JSON.stringify(pending)).not.toContain('98510574607725');
+  expect(JSON.stringify(native.RNAsyncStorage.setValues.mock.calls)).toContain('98510574607725');
+  expect([...disk.files]).toEqual([
+    [expect.stringMatching(/\/photos\/.+\.jpg$/), {width: 720, height: 1600}],
+  ]);
+
+  await act(() => notifications.report(EVENT_TYPE.press, pending[0].notification));
+  await screen.findByText('9851 0574 6077 25');
+  await waitFor(() => expect(settings.brightness).toBe(1));
+  await screen.unmountAsync();
+});

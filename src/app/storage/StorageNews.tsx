@@ -12,7 +12,8 @@ export function StorageNews() {
   const {repairs, writeFailure} = useAppSelector(state => state.storage);
 
   useEffect(() => {
-    if (writeFailure) toast(common.notSaved(common.cause(writeFailure)));
+    if (writeFailure && writeFailure !== 'handled')
+      toast(common.notSaved(common.cause(writeFailure)));
   }, [common, toast, writeFailure]);
 
   if (!repairs) return null;

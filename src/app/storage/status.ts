@@ -9,7 +9,8 @@ interface Repairs {
 export interface StorageStatus {
   /** What loading had to mend, until the user has been told. */
   repairs: Repairs | null;
-  writeFailure: Failure | null;
+  /** The first of a run of failures. `handled` when the screen that was saving reports it. */
+  writeFailure: Failure | 'handled' | null;
 }
 
 const initialState: StorageStatus = {repairs: null, writeFailure: null};
@@ -24,7 +25,7 @@ const slice = createSlice({
     repairsAcknowledged(state) {
       state.repairs = null;
     },
-    writeFailed(state, {payload}: PayloadAction<Failure>) {
+    writeFailed(state, {payload}: PayloadAction<Failure | 'handled'>) {
       state.writeFailure ??= payload;
     },
     writeSucceeded(state) {

@@ -4,7 +4,7 @@ import {keepReminders} from '../../features/remind';
 import type {Device} from '../../shared/device';
 import {failureOf} from '../../shared/lib';
 import type {AppDispatch, Services} from '../../shared/store';
-import {STORED_PARTS} from '../storage/format';
+import {STORED_PARTS, type StoredPart} from '../storage/format';
 import {loadParts} from '../storage/load';
 import {dataRepaired, writeFailed, writeSucceeded} from '../storage/status';
 import {createWriter} from '../storage/writer';
@@ -36,6 +36,12 @@ export async function openStore(device: Device, abandonDamaged = false): Promise
     }
   }
 
+  const save = (part: StoredPart) =>
+    writer.write(part).catch(error => {
+      store.dispatch(writeFailed('handled'));
+      throw error;
+    });
+
   // redux-persist says when to write. It is kept from reading, where it takes any fault for "empty".
   const reducer = persistReducer(
     {
@@ -47,7 +53,7 @@ export async function openStore(device: Device, abandonDamaged = false): Promise
     },
     rootReducer,
   );
-  const services: Services = {device, vault: {save: writer.write, erase: writer.erase}};
+  const services: Services = {device, vault: {save, erase: writer.erase}};
   const store: OpenedStore['store'] = configureStore({
     reducer: reducer as unknown as typeof rootReducer,
     preloadedState: Object.fromEntries(parts.map(part => [part.name, part.data])),

@@ -1,0 +1,125 @@
+import {screen} from '@testing-library/react-native';
+import {
+  control,
+  happen,
+  launchWith,
+  listedRows,
+  restart,
+  swipe,
+  tap,
+  type,
+} from '../../../test/app';
+import {storedVouchers, voucher} from '../../../test/vouchers';
+
+const counts = () =>
+  screen
+    .getAllByRole('tab', {name: /\d$/})
+    .map(tab => Number(tab.props.accessibilityLabel.split(' ')[1]));
+const names = () => listedRows().map(row => row.split(',')[0]);
+
+async function openList(vouchers, options) {
+  const device = await launchWith(vouchers, options);
+  await tap('Vouchers', 'tab');
+  return device;
+}
+
+test('a voucher is good through its last day, and moves at midnight with the list open', async () => {
+  const device = await openList([voucher({expiryDate: '2027-01-07'})], {
+    now: '2027-01-07T23:59+09:00',
+  });
+  expect(listedRows()).toEqual(['Americano, Cafe B, Jan 7, D-Day']);
+  await happen(() => device.phone.setClock('2027-01-08T00:00+09:00'));
+  expect(counts()).toEqual([0, 0, 1]);
+  expect(screen.getByText('Nothing to use')).toBeOnTheScreen();
+});
+
+test('used rows say when and how, and expired rows how long ago', async () => {
+  await openList([
+    voucher({name: 'Spent', usedReason: 'used', usedAt: '2026-12-30T16:00:00.000Z'}),
+    voucher({name: 'Given', usedReason: 'gifted'}),
+    voucher({name: 'Old', expiryDate: '2027-01-02'}),
+  ]);
+  await tap('Used 2', 'tab');
+  expect(listedRows()).toEqual(['Spent, Cafe B, Used Dec 31, 2026', 'Given, Cafe B, Gifted Jan 5']);
+  await tap('Expired 1', 'tab');
+  expect(listedRows()).toEqual(['Old, Cafe B, Expired 5 days ago']);
+});
+
+test('marking used ticks, says where it went, and cancels the reminders', async () => {
+  const device = await openList([voucher()]);
+  await swipe(/Americano/);
+  expect(screen.getByText('Moved to Used')).toBeOnTheScreen();
+  expect(device.haptics.tick).toHaveBeenCalledTimes(1);
+  expect(counts()).toEqual([0, 1, 0]);
+  expect(device.reminders.pending).toEqual([]);
+});
+
+test('undo past the date says Expired, and the snackbar takes that back exactly', async () => {
+  const gifted = voucher({expiryDate: '2027-01-06', usedReason: 'gifted', giftMessage: 'Enjoy'});
+  const device = await openList([gifted]);
+  await tap('Used 1', 'tab');
+  await swipe(/Americano/);
+  expect(screen.getByText('Moved to Expired')).toBeOnTheScreen();
+  await tap('Undo');
+  expect(await storedVouchers(device)).toEqual([gifted]);
+});
+
+test('an expired voucher given a new date returns to Unused with fresh reminders', async () => {
+  const device = await openList([voucher({expiryDate: '2027-01-02'})]);
+  await tap('Expired 1', 'tab');
+  await tap(/Americano/);
+  expect(screen.getByText('The issuer may extend or refund it.')).toBeOnTheScreen();
+  await tap('Set new date');
+  await tap('January 31, 2027');
+  expect(screen.getByText('Moved to Unused')).toBeOnTheScreen();
+  expect(screen.getByText('D-7 · D-3 · D-1 · D-Day at 09:00')).toBeOnTheScreen();
+  expect(device.reminders.pending).toHaveLength(5);
+});
+
+test('brand order is 가나다, blind to case, no brand last, ties by expiry, and is remembered', async () => {
+  const device = await openList(
+    [
+      ['', '08'],
+      ['나무', '09'],
+      ['CAFE B', '12'],
+      ['cafe b', '11'],
+      ['CAFE B', '10'],
+      ['bakery A', '13'],
+      ['가게', '14'],
+    ].map(([brand, day]) => voucher({name: day, brand, expiryDate: `2027-01-${day}`})),
+  );
+  await tap('By expiry');
+  await restart(device);
+  await tap('Vouchers', 'tab');
+  expect(names()).toEqual(['14', '09', '13', '10', '11', '12', '08']);
+});
+
+test.each(['아이스라떼', '라떼'.normalize('NFD'), 'gs 25', 'ＧＳ２５', '4321-87', '4321 87'])(
+  'searching "%s" finds the one voucher',
+  async query => {
+    await openList([
+      voucher(),
+      voucher({name: '아이스 라떼', brand: 'GS25', barcodeValue: '0043218765'}),
+    ]);
+    await type('Search', query);
+    expect(names()).toEqual(['아이스 라떼']);
+  },
+);
+
+test('tab counts follow the search, and a match in another tab is one tap away', async () => {
+  await openList([voucher(), voucher({name: 'Latte', usedReason: 'used'})]);
+  await type('Search', 'latte');
+  expect(screen.getByText('No results')).toBeOnTheScreen();
+  expect(counts()).toEqual([0, 1, 0]);
+  await tap('Show 1 in Used');
+  expect(names()).toEqual(['Latte']);
+});
+
+test('Home is calm until a voucher comes within 7 days, and notices on return', async () => {
+  const device = await launchWith([voucher({expiryDate: '2027-01-15'})]);
+  expect(screen.getByText('Nothing expires in the next 7 days.')).toBeOnTheScreen();
+  device.phone.now += 86_400_000;
+  await happen(device.phone.comeBack);
+  expect(control(/Americano.*D-7/)).toBeOnTheScreen();
+  expect(screen.queryByText('Later')).toBeNull();
+});

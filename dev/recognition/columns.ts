@@ -22,6 +22,22 @@ export function trimmed(ink: Float32Array, {left, right}: Span): Span {
   return {left, right};
 }
 
+/** What Tesseract read at about `left`. An empty text stands for anything that it may have skipped. */
+interface Guess {
+  text: string;
+  left: number;
+}
+
+const COST_OF_SKIP = 4;
+
+/** How unlikely it is for the text to be so many text heights wide. */
+function misfit(text: string, width: number): number {
+  if (!text) return width ? COST_OF_SKIP : 0;
+  if (text === ':') return ((width - 0.12) / 0.15) ** 2;
+  if (text >= '가' && text <= '힣') return ((width - 0.84) / 0.14) ** 2;
+  return Number(!width);
+}
+
 interface Path {
   cost: number;
   cuts: number[];
@@ -31,17 +47,13 @@ interface Path {
  * Tesseract places a character up to a syllable too far right. This finds the true spans: cuts near
  * its guesses that cross the least ink and leave each syllable about square.
  */
-export function spansOf(
-  parts: {left: number; isSyllable: boolean}[],
-  ink: Float32Array,
-  textHeight: number,
-): Span[] {
-  const misfit = (isSyllable: boolean, span: Span) => {
+export function spansOf(parts: Guess[], ink: Float32Array, textHeight: number): Span[] {
+  const widthOf = (span: Span) => {
     const {left, right} = trimmed(ink, span);
-    return isSyllable ? (((right - left) / textHeight - 0.84) / 0.13) ** 2 : Number(left === right);
+    return (right - left) / textHeight;
   };
   let paths: Path[] = [{cost: 0, cuts: [0]}];
-  parts.forEach(({isSyllable}, at) => {
+  parts.forEach(({text}, at) => {
     const guess = parts[at + 1]?.left;
     const from = guess === undefined ? ink.length : Math.round(guess - 0.9 * textHeight);
     const to = guess === undefined ? ink.length : Math.round(guess + 0.5 * textHeight);
@@ -52,7 +64,7 @@ export function spansOf(
       let best: Path = {cost: Infinity, cuts: []};
       for (const {cost, cuts} of paths) {
         const left = cuts[at]!;
-        const total = cost + costHere + misfit(isSyllable, {left, right: Math.max(left, cut)});
+        const total = cost + costHere + misfit(text, widthOf({left, right: Math.max(left, cut)}));
         if (total < best.cost) best = {cost: total, cuts};
       }
       longer.push({cost: best.cost, cuts: [...best.cuts, Math.max(best.cuts[at]!, cut)]});

@@ -1,7 +1,7 @@
 import type {Frame} from '../../src/shared/device';
 import {heightOf, marksIn, widthOf} from './marks';
-import {grayOf, negativeOf, render, viewOf, type View} from './pixels';
-import {paperAround, stripsOf} from './strips';
+import {chromaOf, grayOf, negativeOf, render, viewOf, type View} from './pixels';
+import {stripsOf} from './strips';
 import {tiltOf} from './tilt';
 
 /** Where a line of print lies. Light print is described as it is in the negative. */
@@ -13,15 +13,20 @@ export interface FoundLine {
   depth: number;
 }
 
-const LEAST_PLAINNESS = 0.75;
 const MOST_LINES = 60;
 
+function isScrapOf(scrap: Frame, {left, top, width, height}: Frame): boolean {
+  const [x, y] = [scrap.left + scrap.width / 2 - left, scrap.top + scrap.height / 2 - top];
+  return scrap.width < width && x > 0 && x < width && y > 0 && y < height;
+}
+
 function layersOf(view: View) {
-  const gray = grayOf(render(view));
+  const image = render(view);
+  const [gray, chroma] = [grayOf(image), chromaOf(image)];
   return [gray, negativeOf(gray)].map(layer => ({
     gray: layer,
     isLight: layer !== gray,
-    marks: marksIn(layer),
+    marks: marksIn(layer, chroma),
   }));
 }
 
@@ -41,21 +46,19 @@ export function levelView(photo: ImageBitmap, quarterTurns = 0) {
 export function findLines(photo: ImageBitmap, quarterTurns: number): FoundLine[] {
   const {view, layers} = levelView(photo, quarterTurns);
   const length = ({frame}: FoundLine) => frame.width / Math.sqrt(frame.height);
-  return layers
-    .flatMap(({gray, isLight, marks}) =>
-      stripsOf(marks).flatMap(strip => {
-        const {paper, plainness} = paperAround(strip, gray);
-        const frame = {
-          left: strip.left,
-          top: strip.top,
-          width: widthOf(strip),
-          height: heightOf(strip),
-        };
-        return plainness < LEAST_PLAINNESS
-          ? []
-          : [{view, frame, isLight, paper, depth: strip.depth}];
-      }),
-    )
+  const lines = layers.flatMap(({gray, isLight, marks}) =>
+    stripsOf(marks, gray).map(strip => {
+      const frame = {
+        left: strip.left,
+        top: strip.top,
+        width: widthOf(strip),
+        height: heightOf(strip),
+      };
+      return {view, frame, isLight, paper: strip.paper, depth: strip.depth};
+    }),
+  );
+  return lines
+    .filter(line => !lines.some(other => isScrapOf(line.frame, other.frame)))
     .sort((a, b) => length(b) - length(a))
     .slice(0, MOST_LINES);
 }

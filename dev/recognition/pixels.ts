@@ -53,13 +53,21 @@ export function render(
   return context.getImageData(0, 0, width, height);
 }
 
-export function grayOf({data: rgba, width, height}: ImageData): Gray {
-  const data = new Uint8ClampedArray(width * height);
-  for (let at = 0; at < data.length; at++) {
-    data[at] = (77 * rgba[4 * at]! + 150 * rgba[4 * at + 1]! + 29 * rgba[4 * at + 2]!) >> 8;
-  }
-  return {data, width, height};
-}
+const channelBy =
+  (toneOf: (red: number, green: number, blue: number) => number) =>
+  ({data: rgba, width, height}: ImageData): Gray => {
+    const data = new Uint8ClampedArray(width * height);
+    for (let at = 0; at < data.length; at++) {
+      data[at] = toneOf(rgba[4 * at]!, rgba[4 * at + 1]!, rgba[4 * at + 2]!);
+    }
+    return {data, width, height};
+  };
+
+export const grayOf = channelBy((red, green, blue) => (77 * red + 150 * green + 29 * blue) >> 8);
+
+export const chromaOf = channelBy(
+  (red, green, blue) => Math.max(red, green, blue) - Math.min(red, green, blue),
+);
 
 export function negativeOf(gray: Gray): Gray {
   const data = new Uint8ClampedArray(gray.data.length);

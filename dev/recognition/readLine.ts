@@ -1,9 +1,10 @@
 import type {FoundLine} from './findLines';
 import type {Look} from './lineImage';
 import {mended} from './mend';
-import {confidenceOf, readScripts, type Piece} from './readScripts';
+import {confidenceOf, type Piece} from './pieces';
+import {readScripts} from './readScripts';
 
-export interface ReadLine {
+interface Verdict {
   /** The likeliest text, then a rival where the looks were split over a number. */
   texts: string[];
   confidence: number;
@@ -58,7 +59,7 @@ function ballotFor(piece: Piece, readings: Piece[][]) {
   );
 }
 
-function verdictOn(readings: Piece[][]): ReadLine {
+function verdictOn(readings: Piece[][]): Verdict {
   const backing = (piece: Piece) =>
     (ballotFor(piece, readings)[0]!.score * (piece.right - piece.left)) /
     (piece.secondOpinion ? 2 : 1);
@@ -91,12 +92,19 @@ function isSettled(readings: Piece[][]): boolean {
   );
 }
 
-/** Looks at a line in up to `mostLooks` ways until the readings agree, and puts them to the vote. */
-export async function readLine(line: FoundLine, mostLooks = LOOKS.length): Promise<ReadLine> {
+/**
+ * Looks at a line in up to `mostLooks` ways until the readings agree, and puts them to the vote.
+ * A later call goes on from the looks already taken.
+ */
+export function lineReader(line: FoundLine) {
   const readings: Piece[][] = [];
-  for (const look of LOOKS.slice(0, mostLooks)) {
-    readings.push(await readScripts(line, look));
-    if (isSettled(readings)) break;
-  }
-  return verdictOn(readings);
+  return async (mostLooks = LOOKS.length) => {
+    for (const look of LOOKS.slice(readings.length, mostLooks)) {
+      if (readings.length && isSettled(readings)) break;
+      readings.push(await readScripts(line, look));
+    }
+    return {...verdictOn(readings), frame: line.frame};
+  };
 }
+
+export type LineReader = ReturnType<typeof lineReader>;

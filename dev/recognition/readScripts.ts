@@ -1,16 +1,20 @@
-import {inkByColumn, spansOf, trimmed, type Span} from './columns';
+import {inkByColumn, trimmed, type Span} from './columns';
 import type {FoundLine} from './findLines';
 import {lineImage, onPaper, type Look} from './lineImage';
+import {
+  confidenceOf,
+  isKoreanPrint,
+  isSyllable,
+  piecesOf,
+  runsOf,
+  spelled,
+  type Piece,
+} from './pieces';
 import type {Gray} from './pixels';
 import {readGlyphs, type Glyph} from './tesseract';
 
-/** One Hangul syllable, or a run of other characters. */
-export interface Piece extends Span, Glyph {
-  /** The other model's reading of a long number. */
-  secondOpinion?: Piece;
-}
-
 const SURE = 96;
+const LEGIBLE_LATIN = 94;
 const CLEAR_LATIN = 96.5;
 const TOUCHING_COLUMNS = 6;
 // What BH, C], L+ and the like look like to the Korean model.
@@ -18,44 +22,7 @@ const LATIN_IN_DISGUISE = /[매배태때이미디나내]/;
 // Unlike "of" and "Lt", which are what 아 and 나 look like to the English one.
 const TRUE_LATIN = /[A-Z][A-Z+\])\d]|[[(\d][A-Z]|[A-Za-z][a-z]{2}|\d ?(?:m|k?g)/;
 
-const isSyllable = ({text}: Glyph) => /^[가-힣]$/.test(text);
-const isKoreanPrint = (glyph: Glyph) => isSyllable(glyph) || glyph.text === ':';
-
 const isLongNumber = ({text}: Glyph) => /^\W*(?:\d\W*){6,}$/.test(text);
-
-export function confidenceOf(parts: Glyph[]): number {
-  const length = parts.reduce((sum, {text}) => sum + text.length, 0);
-  return (
-    parts.reduce((sum, {text, confidence}) => sum + text.length * confidence, 0) / (length || 1)
-  );
-}
-
-const spelled = (glyphs: Glyph[]) => ({
-  text: glyphs.map(({text, startsWord}, at) => (at && startsWord ? ` ${text}` : text)).join(''),
-  confidence: confidenceOf(glyphs),
-});
-
-/** Splits a list between every two neighbours that don't go together. */
-function runsOf<T>(items: T[], together: (previous: T, item: T, at: number) => boolean): T[][] {
-  const runs: T[][] = [];
-  items.forEach((item, at) => {
-    if (at && together(items[at - 1]!, item, at)) runs.at(-1)!.push(item);
-    else runs.push([item]);
-  });
-  return runs;
-}
-
-async function asKorean(image: Gray, ink: Float32Array, syllableWidth: number): Promise<Piece[]> {
-  const glyphs = await readGlyphs(image, 'kor');
-  const endsLabel = (at: number) =>
-    glyphs[at]!.text === ':' && (!at || isSyllable(glyphs[at - 1]!));
-  const runs = runsOf(glyphs, (a, b, at) => !isSyllable(a) && !isSyllable(b) && !endsLabel(at - 1));
-  const guesses = runs.map(([first]) => ({left: first!.left, isSyllable: isSyllable(first!)}));
-  const spans = spansOf(guesses, ink, syllableWidth);
-  return runs
-    .map((run, at) => ({...run[0]!, ...spelled(run), ...spans[at]!}))
-    .filter(({left, right}) => left < right);
-}
 
 async function asLatin(image: Gray, {left, right}: Span, startsWord = false): Promise<Piece> {
   const glyphs = await readGlyphs(onPaper(image, {left: left - 1, right: right + 1}), 'eng');
@@ -63,7 +30,7 @@ async function asLatin(image: Gray, {left, right}: Span, startsWord = false): Pr
 }
 
 function betterOf(korean: Piece, latin: Piece): Piece {
-  const isNonsense = /[^ -~×※]/.test(korean.text);
+  const isNonsense = /[^ -~×※…]/.test(korean.text);
   const allowance = /[a-z]/i.test(latin.text) ? 1.5 : 0;
   const latinWins = latin.text && (isNonsense || latin.confidence + allowance > korean.confidence);
   const [winner, loser] = latinWins ? [latin, korean] : [korean, latin];
@@ -78,7 +45,10 @@ async function withLatin(image: Gray, pieces: Piece[]): Promise<Piece[]> {
     {left: first.left, right: pieces.at(-1)!.right},
     first.startsWord,
   );
-  if (pieces.length === 1 && !isSyllable(first)) return [betterOf(first, latin)];
+  if (!pieces.some(isKoreanPrint)) {
+    const korean = {...latin, ...spelled(pieces)};
+    return korean.text || latin.confidence > LEGIBLE_LATIN ? [betterOf(korean, latin)] : [];
+  }
   const isClearer = latin.confidence > Math.max(CLEAR_LATIN, confidenceOf(pieces));
   if (isClearer && TRUE_LATIN.test(latin.text) && !/[|}]/.test(latin.text)) return [latin];
   return rereadWhere(image, pieces, piece => !isKoreanPrint(piece));
@@ -111,7 +81,7 @@ export async function readScripts(line: FoundLine, look: Look): Promise<Piece[]>
   const whole = trimmed(ink, {left: 0, right: image.width});
   if (whole.left === whole.right) return [];
   const unit = look.textHeight * look.stretch;
-  const korean = await asKorean(image, ink, unit);
+  const korean = piecesOf(await readGlyphs(image, 'kor'), ink, unit);
   const sure = korean.filter(piece => !mayBeLatin(piece, korean)).length;
   let pieces = await rereadWhere(image, korean, piece => mayBeLatin(piece, korean));
   if (!korean.length || (sure && sure * unit < (whole.right - whole.left) / 3)) {

@@ -1,12 +1,17 @@
-import {absorb, heightOf, widthOf, type Mark} from './marks';
+import type {Mark} from './ink';
+import {absorb, heightOf, widthOf} from './marks';
 import type {Gray} from './pixels';
 
 /** Marks in a row that may be one line of text. */
-export interface Strip extends Mark {
+interface Strip extends Mark {
   marks: Mark[];
 }
 
 const LOWEST_LINE = 13;
+const TALLEST_NAME = 64;
+const TALLEST_LINE = 130;
+const WIDEST_GAP = 60;
+const LEAST_PLAINNESS = 0.7;
 
 const overlapY = (a: Mark, b: Mark) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 const overlapX = (a: Mark, b: Mark) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
@@ -15,45 +20,58 @@ const byHeight = (a: Strip, b: Strip) =>
 const shareOf = ({marks}: Strip, test: (mark: Mark) => boolean) =>
   marks.filter(test).length / marks.length;
 
+/** Tells a logo or a picture from the words beside it, which it would otherwise tie together. */
+function areStrangers(low: Strip, tall: Strip, gap: number): boolean {
+  const tints = [low, tall].map(({chroma, area}) => chroma / area);
+  if (Math.min(...tints) < 20 && Math.max(...tints) > 55) return true;
+  if (heightOf(tall) > 1.7 * heightOf(low)) {
+    return low.marks.length > 3 || (heightOf(tall) > TALLEST_NAME && gap > 14);
+  }
+  const areWords = widthOf(low) > 1.2 * heightOf(tall) && widthOf(tall) > 1.2 * heightOf(tall);
+  const drop = Math.abs(low.top + low.bottom - tall.top - tall.bottom) / 2;
+  const isOtherInk = Math.abs(low.depth - tall.depth) > 0.3 * Math.max(low.depth, tall.depth);
+  return (areWords && drop > 0.22 * heightOf(tall)) || (isOtherInk && gap > 0.5 * heightOf(tall));
+}
+
 const sideBySide = (reach: number) => (a: Strip, b: Strip) => {
   const [low, tall] = byHeight(a, b);
-  if (overlapY(a, b) < 0.55 * heightOf(low)) return false;
   const gap = -overlapX(a, b);
-  const isMuchTaller = heightOf(tall) > 1.7 * heightOf(low);
-  // A logo beside two lines would otherwise tie them together.
-  if (isMuchTaller && gap > 0 && heightOf(tall) > 64 && (low.marks.length > 3 || gap > 14))
-    return false;
-  const isOtherInk = Math.abs(a.depth - b.depth) > 0.3 * Math.max(a.depth, b.depth);
-  return gap <= (isOtherInk && !isMuchTaller ? Math.min(reach, 0.45) : reach) * heightOf(tall);
+  if (overlapY(a, b) < 0.55 * heightOf(low) || gap > reach * heightOf(tall)) return false;
+  return gap < Math.min(8, 0.2 * heightOf(tall)) || !areStrangers(low, tall, gap);
 };
 
 /** Syllables such as 스 and 국 are flat parts one over another, with nothing upright to tie them. */
 function stacked(a: Strip, b: Strip): boolean {
   const [low, tall] = byHeight(a, b);
-  const isFlat = (mark: Mark) => widthOf(mark) > 1.2 * heightOf(mark);
   const together = Math.max(a.bottom, b.bottom) - Math.min(a.top, b.top);
+  const isFlat = (mark: Mark) => widthOf(mark) > Math.max(1.2 * heightOf(mark), 0.5 * together);
+  const areWholeLines =
+    widthOf(low) > 1.5 * together && heightOf(low) > Math.max(20, 0.7 * heightOf(tall));
   return (
     overlapX(a, b) > 0.6 * Math.min(widthOf(a), widthOf(b)) &&
-    -overlapY(a, b) < (heightOf(low) < 0.5 * heightOf(tall) ? 0.3 : 0.2) * heightOf(tall) &&
-    shareOf(low, mark => isFlat(mark) && widthOf(mark) > 0.5 * together) > 0.5
+    -overlapY(a, b) <
+      Math.min(9, (heightOf(low) < 0.5 * heightOf(tall) ? 0.3 : 0.2) * heightOf(tall)) &&
+    shareOf(low, isFlat) > 0.5 &&
+    !areWholeLines
   );
 }
 
 function merged(strips: Strip[], belong: (a: Strip, b: Strip) => boolean): Strip[] {
   const sorted = [...strips].sort((a, b) => a.top - b.top);
-  const left = new Set(sorted);
+  const kept = new Set(sorted);
   sorted.forEach((strip, from) => {
-    if (!left.has(strip)) return;
+    if (!kept.has(strip)) return;
     for (let at = from + 1; at < sorted.length; at++) {
       const other = sorted[at]!;
       if (other.top > strip.bottom + LOWEST_LINE) break;
-      if (overlapX(strip, other) < -100 || !left.has(other) || !belong(strip, other)) continue;
+      if (-overlapX(strip, other) > WIDEST_GAP || !kept.has(other) || !belong(strip, other))
+        continue;
       absorb(strip, other);
       strip.marks = strip.marks.concat(other.marks);
-      left.delete(other);
+      kept.delete(other);
     }
   });
-  return left.size < strips.length ? merged([...left], belong) : sorted;
+  return kept.size < strips.length ? merged([...kept], belong) : sorted;
 }
 
 function isBarcode(strip: Strip): boolean {
@@ -61,30 +79,30 @@ function isBarcode(strip: Strip): boolean {
   return strip.marks.length > 8 && shareOf(strip, isBar) > 0.7;
 }
 
-/** Gathers marks into lines, nearest first, so that words form before anything far can claim them. */
-export function stripsOf(marks: Mark[]): Strip[] {
-  const single = marks.map(mark => ({...mark, marks: [mark]}));
-  return [sideBySide(0.15), sideBySide(0.45), stacked, sideBySide(0.9), stacked]
-    .reduce(merged, single)
-    .filter(strip => heightOf(strip) >= LOWEST_LINE && heightOf(strip) < 130)
-    .filter(strip => widthOf(strip) > 0.45 * heightOf(strip) && !isBarcode(strip));
+/** Print has plain paper above and below it. Specks of a picture, and gaps in light letters, don't. */
+function surroundsOf(strip: Strip, {data, width, height}: Gray) {
+  const margin = Math.max(3, Math.round(0.12 * heightOf(strip)));
+  const border: number[] = [];
+  let inside = 0;
+  for (let x = strip.left; x < strip.right; x++) {
+    border.push(data[Math.max(0, strip.top - margin) * width + x]!);
+    border.push(data[Math.min(height - 1, strip.bottom + margin) * width + x]!);
+    inside += data[(strip.top + (x % heightOf(strip))) * width + x]! / widthOf(strip);
+  }
+  const paper = border.sort((a, b) => a - b)[border.length >> 1]!;
+  const even = border.filter(tone => Math.abs(tone - paper) < 0.17 * strip.depth);
+  return {paper, isPlain: inside < paper && even.length > LEAST_PLAINNESS * border.length};
 }
 
-/**
- * The tone of the paper around a strip, and how much of its border has that tone. Print has a plain
- * border; specks of a picture, and the gaps between light letters, don't.
- */
-export function paperAround(strip: Strip, {data, width, height}: Gray) {
-  const margin = Math.max(3, Math.round(0.12 * heightOf(strip)));
-  const tones: number[] = [];
-  const inside: number[] = [];
-  for (let x = strip.left; x < strip.right; x++) {
-    tones.push(data[Math.max(0, strip.top - margin) * width + x]!);
-    tones.push(data[Math.min(height - 1, strip.bottom + margin) * width + x]!);
-    inside.push(data[(strip.top + (x % heightOf(strip))) * width + x]!);
-  }
-  const paper = tones.sort((a, b) => a - b)[tones.length >> 1]!;
-  const isLighterInside = inside.reduce((sum, tone) => sum + tone - paper, 0) > 0;
-  const even = tones.filter(tone => Math.abs(tone - paper) < 0.15 * strip.depth).length;
-  return {paper, plainness: isLighterInside ? 0 : even / tones.length};
+/** Gathers marks into lines, nearest first, so that words form before anything far can claim them. */
+export function stripsOf(marks: Mark[], gray: Gray): (Mark & {paper: number})[] {
+  const single = marks.map(mark => ({...mark, marks: [mark]}));
+  const words = [sideBySide(0.15), sideBySide(0.3), sideBySide(0.45), stacked]
+    .reduce(merged, single)
+    .filter(strip => heightOf(strip) < TALLEST_LINE && surroundsOf(strip, gray).isPlain);
+  return [sideBySide(1), stacked]
+    .reduce(merged, words)
+    .filter(strip => heightOf(strip) >= LOWEST_LINE && widthOf(strip) > 0.45 * heightOf(strip))
+    .map(strip => ({...strip, ...surroundsOf(strip, gray)}))
+    .filter(strip => strip.isPlain && !isBarcode(strip));
 }

@@ -53,7 +53,7 @@ function glyphsOf(line: Line): Glyph[] {
   return line.words
     .flatMap(word => word.symbols)
     .map(({text, confidence, bbox}, at) => ({
-      text,
+      text: text.replace('：', ':'),
       confidence: Math.max(confidence, LOWEST_CONFIDENCE),
       left: bbox.x0,
       startsWord: /^\s/.test(spaced[at] ?? ''),

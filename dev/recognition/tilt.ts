@@ -1,4 +1,5 @@
-import {heightOf, type Mark} from './marks';
+import type {Mark} from './ink';
+import {heightOf} from './marks';
 
 const DEGREE = Math.PI / 180;
 const MOST_DEGREES = 45;

@@ -6,6 +6,7 @@ import {chooseBrand, labelledBrand} from './brand/chooseBrand';
 import {chooseExpiry} from './expiry/chooseExpiry';
 import {withoutBrandTag} from './name/brandTag';
 import {chooseTitle} from './name/chooseTitle';
+import {respelled} from './name/respell';
 import {pageOf} from './page/page';
 
 const FIELDS = ['name', 'brand', 'expiryDate', 'barcodeValue'] as const;
@@ -44,7 +45,10 @@ export function readVoucher(
   const labelled = labelledBrand(page);
   const title = chooseTitle(page, book, labelled);
   const brand = chooseBrand(page, book, labelled, title);
-  const name = {value: withoutBrandTag(title.name, brand.value, book), unsure: title.unsure};
+  const name = {
+    value: respelled(withoutBrandTag(title.name, brand.value, book)),
+    unsure: title.unsure,
+  };
   const expiryDate = chooseExpiry(page, today);
   const barcodeValue = chooseBarcode(barcodes, page);
   const found = {name, brand, expiryDate, barcodeValue};

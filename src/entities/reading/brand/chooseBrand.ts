@@ -2,12 +2,12 @@ import {brandTagOf} from '../name/brandTag';
 import type {Title} from '../name/chooseTitle';
 import {isCampaign} from '../name/wording';
 import type {Finding, Page} from '../page/page';
-import {cheapest, hasLetters, keyOf} from '../page/text';
+import {cheapest, hasLetters, keyOf, misreadCost} from '../page/text';
 import type {BrandBook, BrandMatch} from './brandBook';
 
 const REMARK = /(.)[[(].*$|\d{2,4}-\d{3,4}(-\d{4})?/g;
 const WHERE =
-  /^전국 ?|(?:^| )(?:전국|전 ?지?점|모든|오프라인|온라인|편의점)(?= |$).*| ?(?:전 ?)?(?:매장|가맹점).*$/g;
+  /^전국 ?|(?:^| )(?:전국|전 ?지?점|모든|오프라인|온라인|편의점)(?= |$).*| ?(?:전 ?)?(?:매[장잠]|가맹점).*$/g;
 const STRAY_MARKS = /^[^0-9a-z가-힣]+|[^0-9a-z가-힣]+$/gi;
 
 /** "전국 GS25 매장" and "CU[금액권]" without their extras. */
@@ -19,6 +19,13 @@ export function labelledBrand({fields}: Page): string {
   const values = fields.filter(({kind}) => kind === 'brand').map(({value}) => bare(value));
   return values.find(Boolean) ?? '';
 }
+
+/** The colon before a value is easily read as a 1. */
+const firstWord = (text: string) => text.replace(/^[1lI] ?/, '').split(' ')[0]!;
+
+const mayBeGarbled = (text: string, brand: string) =>
+  /^\w{0,2}$/.test(keyOf(text)) ||
+  misreadCost(keyOf(text), keyOf(brand)) <= 1.5 * keyOf(brand).length;
 
 function printedAnywhere({lines}: Page, book: BrandBook): BrandMatch | undefined {
   const worded = lines.filter(({text}) => hasLetters(text));
@@ -35,15 +42,18 @@ export function chooseBrand(page: Page, book: BrandBook, labelled: string, title
   const isRepeated = (text: string) => printed.filter(one => keyOf(one) === keyOf(text)).length > 1;
 
   for (const text of printed) {
-    const known = book.named(text) ?? book.within(text);
-    // Two equal readings far from a known brand are another shop, not the same slip twice.
-    if (known && !(known.cost > 2 && isRepeated(text))) {
-      return {value: known.name, unsure: known.cost > 1};
+    const whole = book.named(text);
+    // Two equal readings far from any known brand are another shop, not the same slip twice.
+    if (isRepeated(text) && hasLetters(text) && (!whole || whole.cost > 2)) {
+      return {value: text, unsure: false};
     }
-    if (isRepeated(text) && hasLetters(text)) return {value: text, unsure: false};
+    const known = whole ?? book.within(text) ?? book.named(firstWord(text));
+    if (known) return {value: known.name, unsure: known.cost > 1};
   }
-  const inName = book.within(title.name);
-  if (hasLetters(labelled)) return {value: labelled, unsure: printed.length > 1};
-  const value = inName?.name ?? printed.find(hasLetters) ?? printedAnywhere(page, book)?.name;
-  return {value: value ?? '', unsure: true};
+  const elsewhere = book.within(title.name) ?? printedAnywhere(page, book);
+  const unknown = printed.find(hasLetters) ?? '';
+  if (elsewhere && mayBeGarbled(unknown, elsewhere.name))
+    return {value: elsewhere.name, unsure: true};
+  if (unknown === labelled) return {value: labelled, unsure: printed.length > 1};
+  return {value: book.within(title.name)?.name ?? unknown, unsure: true};
 }

@@ -1,8 +1,8 @@
-import {shareColumn, shareRow, bottomOf} from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {anyOf, digitsOf} from '../page/text';
 import {findDates, type FoundDate} from './findDates';
+import {withItsRest} from './withItsRest';
 
 /** Why a date may be the expiry: its label, a mark such as ~ or 까지, or only that it is a date. */
 export type Evidence = 'label' | 'until' | 'none';
@@ -19,24 +19,11 @@ const OTHER_SUBJECT = new RegExp(
   'i',
 );
 const EXPIRY_WORD = /유효|만료|기한|사용 ?기간|expir|valid/i;
-const UNTIL_BEFORE = /(?:[~∼〜–—-]|until|thru|through)\s*$/i;
+const UNTIL_BEFORE = /(?:[~-]|until|thru|through)\s*$/i;
 const UNTIL_AFTER = /까지|까치|까자/;
-const STARTS_RANGE = /^[일. ]*(?:\(.\))? ?(?:\d\d:\d\d)? ?(?:[~∼〜]|부터|[–—-] ?(?:$|\d))/;
+const STARTS_RANGE = /^[일. ]*(?:\(.\))? ?(?:\d\d:\d\d)? ?(?:~|부터|- ?(?:$|\d))/;
 const CHAT_STAMP = /요일|오전|오후|\d:\d\d|(?:mon|tues|wednes|thurs|fri|satur|sun)day/i;
 const TIME_OR_REMARK = /\d\d?(?::\d\d)+|\d+ ?[시분초]|[(※*/].*/g;
-
-/** The line that a wrapped range ends on. */
-function restOfRange(line: Line, lines: Line[]): Line | undefined {
-  const {frame} = line;
-  if (!frame) return lines[lines.indexOf(line) + 1];
-  return lines.find(({frame: other = frame}) =>
-    shareRow(frame, other)
-      ? other.left > frame.left
-      : other.top > frame.top &&
-        other.top < bottomOf(frame) + 2 * frame.height &&
-        shareColumn(frame, other),
-  );
-}
 
 /** Words before a date say what it is; words after it do so only when it has no label of its own. */
 function isAboutSomethingElse(before: string, after: string, labelled: boolean): boolean {
@@ -80,22 +67,16 @@ function mentionIn(text: string, dates: FoundDate[], at: number, labelled: boole
 export function mentionsOn(page: Page, today: string): Mention[] {
   const read = new Set<Line>();
   return page.lines.flatMap(line => {
-    if (read.has(line)) return [];
     const field = page.fieldOn(line);
-    let text = field?.value ?? line.text;
-    if (!/\d/.test(text)) return [];
-    const rest = restOfRange(line, page.lines);
-    if (rest && !page.fieldOn(rest) && (/([~-]|부터)$/.test(text) || /^~/.test(rest.text))) {
-      const isRange =
-        findDates(text, today).length === 1 &&
-        !/기한/.test(line.text.replace(/(사용|유효|교환)기한/, ''));
-      if (isRange) {
-        text += ` ${rest.text}`;
-        read.add(rest);
-      }
-    }
-    if (field && field.kind !== 'expiry' && field.kind !== 'other' && !EXPIRY_WORD.test(text))
-      return [];
+    const opening = field?.value ?? line.text;
+    const mayHoldExpiry =
+      !field ||
+      field.kind === 'expiry' ||
+      EXPIRY_WORD.test(opening) ||
+      (field.kind !== 'otherDate' && /~|까지/.test(opening));
+    if (read.has(line) || !mayHoldExpiry || !/\d\d/.test(opening)) return [];
+    const {text, rest} = withItsRest(opening, line, page, today);
+    if (rest) read.add(rest);
     const dates = findDates(text, today);
     return dates.flatMap((_, at) => mentionIn(text, dates, at, field?.kind === 'expiry'));
   });

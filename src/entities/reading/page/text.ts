@@ -6,7 +6,13 @@ const VOWELS = 21;
 /** The cost of one wholly wrong, lost or added character: a syllable has three parts. */
 export const WHOLE_CHARACTER = 3;
 
-export const tidy = (text: string) => text.normalize('NFKC').replace(/\s+/g, ' ').trim();
+export const tidy = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[∼〜]/g, '~')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** Only the letters and digits, in lower case: what two spellings are compared by. */
 export const keyOf = (text: string) =>

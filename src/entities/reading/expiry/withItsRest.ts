@@ -1,0 +1,36 @@
+import {bottomOf, rightOf, shareColumn, shareRow} from '../page/geometry';
+import type {Line} from '../page/lines';
+import type {Page} from '../page/page';
+import {findDates} from './findDates';
+
+/** What is read next: the piece to the right, or else the line below. */
+function nextOf(line: Line, lines: Line[]): Line | undefined {
+  const {frame} = line;
+  if (!frame) return lines[lines.indexOf(line) + 1];
+  return lines.find(({frame: other = frame}) =>
+    shareRow(frame, other)
+      ? other.left > rightOf(frame) - frame.height
+      : other.top > frame.top &&
+        other.top < bottomOf(frame) + 1.5 * frame.height &&
+        shareColumn(frame, other),
+  );
+}
+
+/** Joins on the next line where a date or a range is broken across the two. */
+export function withItsRest(
+  text: string,
+  line: Line,
+  page: Page,
+  today: string,
+): {text: string; rest?: Line} {
+  const rest = nextOf(line, page.lines);
+  if (!rest || page.fieldOn(rest) || !/^[-~.\d]/.test(rest.text)) return {text};
+  const wholeDates = (part: string) =>
+    findDates(part, today).filter(({day, guessed}) => day && !guessed).length;
+  const own = wholeDates(text);
+  const isBrokenRange = own === 1 && (/([~-]|부터)$/.test(text) || rest.text.startsWith('~'));
+  const joined = text + rest.text;
+  return isBrokenRange || wholeDates(joined) > own + wholeDates(rest.text)
+    ? {text: joined, rest}
+    : {text};
+}

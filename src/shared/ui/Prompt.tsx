@@ -3,7 +3,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {raised, themedStyles} from '../theme';
+import {LIFT, raised, themedStyles} from '../theme';
 import {ActionButton, ButtonRow, type ActionButtonProps} from './ActionButton';
 import {Backdrop} from './Backdrop';
 import {Copy} from './Copy';
@@ -17,12 +17,14 @@ interface Props {
   /** For Back, and for a tap outside unless the prompt `insists`. */
   onDismiss(): void;
   insists?: boolean;
+  /** Gives up the gutters on a narrow screen. */
+  wide?: boolean;
   /** Drawn in a portal: it reaches the store and theme, but no screen's own context. */
   children?: ReactNode;
 }
 
 /** A dialog, shown for as long as it is mounted. */
-export function Prompt({title, lines = [], actions, onDismiss, insists, children}: Props) {
+export function Prompt({title, lines = [], actions, onDismiss, insists, wide, children}: Props) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const scale = useSharedValue(0.94);
@@ -34,7 +36,7 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, children
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[layout.fill, layout.centered, layout.gutters]}>
+        style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
         <Backdrop onPress={insists ? undefined : onDismiss} />
         <Animated.View
           role="dialog"
@@ -67,6 +69,7 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, children
 }
 
 const useStyles = themedStyles(palette => ({
+  wide: {paddingHorizontal: LIFT},
   card: {
     ...raised(palette.foreground),
     flexShrink: 1,

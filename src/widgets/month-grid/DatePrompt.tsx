@@ -24,7 +24,11 @@ export function DatePrompt({title, chosen, onChoose, onClose}: Props) {
   }
 
   return (
-    <Prompt title={title} onDismiss={onClose} actions={[{label: common.cancel, onPress: onClose}]}>
+    <Prompt
+      wide
+      title={title}
+      onDismiss={onClose}
+      actions={[{label: common.cancel, onPress: onClose}]}>
       <View style={styles.sixWeeks}>
         <MonthGrid month={month} onMonthChange={setMonth} chosen={chosen} onChoose={choose} />
       </View>
@@ -33,4 +37,4 @@ export function DatePrompt({title, chosen, onChoose, onClose}: Props) {
 }
 
 // A steady height keeps the arrows under the thumb from month to month.
-const styles = StyleSheet.create({sixWeeks: {minHeight: 364, marginHorizontal: -12}});
+const styles = StyleSheet.create({sixWeeks: {minHeight: 364, marginHorizontal: -16}});

@@ -6,6 +6,9 @@ import {recognition} from './recognition/vitePlugin.mts';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
+// Tests and scripts name a folder of their own, so that they can run beside an open preview.
+const FOLDER = process.env.PREVIEW_FOLDER ?? 'preview';
+
 const SCRIPTS = ['.mjs', '.js', '.ts', '.tsx', '.jsx'];
 // The libraries ship their own web builds under these names; src/ has none.
 const extensions = [...SCRIPTS.map(suffix => `.web${suffix}`), ...SCRIPTS, '.json'];
@@ -42,7 +45,7 @@ export default defineConfig(({mode}) => {
   };
   return {
     root: here('.'),
-    cacheDir: here('../node_modules/.vite/preview'),
+    cacheDir: here(`../node_modules/.vite/${FOLDER}`),
     define,
     plugins: [
       react({babel: {plugins: [WORKLETS]}}),
@@ -64,10 +67,10 @@ export default defineConfig(({mode}) => {
       },
     },
     build: {
-      outDir: here('../build/preview'),
+      outDir: here(`../build/${FOLDER}`),
       emptyOutDir: true,
       chunkSizeWarningLimit: 3000,
-      rolldownOptions: {moduleTypes},
+      rolldownOptions: {moduleTypes, checks: {bundlerTimings: false}},
     },
     server: {host: '127.0.0.1'},
     preview: {host: '127.0.0.1'},

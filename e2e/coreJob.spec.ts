@@ -1,0 +1,73 @@
+import {expect, test, voucher} from './app';
+import {DEV_PORT} from './ports';
+
+test.describe('on the dev server', () => {
+  test.use({baseURL: `http://127.0.0.1:${DEV_PORT}`});
+
+  test('photo in, voucher saved, reminder out, barcode at the till', async ({app, page}) => {
+    await app.open();
+    await app.tap('Add your first voucher');
+    await app.choosePhotos(['table-pink-0-saved.jpg']);
+    await app.tap('Save');
+    await app.tap('Allow');
+    await expect(app.pending).toHaveCount(5);
+
+    await page.reload();
+    await expect(app.rows()).toHaveText([/BHC.*Jul 10/]);
+    await app.panel.getByText('To next reminder').click();
+    await app.panel.getByRole('button', {name: /Expires in 7 days/}).click();
+    expect(await app.scan()).toBe('Code128 32210324947927');
+    await expect(app.screen.getByAltText('Voucher photo')).not.toHaveJSProperty('naturalWidth', 0);
+  });
+});
+
+test('rotated, transparent and very long photos are read, past a file that is no image', async ({
+  app,
+}) => {
+  await app.open([]);
+  await app.tap('Add voucher');
+  await app.choosePhotos([
+    'not-an-image.jpg',
+    'square-1-camera-exif.jpg',
+    'transparent.png',
+    'framed-1-scroll.jpg',
+  ]);
+  await expect(app.text('It is not an image')).toBeVisible();
+  for (const expiry of ['2027-02-12', '2027-03-15', '2027-10-09']) {
+    await app.tap('Skip');
+    await expect(app.field('Expiry date')).toHaveValue(expiry);
+    await expect(app.control('CODE128', 'radio')).toBeChecked();
+  }
+});
+
+const CODES = [
+  ['CODE128', '001234567890123456', 'Code128'],
+  ['CODE128', 'AB12-CD34 EF56', 'Code128'],
+  ['EAN13', '8801234567893', 'EAN13'],
+  ['QR', '쿠폰 https://example.com/?a=1&b=^065', 'QRCode'],
+  ['PDF417', '9000123456789012', 'PDF417'],
+  ['PDF417', 'Ab1-'.repeat(16), 'PDF417'],
+];
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const width of [320, 390]) {
+    test(`every format scans from a ${colorScheme} screen ${width} px wide`, async ({
+      app,
+      page,
+    }) => {
+      await page.setViewportSize({width, height: 640});
+      await page.emulateMedia({colorScheme});
+      await app.open(
+        CODES.map(([barcodeFormat, barcodeValue], at) =>
+          voucher({name: `Code ${at}`, barcodeFormat, barcodeValue, photo: null}),
+        ),
+      );
+      await app.tap('Vouchers', 'tab');
+      for (const [at, [, value, scannedAs]] of CODES.entries()) {
+        await app.tap(new RegExp(`^Code ${at}`));
+        expect(await app.scan()).toBe(`${scannedAs} ${value}`);
+        await app.tap('Back');
+      }
+    });
+  }
+}

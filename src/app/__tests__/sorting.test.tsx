@@ -54,6 +54,13 @@ test('marking used ticks, says where it went, and cancels the reminders', async 
   expect(device.reminders.pending).toEqual([]);
 });
 
+test("one voucher's snackbar does not follow onto another's barcode", async () => {
+  await openList([voucher(), voucher({name: 'Latte'})]);
+  await swipe(/Americano/);
+  await tap(/Latte/);
+  expect(screen.queryByText('Moved to Used')).toBeNull();
+});
+
 test('undo past the date says Expired, and the snackbar takes that back exactly', async () => {
   const gifted = voucher({expiryDate: '2027-01-06', usedReason: 'gifted', giftMessage: 'Enjoy'});
   const device = await openList([gifted]);

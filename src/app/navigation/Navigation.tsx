@@ -1,5 +1,5 @@
 import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import type {StackRoutes} from '../../shared/routes';
 import {navigationThemeOf, usePalette} from '../../shared/theme';
 import {ToastHost} from '../../shared/ui';
@@ -16,10 +16,20 @@ export function Navigation() {
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   const routes = useNavigationContainerRef<StackRoutes>();
   const [shown, setShown] = useState<string>();
-  const noteShown = () => setShown(routes.getCurrentRoute()?.name);
+  const toast = useRef<{dismiss(): void}>(null);
+  const depth = useRef(0);
+
+  function noteShown() {
+    const index = routes.getRootState()?.index ?? 0;
+    // On a newly opened screen, a snackbar could cover the barcode or seem to be about it.
+    if (index > depth.current) toast.current?.dismiss();
+    depth.current = index;
+    setShown(routes.getCurrentRoute()?.name);
+  }
 
   return (
     <ToastHost
+      ref={toast}
       clearance={shown === 'Home' || shown === 'Vouchers' ? ABOVE_ADD_BUTTON : ABOVE_FOOTER}>
       <NavigationContainer
         ref={routes}

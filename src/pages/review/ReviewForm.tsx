@@ -2,7 +2,7 @@ import type {ComponentProps, RefObject} from 'react';
 import type {VoucherDetails} from '../../entities/voucher';
 import type {QueuedPhoto} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
-import {Page, Scroller, type Action} from '../../shared/ui';
+import {Notice, Page, Scroller, type Action} from '../../shared/ui';
 import {DatePrompt} from '../../widgets/month-grid';
 import {LeaveGuard, SaveBar, useVoucherForm, VoucherFields} from '../../widgets/voucher-form';
 import {ReviewPhoto} from './ReviewPhoto';
@@ -12,6 +12,7 @@ interface Props {
   /** Absent for manual entry. */
   queued?: QueuedPhoto;
   alternative?: Action;
+  notice?: string;
   justArrived: boolean;
   otherLosses: string[];
   finished: RefObject<boolean>;
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function ReviewForm(props: Props) {
-  const {heading, queued, alternative, justArrived, otherLosses, finished, onSave} = props;
+  const {heading, queued, alternative, notice, justArrived, otherLosses, finished, onSave} = props;
   const strings = useStrings();
   const form = useVoucherForm({base: queued?.reading, onSave});
   const stillReading = queued !== undefined && !queued.reading;
@@ -34,6 +35,7 @@ export function ReviewForm(props: Props) {
         <SaveBar form={form} alternative={alternative} disabled={mustWait} busy={justArrived} />
       }>
       <Scroller>
+        {notice !== undefined && <Notice text={notice} />}
         {queued && <ReviewPhoto photo={queued.photo} reading={stillReading} />}
         <VoucherFields form={form} reading={queued?.reading} DatePicker={DatePrompt} />
       </Scroller>

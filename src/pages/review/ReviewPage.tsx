@@ -8,7 +8,7 @@ import {LeaveGuard} from '../../widgets/voucher-form';
 import {ReviewForm} from './ReviewForm';
 
 export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
-  const {common, review} = useStrings();
+  const {add, common, review} = useStrings();
   const toast = useToast();
   const finished = useRef(false);
 
@@ -21,6 +21,7 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
   });
   const justArrived = useJustChanged(at);
 
+  const {leftOut} = route.params;
   const total = route.params.images.length;
   const heading = {
     title: total === 0 ? review.manualTitle : review.title,
@@ -58,6 +59,7 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
       key={at}
       heading={heading}
       {...(total > 0 && {queued: current, alternative})}
+      notice={leftOut ? add.tooMany(total, leftOut) : undefined}
       justArrived={justArrived}
       otherLosses={losses}
       finished={finished}

@@ -35,7 +35,7 @@ export function VouchersPage() {
     onPress: () => setTab(status),
   }));
   const empty = query.trim() ? (
-    <Placard glyph="search" title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
+    <Placard title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
   ) : (
     <Placard glyph={EMPTY_GLYPHS[tab]} {...list.empty[tab]} />
   );
@@ -71,7 +71,7 @@ export function VouchersPage() {
         />
       </View>
       <VoucherList vouchers={found[tab]} view={`${tab} ${sortOrder} ${query}`} empty={empty} />
-      <AddButton />
+      {query === '' && <AddButton />}
     </Page>
   );
 }

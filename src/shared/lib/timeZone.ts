@@ -18,8 +18,9 @@ const offsetsIn = weakMapMemoize((timeZone: string) => {
   });
   const measure = (instant: number) => {
     const numbers = format.format(instant).match(/\d+/g) ?? [];
-    const [month = 0, date, year = 0, hour, minute] = numbers.map(Number);
-    return Date.UTC(year, month - 1, date, hour, minute) - (instant - (instant % MINUTE_MS));
+    const [month = 0, date, year = 0, hour = 0, minute] = numbers.map(Number);
+    // Some engines write the hour after midnight as 24.
+    return Date.UTC(year, month - 1, date, hour % 24, minute) - (instant - (instant % MINUTE_MS));
   };
   // Intl is slow on phones, so only a week with a clock change is measured more than once.
   const atStartOf = weakMapMemoize((week: number) => measure(week * WEEK_MS));

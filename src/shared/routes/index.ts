@@ -12,7 +12,7 @@ export type StackRoutes = {
   Tabs: {adding: boolean} | undefined;
   Camera: undefined;
   /** No images means manual entry. `liveBarcodes` are what the viewfinder saw. */
-  Review: {images: PickedImage[]; liveBarcodes?: ScannedBarcode[]};
+  Review: {images: PickedImage[]; leftOut?: number; liveBarcodes?: ScannedBarcode[]};
   Voucher: {id: string};
   Edit: {id: string};
   Gift: {id: string};

@@ -6,7 +6,8 @@ import {layout} from './layout';
 import {Scroller} from './Page';
 
 interface Props {
-  glyph: GlyphName;
+  /** Left out where the keyboard leaves no room for it. */
+  glyph?: GlyphName;
   title: string;
   hint?: string;
   /** The first is the main one. */
@@ -18,7 +19,7 @@ export function Placard({glyph, title, hint, actions = []}: Props) {
   return (
     <Scroller contentContainerStyle={layout.centered}>
       <View style={styles.placard}>
-        <Glyph name={glyph} size={126} />
+        {glyph && <Glyph name={glyph} size={126} />}
         <Copy kind="title" role="heading" aria-level={2} centered style={styles.title}>
           {title}
         </Copy>
@@ -38,7 +39,14 @@ export function Placard({glyph, title, hint, actions = []}: Props) {
 }
 
 const styles = StyleSheet.create({
-  placard: {alignItems: 'center', gap: 12, width: '100%', maxWidth: 296, paddingBottom: 40},
+  placard: {
+    alignItems: 'center',
+    gap: 12,
+    width: '100%',
+    maxWidth: 296,
+    paddingTop: 12,
+    paddingBottom: 48,
+  },
   title: {marginTop: 8},
   hint: {marginBottom: 12},
 });

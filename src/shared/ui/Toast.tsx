@@ -1,4 +1,12 @@
-import {createContext, use, useCallback, useState, type ReactNode} from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -15,10 +23,18 @@ const ToastContext = createContext<ShowToast>(() => {});
 
 export const useToast = (): ShowToast => use(ToastContext);
 
-/** `clearance` is the height of whatever the screen keeps at its foot. */
-export function ToastHost({clearance, children}: {clearance: number; children: ReactNode}) {
+interface Props {
+  ref: Ref<{dismiss(): void}>;
+  /** The height of whatever the screen keeps at its foot. */
+  clearance: number;
+  children: ReactNode;
+}
+
+export function ToastHost({ref, clearance, children}: Props) {
   const [toast, setToast] = useState<{turn: number; message: string; action?: Action}>();
   const reduceMotion = useReducedMotion();
+
+  useImperativeHandle(ref, () => ({dismiss: () => setToast(undefined)}), []);
 
   const show = useCallback<ShowToast>((message, action) => {
     setToast(last => ({turn: (last?.turn ?? 0) + 1, message, action}));

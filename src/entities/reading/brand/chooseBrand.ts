@@ -8,7 +8,7 @@ import type {BrandBook, BrandMatch} from './brandBook';
 const REMARK = /(.)[[(].*$|\d{2,4}-\d{3,4}(-\d{4})?/g;
 const WHERE =
   /^전국 ?|(?:^| )(?:전국|전 ?지?점|모든|오프라인|온라인|편의점)(?= |$).*| ?(?:전 ?)?(?:매[장잠]|가맹점).*$/g;
-const STRAY_MARKS = /^[^0-9a-z가-힣]+|[^0-9a-z가-힣]+$/gi;
+const STRAY_MARKS = /^[1li] (?=[가-힣])|^[^0-9a-z가-힣]+|[^0-9a-z가-힣]+$/gi;
 
 /** "전국 GS25 매장" and "CU[금액권]" without their extras. */
 const bare = (text: string) =>
@@ -48,7 +48,10 @@ export function chooseBrand(page: Page, book: BrandBook, labelled: string, title
       return {value: text, unsure: false};
     }
     const known = whole ?? book.within(text) ?? book.named(firstWord(text));
-    if (known) return {value: known.name, unsure: known.cost > 1};
+    if (!known) continue;
+    const overrulesLabel =
+      text !== labelled && hasLetters(labelled) && !mayBeGarbled(labelled, known.name);
+    return {value: known.name, unsure: known.cost > 1 || overrulesLabel};
   }
   const elsewhere = book.within(title.name) ?? printedAnywhere(page, book);
   const unknown = printed.find(hasLetters) ?? '';

@@ -49,6 +49,8 @@ const SPELLINGS = [
     yearFirst(year, monthNumber(name), date),
   ),
   spelling(`(\\d\\d?)${DOT}(\\d\\d?)${DOT}(20\\d\\d)`, yearLast),
+  // A colon or a rule before the date, read as a digit.
+  spelling(`\\d(20\\d\\d)${DOT}(\\d\\d)${DOT}(\\d\\d)`, yearFirst),
   spelling('(20\\d\\d)[.,]?([01]\\d)[.,]?([0-3]\\d)', yearFirst),
   spelling(`(\\d\\d)(?:${DOT}| ?년 ?)(\\d\\d?)(?:${DOT}| ?월 ?)(\\d\\d?)`, yearFirst),
   spelling('(\\d\\d?) ?월 ?(\\d\\d?)(?= ?일)', yearless),

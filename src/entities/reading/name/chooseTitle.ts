@@ -16,12 +16,16 @@ export interface Title {
 }
 
 const FULL_DATE = /\d\d ?[년./-] ?\d\d? ?[월./-] ?\d|\d ?월 ?\d\d? ?일/;
+const SPECKS = /^[.,'‘’|_ ]+|[,|_ ]+$/g;
 const LONGEST_HEADING = 20;
 const SURE_SCORE = 6;
 const SURE_LEAD = 1.5;
 
 const textOf = (first: string, block: Line[]) =>
-  block.slice(1).reduce((name, {text}) => joinWrapped(name, text), first);
+  block
+    .slice(1)
+    .reduce((name, {text}) => joinWrapped(name, text), first)
+    .replace(SPECKS, '');
 
 function headingOver(line: Line, lines: Line[], free: ReadonlySet<Line>): Line | undefined {
   const {frame} = line;
@@ -53,9 +57,20 @@ export function chooseTitle(page: Page, book: BrandBook, labelledBrand: string):
   }
 
   const brandKey = keyOf(labelledBrand);
-  const brandLines = [...free].filter(
+  const likeBrands = [...free].filter(
     ({key, text}) => readAlike(key, brandKey) || book.named(text),
   );
+  // A dish can be named like a shop, but then it stands under the shop's own name.
+  const brandLines = likeBrands.filter(line => {
+    const over = headingOver(line, lines, free);
+    return (
+      !over ||
+      !likeBrands.includes(over) ||
+      !hasHangul(line.key) ||
+      !hasHangul(over.key) ||
+      readAlike(over.key, line.key)
+    );
+  });
   const taken = new Set(brandLines);
   const candidates: Candidate[] = [];
   for (const line of free) {

@@ -1,8 +1,8 @@
 import {anyOf} from '../page/text';
 
 const ISSUER = new RegExp(
-  anyOf(`kakao(?!friends) 카카오톡 선물하기 선물함 쿠폰함 gift[il]?show 기프티쇼 gift[il]con syrup [il]number 아이넘버
-    smartcon 스마트콘 coop 쿠프 sendbee 센드비 giftiel 기프티엘 기프팅 오피스콘 윈큐브 도넛북 11번가 g마켓 web발신
+  anyOf(`kakao(?!friends) 카카오톡 선물하기 선물함 쿠폰함 gift[il]?show 기프티쇼 gift[il]con ^syrup [il]number 아이넘버
+    smartcon 스마트콘 ^coop 쿠프 sendbee 센드비 giftiel 기프티엘 기프팅 오피스콘 윈큐브 도넛북 11번가 g마켓 web발신
     국외발신 마음의선물 마음을전[하합] 쿠폰서비스`),
 );
 const CHROME = new RegExp(
@@ -13,7 +13,7 @@ const CHROME = new RegExp(
 const STATUS_BAR =
   /^\W*(?:(?:skt|kt|lg ?u\+?|오전|오후) ?)?\d\d?:\d\d|^\W*(?:(?:lte|[345]g)\W*)?\d{1,3} ?%\W*$|^(?:skt|kt|lte|5g)$|^d ?- ?\d+$|https?:|www\./i;
 const SENTENCE =
-  /^※|(?:니다|[세해어아에예네내워줘게나까]요|축하해|고마워|사랑해|힘내|[파화]이팅)[^가-힣]*$|님[이의께] |^(?:from|to)[. :]|[a-z]{3}[.!]$|^(?:thank you|happy birthday|for you)/i;
+  /^※|(?:니다|[세해어아에예네내워줘게나까]요|축하해|고마워|사랑해|힘내|[파화]이팅)[^가-힣]*$|님[이의께] |^(?:from|to)[. :]|(?: [a-z]+){3}[.!]$|^(?:thank you|happy birthday|for you)/i;
 const PRODUCT_WORDS =
   anyOf(`교환권 상품권 금액권 이용권 관람권 할인권 식사권 입장권 기프트카드 세트 콤보 패키지 아메리카노
   라떼 커피 에이드 스무디 프라푸치노 밀크티 주스 우유 음료 케이크 아이스크림 도넛 빙수 샌드위치 치킨 피자 버거 콜라 사이다`);
@@ -30,7 +30,9 @@ const CAMPAIGN = new RegExp(
 
 /** An issuer's mark or slogan, an app's button or title, or the phone's status bar. */
 export const isPackaging = ({text, key}: {text: string; key: string}) =>
-  ISSUER.test(key) || CHROME.test(key) || STATUS_BAR.test(text);
+  (ISSUER.test(key) && !PRODUCT.test(text) && !/^\[.+\] ?\S/.test(text)) ||
+  CHROME.test(key) ||
+  STATUS_BAR.test(text);
 
 /** A greeting or a notice. */
 export const isSentence = (text: string) => SENTENCE.test(text);

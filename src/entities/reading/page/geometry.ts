@@ -35,7 +35,7 @@ export function widthInSyllables(text: string): number {
 
 /** A frame's height depends on which letters it holds, so their width has the greater say. */
 export const typeSize = (text: string, frame: Frame) =>
-  (0.7 * frame.width) / widthInSyllables(text) + 0.3 * frame.height;
+  (0.8 * frame.width) / widthInSyllables(text) + 0.2 * frame.height;
 
 /** The frame as it would be had the photo been level. Rows drop by `slope` for each pixel right. */
 export function levelled(frame: Frame, slope: number): Frame {

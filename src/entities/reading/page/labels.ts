@@ -45,7 +45,7 @@ const LONG_WORDS = SPELLINGS.map(({word}) => word).filter(word => word.length > 
 const LATER_LABEL = new RegExp(`[^가-힣](?:${LONG_WORDS.join('|')}) ?[:~\\d]`, 'g');
 // A bullet is often read as one stray character.
 const BULLET = /^[^0-9a-z가-힣]*(?:[0-9a-z]{1,2}[^0-9a-z가-힣]*(?=[가-힣]{3}))?/i;
-const BULLET_AS_SYLLABLE = /^[가-힣] ?(?=[가-힣]{3,4} ?[:\d])/;
+const BULLET_AS_SYLLABLE = /^[가-힣] ?(?=[가-힣]{3,4}([ :~\d]|$))/;
 const PARTICLE = /^(은|는|이|가|을|를|의|에|에서|로부터|부터)( |$)/;
 
 /** The text after its first `count` characters that are not spaces. */
@@ -57,7 +57,10 @@ function after(text: string, count: number): string {
 
 /** A label that stands apart may be more misread than one that runs into other words. */
 function allowedCost(word: string, rest: string): number {
-  if (/^ ?([:;\]~\d]|$)/.test(rest)) return word.length === 2 ? 0 : Math.min(word.length - 1, 3);
+  if (/^ ?([:;|\]~\d]|$)/.test(rest)) {
+    if (word.length !== 3) return word.length === 2 ? 0 : 3;
+    return word.endsWith('처') || /^ ?:/.test(rest) ? 2 : 1;
+  }
   if (word.length === 2 || PARTICLE.test(rest)) return -1;
   return /^[가-힣]/.test(rest) ? 0 : Math.min(word.length - 2, 2);
 }
@@ -78,7 +81,7 @@ function englishLabel(text: string): Label | undefined {
   return found && {kind: found[0], rest: text.replace(found[1], '')};
 }
 
-export const withoutSeparator = (text: string) => text.replace(/^[\s:;|\])>.,·]+/, '');
+export const withoutSeparator = (text: string) => text.replace(/^[\s:;|\])>.,·\u1175]+/, '');
 
 /** The label that a line starts with, forgiving a bullet, spaced letters and a misread syllable. */
 export function labelOf(text: string): Label | undefined {

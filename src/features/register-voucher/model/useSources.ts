@@ -3,7 +3,7 @@ import {useDevice, type PickedImage} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {failureOf} from '../../../shared/lib';
 import {useRoutes} from '../../../shared/routes';
-import {useOnePress, useToast} from '../../../shared/ui';
+import {useOnePress} from '../../../shared/ui';
 
 export const MAX_PHOTOS_AT_ONCE = 30;
 
@@ -12,12 +12,13 @@ export function useSources(onLeave: () => void) {
   const {camera, gallery} = useDevice();
   const {add, common} = useStrings();
   const routes = useRoutes();
-  const toast = useToast();
   const [obstacle, setObstacle] = useState<{text: string; denied?: boolean}>();
 
-  function review(images: PickedImage[]) {
+  function review(picked: PickedImage[]) {
     onLeave();
-    routes.navigate('Review', {images});
+    // Older Android pickers ignore the limit.
+    const images = picked.slice(0, MAX_PHOTOS_AT_ONCE);
+    routes.navigate('Review', {images, leftOut: picked.length - images.length});
   }
 
   const [takePhoto] = useOnePress(async () => {
@@ -32,10 +33,7 @@ export function useSources(onLeave: () => void) {
     try {
       const picked = await gallery.pick(MAX_PHOTOS_AT_ONCE);
       if (picked === 'denied') return setObstacle({text: add.denied.gallery, denied: true});
-      // Older Android pickers ignore the limit.
-      const surplus = picked.length - MAX_PHOTOS_AT_ONCE;
-      if (surplus > 0) toast(add.tooMany(MAX_PHOTOS_AT_ONCE, surplus));
-      if (picked.length > 0) review(picked.slice(0, MAX_PHOTOS_AT_ONCE));
+      if (picked.length > 0) review(picked);
     } catch (error) {
       setObstacle({text: add.galleryFailed(common.cause(failureOf(error)))});
     }

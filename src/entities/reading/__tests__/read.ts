@@ -1,0 +1,34 @@
+import {readVoucher} from '..';
+
+export const TODAY = '2027-01-07';
+
+/** A line set at `size` pixels, about as wide as print would be. */
+export function at(left, top, size, text) {
+  const ems = [...text].reduce(
+    (sum, one) => sum + (/[가-힣]/.test(one) ? 1 : one === ' ' ? 0.3 : 0.6),
+    0,
+  );
+  return {text, frame: {left, top, width: ems * size, height: size}};
+}
+
+export const read = (lines, {barcodes = [], savedBrands = []} = {}) =>
+  readVoucher(
+    {lines: lines.map(line => (typeof line === 'string' ? {text: line} : line)), barcodes},
+    {today: TODAY, savedBrands},
+  );
+
+/** The commonest layout: picture, brand, name beside a logo, number, then a table. */
+export const tableCard = ({heading, name, shop = heading}) => [
+  at(200, 300, 70, '진하고 고소한 우유'),
+  at(80, 740, 30, heading),
+  at(640, 770, 24, 'FRESH'),
+  ...name.map((text, row) => at(80, 790 + 50 * row, 38, text)),
+  at(240, 1100, 36, '4410 8827 3051'),
+  at(100, 1200, 27, '교환처'),
+  at(100, 1285, 27, '유효기간'),
+  at(100, 1370, 27, '주문번호'),
+  at(500, 1200, 27, shop),
+  at(500, 1285, 27, '2027.03.15'),
+  at(500, 1370, 27, '2027061512'),
+  at(220, 1470, 38, 'kakaotalk 선물하기'),
+];

@@ -3,7 +3,8 @@ import {AppState, BackHandler, Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {getLocales, getTimeZone} from 'react-native-localize';
 import {version} from '../../package.json';
-import {everyMinute, type Clipboard, type Clock, type Haptics, type System} from '../shared/device';
+import type {Clipboard, Clock, Haptics, System} from '../shared/device';
+import {everyMinute} from './everyMinute';
 
 export const clock: Clock = {
   now: () => Date.now(),

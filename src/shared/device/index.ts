@@ -1,5 +1,4 @@
 export * from './device';
-export * from './everyMinute';
 export type * from './giftHandOff';
 export type * from './keyValueStorage';
 export type * from './photos';

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from './system';
+import type {Unsubscribe} from '../shared/device';
 
 const MINUTE = 60_000;
 

@@ -1,6 +1,5 @@
 import {icons} from '@iconify-json/streamline-pixel/icons.json';
-import {groupDigits, type Voucher} from '../../src/entities/voucher';
-import {drawBarcode} from '../../src/entities/voucher/ui/drawBarcode';
+import {groupDigits, loadBarcodeDrawing, type Voucher} from '../../src/entities/voucher';
 import {PHOTO_SIZE, type PRODUCTS} from './vouchers';
 
 async function imageOf(svg: string) {
@@ -28,6 +27,7 @@ export async function drawPhoto(voucher: Voucher, {picture, hue}: (typeof PRODUC
   };
   await document.fonts.load('1px NanumGothicCoding-Bold');
 
+  const {drawBarcode} = await loadBarcodeDrawing();
   const {body} = icons[`food-drink-${picture}` as keyof typeof icons];
   const food = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32" color="hsl(${hue} 60% 26%)">${body}</svg>`;
   const bars = drawBarcode(voucher.barcodeValue, 'CODE128').xml.replace(

@@ -114,7 +114,7 @@ test.each(ZONES.flatMap(zone => [8, 60, 1000].map(count => [count, zone])))(
           const id = vouchers.items[which % vouchers.items.length]?.id;
           const expiryDate = addDays(environment.today, days);
           const {name, brand, barcodeValue, barcodeFormat, memo} = voucher();
-          await {
+          const doing = {
             add: () =>
               app.dispatch(
                 addVoucher({name, brand, barcodeValue, barcodeFormat, memo, expiryDate}, null),
@@ -130,7 +130,7 @@ test.each(ZONES.flatMap(zone => [8, 60, 1000].map(count => [count, zone])))(
             jump: () => device.phone.setClock(device.phone.now + minutes * 60_000),
             restart: async () => (app.stop(), (app = await startHeadless(device))),
           }[kind]();
-          await settle();
+          await (kind === 'restart' ? doing : settle());
           expect(new Set(device.reminders.pending)).toEqual(
             new Set(planFor(app.getState(), device.phone.now)),
           );

@@ -2,7 +2,7 @@ import {configureStore, type Store} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import {keepReminders} from '../../features/remind';
 import type {Device} from '../../shared/device';
-import {failureOf} from '../../shared/lib';
+import {afterPaint, failureOf} from '../../shared/lib';
 import type {AppDispatch, Services} from '../../shared/store';
 import {STORED_PARTS, type StoredPart} from '../storage/format';
 import {loadParts} from '../storage/load';
@@ -36,6 +36,13 @@ export async function openStore(device: Device, abandonDamaged = false): Promise
     }
   }
 
+  /** The small parts go at once. Vouchers take longer to encode, and let the screen go first. */
+  async function saveChanges() {
+    const small = STORED_PARTS.filter(part => part !== 'vouchers');
+    await Promise.allSettled([...small.map(writer.write), afterPaint()]);
+    await saveAll();
+  }
+
   const save = (part: StoredPart) =>
     writer.write(part).catch(error => {
       store.dispatch(writeFailed('handled'));
@@ -49,7 +56,7 @@ export async function openStore(device: Device, abandonDamaged = false): Promise
       whitelist: STORED_PARTS,
       timeout: 0,
       serialize: false,
-      storage: {getItem: async () => null, setItem: saveAll, removeItem: writer.erase},
+      storage: {getItem: async () => null, setItem: saveChanges, removeItem: writer.erase},
     },
     rootReducer,
   );

@@ -66,6 +66,7 @@ export function CalendarPage() {
   return (
     <Page title={tabs.Calendar} tools={<Chip label={calendar.today} onPress={showToday} />}>
       <RowList
+        view={day}
         data={entries}
         renderItem={renderEntry}
         getItemType={typeOfEntry}

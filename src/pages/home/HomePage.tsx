@@ -36,6 +36,7 @@ function Overview() {
         </Copy>
       )}
       {later.length > 0 && <SectionTitle inset>{home.later}</SectionTitle>}
+      {/* Keyed by place: a swipe row costs more to mount than to refill. */}
       {later.map((voucher, place) => (
         <VoucherRow key={place} voucher={voucher} />
       ))}

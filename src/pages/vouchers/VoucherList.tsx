@@ -9,7 +9,7 @@ const renderRow = ({item}: {item: Voucher}) => <VoucherRow voucher={item} />;
 
 interface Props {
   vouchers: Voucher[];
-  /** Names what is listed. The list returns to its top when this changes. */
+  /** The list returns to its top when this changes. */
   view: string;
   empty: ReactNode;
 }
@@ -24,6 +24,7 @@ export function VoucherList({vouchers, view, empty}: Props) {
   return (
     <RowList
       ref={list}
+      view={view}
       data={vouchers}
       renderItem={renderRow}
       onScrollBeginDrag={Keyboard.dismiss}

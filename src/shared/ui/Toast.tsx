@@ -7,12 +7,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
+import {AccessibilityInfo, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
-import {CORNER, GUTTER, LETTERING, TARGET} from '../theme';
+import {GUTTER, TARGET} from '../theme';
 import type {Action} from './ActionButton';
 import {Copy} from './Copy';
+import {layout} from './layout';
 
 const SHOWN_MS = 6000;
 const STILL = {animation: {scale: 0}};
@@ -22,6 +23,23 @@ type ShowToast = (message: string, action?: Action) => void;
 const ToastContext = createContext<ShowToast>(() => {});
 
 export const useToast = (): ShowToast => use(ToastContext);
+
+function ToastAction({label, onPress, onDone}: Action & {onDone(): void}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => {
+        onDone();
+        onPress();
+      }}
+      style={({pressed}) => [layout.centered, styles.action, pressed && styles.pressed]}>
+      <Copy kind="smallStrong" tone="background">
+        {label}
+      </Copy>
+    </Pressable>
+  );
+}
 
 interface Props {
   ref: Ref<{dismiss(): void}>;
@@ -34,7 +52,8 @@ export function ToastHost({ref, clearance, children}: Props) {
   const [toast, setToast] = useState<{turn: number; message: string; action?: Action}>();
   const reduceMotion = useReducedMotion();
 
-  useImperativeHandle(ref, () => ({dismiss: () => setToast(undefined)}), []);
+  const dismiss = () => setToast(undefined);
+  useImperativeHandle(ref, () => ({dismiss}));
 
   const show = useCallback<ShowToast>((message, action) => {
     setToast(last => ({turn: (last?.turn ?? 0) + 1, message, action}));
@@ -55,18 +74,14 @@ export function ToastHost({ref, clearance, children}: Props) {
           theme={reduceMotion ? STILL : undefined}
           wrapperStyle={{bottom: clearance}}
           style={styles.bar}
-          onDismiss={() => setToast(current => (current === toast ? undefined : current))}
-          action={
-            toast.action && {
-              ...toast.action,
-              style: styles.action,
-              contentStyle: styles.target,
-              labelStyle: LETTERING.smallStrong,
-            }
-          }>
-          <Copy kind="small" tone="background">
-            {toast.message}
-          </Copy>
+          contentStyle={styles.content}
+          onDismiss={() => setToast(current => (current === toast ? undefined : current))}>
+          <View style={layout.row}>
+            <Copy kind="small" tone="background" style={layout.fill}>
+              {toast.message}
+            </Copy>
+            {toast.action && <ToastAction {...toast.action} onDone={dismiss} />}
+          </View>
         </Snackbar>
       )}
     </ToastContext>
@@ -75,6 +90,7 @@ export function ToastHost({ref, clearance, children}: Props) {
 
 const styles = StyleSheet.create({
   bar: {marginHorizontal: GUTTER},
-  action: {borderRadius: CORNER},
-  target: {minHeight: TARGET},
+  content: {justifyContent: 'center', marginVertical: 4},
+  action: {minWidth: TARGET, minHeight: TARGET},
+  pressed: {opacity: 0.6},
 });

@@ -1,5 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
+import {afterPaint} from '../../../shared/lib';
 import type {AppThunk} from '../../../shared/store';
 import {selectIsFull, selectVoucher} from './selectors';
 import {voucherAdded, voucherRemoved, voucherReplaced} from './slice';
@@ -12,6 +13,7 @@ const storeOrRevert =
   (change: UnknownAction, revert: UnknownAction): AppThunk<Promise<void>> =>
   async (dispatch, _, {vault}) => {
     dispatch(change);
+    await afterPaint();
     try {
       await vault.save('vouchers');
     } catch (error) {

@@ -1,4 +1,5 @@
 import type {Middleware} from '@reduxjs/toolkit';
+import {afterPaint} from '../../../shared/lib';
 import {
   appResumed,
   environmentObserved,
@@ -18,6 +19,7 @@ export const keepReminders: Middleware<object, RootState, AppDispatch> = ({dispa
   async function run() {
     running = true;
     while (outdated) {
+      await afterPaint();
       outdated = false;
       settled = await dispatch(applyPlan()).catch(() => false);
     }

@@ -71,15 +71,15 @@ function rationPlaces(moments: Moment[], {groups, now, timeZone}: PlanInput, pla
   const {day: today, time} = wallClock(now, timeZone);
   const exactUntil = instantOf(addDays(today, EXACT_DAYS), time, timeZone);
   const laterDay = (day: Day, {group}: Due) => (group.day > day ? group.day : day);
+  const shortest = moments.filter(([{at}]) => at <= exactUntil).length;
 
-  for (let length = places; ; length--) {
+  for (let length = places; ;) {
     const exact = moments.slice(0, length);
     const announcedUpTo = exact.flat().reduce(laterDay, addDays(today, EXACT_DAYS - 1));
     const stretches = stretchesAfter(announcedUpTo, groups);
-    const shortest = (exact.at(-1)?.[0].at ?? now) <= exactUntil;
-    if (shortest || length + stretches.length <= places) {
-      return {exact, stretches: stretches.slice(0, places - length)};
-    }
+    const affordable = Math.max(shortest, places - stretches.length);
+    if (length <= affordable) return {exact, stretches: stretches.slice(0, places - length)};
+    length = affordable;
   }
 }
 

@@ -28,49 +28,60 @@ interface Guess {
   left: number;
 }
 
-const COST_OF_SKIP = 4;
-
-/** How unlikely it is for the text to be so many text heights wide. */
-function misfit(text: string, width: number): number {
-  if (!text) return width ? COST_OF_SKIP : 0;
-  if (text === ':') return ((width - 0.12) / 0.15) ** 2;
-  if (text >= '가' && text <= '힣') return ((width - 0.84) / 0.14) ** 2;
-  return Number(!width);
-}
-
 interface Path {
   cost: number;
   cuts: number[];
 }
 
+const COST_OF_SKIP = 7;
+// In text heights. Brackets make a line taller, and typefaces differ.
+const SYLLABLE_WIDTHS = [0.72, 0.82, 0.92];
+
+/** How unlikely it is for the text to be so many text heights wide. */
+function misfit(text: string, width: number, syllableWidth: number): number {
+  if (!text) return width ? COST_OF_SKIP : 0;
+  if (text === ':') return ((width - 0.12) / 0.15) ** 2;
+  if (text >= '가' && text <= '힣') return ((width - syllableWidth) / 0.12) ** 2;
+  const expected = 0.25 * text.length + 0.25 * text.replace(/[ .,:;!'()[\]]/g, '').length;
+  return ((width - expected) / (0.2 + 0.2 * expected)) ** 2;
+}
+
+/** Where a character can start: after blank paper, or at the thinnest point between two that touch. */
+const canCutAt = (ink: Float32Array, at: number) =>
+  ink[at]! > 0 && (!ink[at - 1] || (ink[at]! <= ink[at - 1]! && ink[at]! < ink[at + 1]!));
+
 /**
- * Tesseract places a character up to a syllable too far right. This finds the true spans: cuts near
- * its guesses that cross the least ink and leave each syllable about square.
+ * Tesseract places a character up to a syllable off. This finds the true spans: cuts near its
+ * guesses that cross the least ink and leave all syllables about equally wide.
  */
 export function spansOf(parts: Guess[], ink: Float32Array, textHeight: number): Span[] {
-  const widthOf = (span: Span) => {
-    const {left, right} = trimmed(ink, span);
-    return (right - left) / textHeight;
-  };
-  let paths: Path[] = [{cost: 0, cuts: [0]}];
-  parts.forEach(({text}, at) => {
+  const starts = [...ink.keys()].filter(at => canCutAt(ink, at));
+  const endsByPart = parts.map((_, at) => {
     const guess = parts[at + 1]?.left;
-    const from = guess === undefined ? ink.length : Math.round(guess - 0.9 * textHeight);
-    const to = guess === undefined ? ink.length : Math.round(guess + 0.5 * textHeight);
-    const longer: Path[] = [];
-    for (let cut = Math.max(0, from); cut <= Math.min(ink.length, to); cut++) {
-      const shift = (cut - (guess ?? cut)) / textHeight;
-      const costHere = Math.min(4, ink[cut] ? 1 + ink[cut]! / 2 : 0) + ((shift + 0.1) / 0.35) ** 2;
-      let best: Path = {cost: Infinity, cuts: []};
-      for (const {cost, cuts} of paths) {
-        const left = cuts[at]!;
-        const total = cost + costHere + misfit(text, widthOf({left, right: Math.max(left, cut)}));
-        if (total < best.cost) best = {cost: total, cuts};
-      }
-      longer.push({cost: best.cost, cuts: [...best.cuts, Math.max(best.cuts[at]!, cut)]});
-    }
-    paths = longer;
+    if (guess === undefined) return [{cut: ink.length, cost: 0}];
+    return [...starts.filter(cut => Math.abs(cut - guess) < 1.5 * textHeight), ink.length].map(
+      cut => {
+        const crossing = ink[cut - 1] ? Math.min(5, 1.5 + ink[cut]! / 2) : 0;
+        return {cut, cost: crossing + ((cut - guess) / (0.6 * textHeight)) ** 2};
+      },
+    );
   });
-  const {cuts} = paths[0]!;
+  const cheaper = (a: Path, b: Path) => (b.cost < a.cost ? b : a);
+  const bestPath = (syllableWidth: number) =>
+    parts.reduce<Path[]>(
+      (paths, {text}, at) =>
+        endsByPart[at]!.map(end =>
+          paths
+            .map(({cost, cuts}) => {
+              const cut = Math.max(cuts[at]!, end.cut);
+              const {left, right} = trimmed(ink, {left: cuts[at]!, right: cut});
+              const fit = misfit(text, (right - left) / textHeight, syllableWidth);
+              return {cost: cost + end.cost + fit, cuts: [...cuts, cut]};
+            })
+            .reduce(cheaper),
+        ),
+      [{cost: 0, cuts: [0]}],
+    )[0]!;
+  const {cuts} = SYLLABLE_WIDTHS.map(bestPath).reduce(cheaper);
   return parts.map((_, at) => trimmed(ink, {left: cuts[at]!, right: cuts[at + 1]!}));
 }

@@ -12,21 +12,21 @@ export interface Look {
   sharpen: number;
 }
 
-/** The Korean model's own input height, so that it scales nothing again. */
-const HEIGHT = 48;
+/** Each model's own input height, at which it scales nothing again. */
+export const MODEL_HEIGHT = {kor: 48, eng: 36};
 const SIDE = 8;
 const FRINGE = 3;
 
-/** Some columns of an image, centred on blank paper. */
-export function onPaper(image: Gray, {left, right}: Span = {left: 0, right: image.width}): Gray {
+/** Some columns of an image, on blank paper of the given height. */
+export function onPaper(image: Gray, {left, right}: Span, height: number): Gray {
   const width = right - left + 2 * SIDE;
-  const top = (HEIGHT - image.height) >> 1;
-  const data = new Uint8ClampedArray(width * HEIGHT).fill(255);
-  for (let y = 0; y < image.height; y++) {
-    const row = y * image.width;
-    data.set(image.data.subarray(row + left, row + right), (y + top) * width + SIDE);
+  const top = (height - image.height) >> 1;
+  const data = new Uint8ClampedArray(width * height).fill(255);
+  for (let y = Math.max(0, top); y < Math.min(height, top + image.height); y++) {
+    const row = (y - top) * image.width;
+    data.set(image.data.subarray(row + left, row + right), y * width + SIDE);
   }
-  return {data, width, height: HEIGHT};
+  return {data, width, height};
 }
 
 /** The line alone, black on white. */
@@ -47,5 +47,5 @@ export function lineImage(line: FoundLine, {textHeight, stretch, gamma, sharpen}
     (_, tone) => 255 * Math.max(0, (tone - paper + depth) / (0.9 * depth)) ** gamma,
   );
   const data = (isLight ? negativeOf(drawn) : drawn).data.map(tone => levels[tone]!);
-  return onPaper({...size, data});
+  return onPaper({...size, data}, {left: 0, right: size.width}, MODEL_HEIGHT.kor);
 }

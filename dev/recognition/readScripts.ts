@@ -1,6 +1,6 @@
 import {inkByColumn, trimmed, type Span} from './columns';
 import type {FoundLine} from './findLines';
-import {lineImage, onPaper, type Look} from './lineImage';
+import {lineImage, MODEL_HEIGHT, onPaper, type Look} from './lineImage';
 import {
   confidenceOf,
   isKoreanPrint,
@@ -18,22 +18,39 @@ const LEGIBLE_LATIN = 94;
 const CLEAR_LATIN = 96.5;
 const TOUCHING_COLUMNS = 6;
 // What BH, C], L+ and the like look like to the Korean model.
-const LATIN_IN_DISGUISE = /[매배태때이미디나내]/;
+const LATIN_IN_DISGUISE = /[매배태때이미디나내비]/;
 // Unlike "of" and "Lt", which are what 아 and 나 look like to the English one.
-const TRUE_LATIN = /[A-Z][A-Z+\])\d]|[[(\d][A-Z]|[A-Za-z][a-z]{2}|\d ?(?:m|k?g)/;
+const TRUE_LATIN = /^[RM]$|[A-Z][A-Z+\])\d]|[[(\d][A-Z]|[A-Za-z][a-z]{2}|\d ?(?:m|k?g)/;
+
+const HANGUL_IN_DISGUISE = /^(?:[IT]T|BE|[ACEHLOZ]H|O[FIL])$|[|}]/;
 
 const isLongNumber = ({text}: Glyph) => /^\W*(?:\d\W*){6,}$/.test(text);
 
 async function asLatin(image: Gray, {left, right}: Span, startsWord = false): Promise<Piece> {
-  const glyphs = await readGlyphs(onPaper(image, {left: left - 1, right: right + 1}), 'eng');
+  const glyphs = await readGlyphs(
+    onPaper(image, {left: left - 1, right: right + 1}, MODEL_HEIGHT.eng),
+    'eng',
+  );
   return {...spelled(glyphs), left, right, startsWord};
+}
+
+/** The English model tends to drop a bracket at the very edge of what it is shown. */
+function withBracketsOf(korean: Piece, latin: Piece): Piece {
+  const opening = /^\w/.test(latin.text) ? /^[([)\]]/.exec(korean.text) : null;
+  const closing = /[A-Z\d]$/.test(latin.text) ? /[)\]]$/.exec(korean.text) : null;
+  const inner = opening?.[0] === ']' ? latin.text.replace(/^[1lIJ]/, '') : latin.text;
+  return korean.text.length > 1
+    ? {...latin, text: `${opening ?? ''}${inner}${closing ?? ''}`}
+    : latin;
 }
 
 function betterOf(korean: Piece, latin: Piece): Piece {
   const isNonsense = /[^ -~×※…]/.test(korean.text);
-  const allowance = /[a-z]/i.test(latin.text) ? 1.5 : 0;
-  const latinWins = latin.text && (isNonsense || latin.confidence + allowance > korean.confidence);
-  const [winner, loser] = latinWins ? [latin, korean] : [korean, latin];
+  const hasLetters =
+    /[a-z]/i.test(latin.text) && latin.confidence > LEGIBLE_LATIN && !isLongNumber(korean);
+  const latinWins =
+    latin.text && (isNonsense || hasLetters || latin.confidence > korean.confidence);
+  const [winner, loser] = latinWins ? [withBracketsOf(korean, latin), korean] : [korean, latin];
   return isLongNumber(winner) ? {...winner, secondOpinion: loser} : winner;
 }
 
@@ -47,10 +64,12 @@ async function withLatin(image: Gray, pieces: Piece[]): Promise<Piece[]> {
   );
   if (!pieces.some(isKoreanPrint)) {
     const korean = {...latin, ...spelled(pieces)};
-    return korean.text || latin.confidence > LEGIBLE_LATIN ? [betterOf(korean, latin)] : [];
+    const isFound = latin.confidence > LEGIBLE_LATIN && !HANGUL_IN_DISGUISE.test(latin.text);
+    return korean.text || isFound ? [betterOf(korean, latin)] : [];
   }
   const isClearer = latin.confidence > Math.max(CLEAR_LATIN, confidenceOf(pieces));
-  if (isClearer && TRUE_LATIN.test(latin.text) && !/[|}]/.test(latin.text)) return [latin];
+  if (isClearer && TRUE_LATIN.test(latin.text) && !HANGUL_IN_DISGUISE.test(latin.text))
+    return [latin];
   return rereadWhere(image, pieces, piece => !isKoreanPrint(piece));
 }
 
@@ -62,6 +81,7 @@ async function rereadWhere(image: Gray, pieces: Piece[], test: (piece: Piece) =>
 
 function mayBeLatin(piece: Piece, line: Piece[]): boolean {
   if (!isSyllable(piece)) return !isKoreanPrint(piece);
+  if ('년월일'.includes(piece.text)) return false;
   const touches = (other: Piece) =>
     Math.max(other.left - piece.right, piece.left - other.right) <= TOUCHING_COLUMNS;
   const isDoubtful = (other: Piece) => !isKoreanPrint(other) || other.confidence < SURE;

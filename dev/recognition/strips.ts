@@ -11,7 +11,7 @@ const LOWEST_LINE = 13;
 const TALLEST_NAME = 64;
 const TALLEST_LINE = 130;
 const WIDEST_GAP = 60;
-const LEAST_PLAINNESS = 0.7;
+const LEAST_PLAINNESS = 0.78;
 
 const overlapY = (a: Mark, b: Mark) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 const overlapX = (a: Mark, b: Mark) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
@@ -24,6 +24,9 @@ const shareOf = ({marks}: Strip, test: (mark: Mark) => boolean) =>
 function areStrangers(low: Strip, tall: Strip, gap: number): boolean {
   const tints = [low, tall].map(({chroma, area}) => chroma / area);
   if (Math.min(...tints) < 20 && Math.max(...tints) > 55) return true;
+  const isPunctuation = low.marks.length <= 2 && low.area < 0.09 * heightOf(tall) ** 2;
+  const isSpeck = Math.min(widthOf(low), widthOf(tall)) < 0.75 * heightOf(tall) && !isPunctuation;
+  if (isSpeck && gap > 0.6 * heightOf(tall)) return true;
   if (heightOf(tall) > 1.7 * heightOf(low)) {
     return low.marks.length > 3 || (heightOf(tall) > TALLEST_NAME && gap > 14);
   }
@@ -81,17 +84,30 @@ function isBarcode(strip: Strip): boolean {
 
 /** Print has plain paper above and below it. Specks of a picture, and gaps in light letters, don't. */
 function surroundsOf(strip: Strip, {data, width, height}: Gray) {
+  const rowAt = (y: number) => {
+    const start = Math.min(height - 1, Math.max(0, y)) * width;
+    return data.subarray(start + strip.left, start + strip.right);
+  };
+  const borderAt = (y: number) => {
+    const tones = rowAt(y).toSorted();
+    const tone = tones[tones.length >> 1]!;
+    const even = tones.filter(other => Math.abs(other - tone) < 0.15 * strip.depth);
+    return {tone, plainness: even.length / tones.length};
+  };
+  // Bars or a table's rule may lie close by, so each side has a second, nearer try.
   const margin = Math.max(3, Math.round(0.12 * heightOf(strip)));
-  const border: number[] = [];
-  let inside = 0;
-  for (let x = strip.left; x < strip.right; x++) {
-    border.push(data[Math.max(0, strip.top - margin) * width + x]!);
-    border.push(data[Math.min(height - 1, strip.bottom + margin) * width + x]!);
-    inside += data[(strip.top + (x % heightOf(strip))) * width + x]! / widthOf(strip);
-  }
-  const paper = border.sort((a, b) => a - b)[border.length >> 1]!;
-  const even = border.filter(tone => Math.abs(tone - paper) < 0.17 * strip.depth);
-  return {paper, isPlain: inside < paper && even.length > LEAST_PLAINNESS * border.length};
+  const sides = [
+    [strip.top - margin, strip.top - 2],
+    [strip.bottom + margin, strip.bottom + 1],
+  ].map(rows => rows.map(borderAt));
+  const paper = Math.max(...sides.flat().map(({tone}) => tone));
+  const plainness =
+    sides.reduce((sum, rows) => sum + Math.max(...rows.map(row => row.plainness)), 0) / 2;
+  const lightestInside = Math.max(...rowAt((strip.top + strip.bottom) >> 1));
+  return {
+    paper,
+    isPlain: plainness > LEAST_PLAINNESS && lightestInside < paper + 0.5 * strip.depth,
+  };
 }
 
 /** Gathers marks into lines, nearest first, so that words form before anything far can claim them. */

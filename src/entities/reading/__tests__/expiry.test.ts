@@ -61,6 +61,7 @@ test.each([
   ['has no year and has just passed', ['유효기간 12월 31일까지'], '2026-12-31'],
   ['could be day or month first', ['Expires 03/04/2027'], '2027-03-04'],
   ['seems to have lost a digit', ['유효기간 2027.03.1'], '2027-03-01'],
+  ['has passed, as the start of a range would have', ['유효기간 2026.12.30'], '2026-12-30'],
   ['is labelled but long past', ['유효기간 2024.06.11'], '2024-06-11'],
   ['ends before it starts', ['유효기간 2026.12.01 ~ 2026.03.15'], '2026-03-15'],
   ['may start a range whose end is garbled', ['유효기간 2026.12.01 2027.931'], '2026-12-01'],
@@ -102,16 +103,28 @@ test('pairs a label with the date on its row, whatever order they come in', () =
   expect(read(lines)).toMatchObject({expiryDate: '2027-03-15', otherDates: [], unsure: []});
 });
 
+test.each([
+  ['a range that lost its tilde', '2027.02.01', '2027.03.15'],
+  ['a date', '2027년 03월', '15일'],
+])('joins %s that came as two pieces of one row', (_, first, second) => {
+  const lines = [at(80, 100, 30, '유효기간'), at(400, 100, 30, first), at(640, 100, 30, second)];
+  expect(read(lines)).toMatchObject({expiryDate: '2027-03-15', otherDates: []});
+});
+
 test('reads any day of the next five years in any common spelling', () => {
   const spellings = ['Y.M.D', 'Y-M-D', 'Y/m/d', 'Y년 m월 d일', 'y.M.D', 'YMD', 'Y. m. d.'];
   fc.assert(
-    fc.property(fc.nat(1800), fc.constantFrom(...spellings), (days, spelling) => {
-      const day = addDays(TODAY, days);
-      const [Y, M, D] = day.split('-');
-      const parts = {Y, M, D, y: Y.slice(2), m: Number(M), d: Number(D)};
-      const text = `유효기간 ${spelling.replace(/[ymd]/gi, part => parts[part])}`;
-      expect(read([text])).toMatchObject({expiryDate: day, unsure: []});
-    }),
+    fc.property(
+      fc.integer({min: 1, max: 1800}),
+      fc.constantFrom(...spellings),
+      (days, spelling) => {
+        const day = addDays(TODAY, days);
+        const [Y, M, D] = day.split('-');
+        const parts = {Y, M, D, y: Y.slice(2), m: Number(M), d: Number(D)};
+        const text = `유효기간 ${spelling.replace(/[ymd]/gi, part => parts[part])}`;
+        expect(read([text])).toMatchObject({expiryDate: day, unsure: []});
+      },
+    ),
     {seed: 3, numRuns: 300},
   );
 });

@@ -22,11 +22,11 @@ interface Spelling {
   family: string;
 }
 
-const LOOKALIKES: Record<string, string> = {0: 'o', 1: 'i', l: 'i', 5: 's', 6: 'g', 8: 'b'};
+const LOOKALIKES: Record<string, string> = {0: 'o', c: 'o', 1: 'i', l: 'i', 5: 's', 6: 'g', 8: 'b'};
 const MOST_WORDS = 3;
 
 /** A key in which characters that look alike are equal, so that 6S25 is GS25. */
-const shapeOf = (text: string) => keyOf(text).replace(/[01l568]/g, one => LOOKALIKES[one]!);
+const shapeOf = (text: string) => keyOf(text).replace(/[0c1l568]/g, one => LOOKALIKES[one]!);
 
 const KNOWN: Spelling[] = KNOWN_BRANDS.flatMap(spellings =>
   spellings.map(text => ({text, shape: shapeOf(text), family: spellings[0]!})),
@@ -43,6 +43,9 @@ function allowedCost(shape: string): number {
 }
 
 function costOfReading(shape: string, known: string): number {
+  const lostFirstLetter =
+    known.length === shape.length + 1 && shape.length > 1 && known.endsWith(shape);
+  if (lostFirstLetter && !hasHangul(known)) return WHOLE_CHARACTER;
   const sharesAnEnd = shape[0] === known[0] || shape[shape.length - 1] === known[known.length - 1];
   const spareLength = known.length >= 5 ? 1 : 0;
   if (!sharesAnEnd || Math.abs(shape.length - known.length) > spareLength) return Infinity;

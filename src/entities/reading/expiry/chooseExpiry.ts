@@ -43,6 +43,8 @@ export function chooseExpiry(page: Page, today: string): Finding & {others: stri
     best?.day === value &&
     best.evidence !== 'none' &&
     !best.guessed &&
+    // A day already here may be the start of a range whose end went unread.
+    value > today &&
     isPlausible(value, today) &&
     ranked.every(
       ({day, evidence}) =>

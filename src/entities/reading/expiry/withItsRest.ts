@@ -28,9 +28,11 @@ export function withItsRest(
   const wholeDates = (part: string) =>
     findDates(part, today).filter(({day, guessed}) => day && !guessed).length;
   const own = wholeDates(text);
-  const isBrokenRange = own === 1 && (/([~-]|부터)$/.test(text) || rest.text.startsWith('~'));
+
   const joined = text + rest.text;
-  return isBrokenRange || wholeDates(joined) > own + wholeDates(rest.text)
-    ? {text: joined, rest}
-    : {text};
+  if (wholeDates(joined) > own + wholeDates(rest.text)) return {text: joined, rest};
+  const isBeside = line.frame && shareRow(line.frame, rest.frame!);
+  const isBrokenRange =
+    own === 1 && (isBeside || /([~-]|부터)$/.test(text) || rest.text.startsWith('~'));
+  return isBrokenRange ? {text: `${text} ${rest.text}`, rest} : {text};
 }

@@ -3,7 +3,7 @@ import type {BrandBook} from '../brand/brandBook';
 import {sitsUnder, typeSize} from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
-import {hasLetters, keyOf, readAlike} from '../page/text';
+import {hasHangul, hasLetters, keyOf, readAlike} from '../page/text';
 import {scoreOf, type Candidate} from './clues';
 import {isPackaging, isSentence, joinWrapped} from './wording';
 import {wrappedFrom} from './wrapping';

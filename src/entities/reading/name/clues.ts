@@ -1,5 +1,5 @@
 import type {BrandBook} from '../brand/brandBook';
-import {bottomOf, shareColumn, shareRow, typeSize} from '../page/geometry';
+import {bottomOf, medianOf, shareColumn, shareRow, typeSize} from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {hasHangul, keyOf} from '../page/text';
@@ -30,8 +30,7 @@ const MOST_LINES_TO_DETAILS = 10;
 const sizeOf = ({text, frame}: Line) => (frame ? typeSize(text, frame) : 1);
 
 function sizeBesideDetails({block}: Candidate, {details, page}: Scene): number {
-  const sizes = (details.length ? details : page.lines).map(sizeOf).sort((a, b) => a - b);
-  return sizeOf(block[0]!) / sizes[Math.floor((sizes.length - 1) / 2)]!;
+  return sizeOf(block[0]!) / medianOf((details.length ? details : page.lines).map(sizeOf));
 }
 
 const standsUnderBrand: Clue = ({heading}, {brandLines}) =>

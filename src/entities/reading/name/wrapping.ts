@@ -1,14 +1,13 @@
 import {bottomOf, middleOf, rightOf, sitsUnder, typeSize, widthInSyllables} from '../page/geometry';
 import type {Line} from '../page/lines';
-import {hasHangul} from '../page/text';
+import {count, hasHangul} from '../page/text';
 import {isPackaging, isSentence, soundsLikeProduct} from './wording';
 
 const MOST_LINES = 3;
 const NARROWEST_COLUMN = 7;
 
-const count = (text: string, pattern: RegExp) => text.split(pattern).length;
 const isLeftOpen = (text: string) =>
-  /[+&,/]$|\d\.$/.test(text) || count(text, /[([]/) > count(text, /[)\]]/);
+  /[+&,/]$|\d\.$/.test(text) || count(text, /[([]/g) > count(text, /[)\]]/g);
 
 /** With no frames to go by: one line stops short, or the next can't stand alone. */
 const readsOn = (upper: Line, lower: Line) =>
@@ -28,9 +27,8 @@ function wrapsOnto(upper: Line, lower: Line): boolean {
     upper.label &&
     b.left > a.left - 2 * a.height &&
     b.left < rightOf(a) &&
-    middleOf(b) > bottomOf(a) &&
-    b.top < bottomOf(a) + a.height;
-  if (!hangsUnderValue && !sitsUnder(a, b, 1)) return false;
+    middleOf(b) > bottomOf(a);
+  if (b.top > bottomOf(a) + a.height || !(hangsUnderValue || sitsUnder(a, b, 1))) return false;
   const ratio = typeSize(lower.text, b) / typeSize(upper.text, a);
   // A few characters say little about their size.
   const leeway = lower.key.length <= 3 || isLeftOpen(upper.text) ? 1.6 : 1.2;

@@ -1,9 +1,13 @@
 import type {Frame} from '../../../shared/device';
+import {count} from './text';
 
 export const rightOf = (frame: Frame) => frame.left + frame.width;
 export const bottomOf = (frame: Frame) => frame.top + frame.height;
 export const centerOf = (frame: Frame) => frame.left + frame.width / 2;
 export const middleOf = (frame: Frame) => frame.top + frame.height / 2;
+
+export const medianOf = (values: number[]) =>
+  [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ?? 0;
 
 export const shareColumn = (a: Frame, b: Frame) => a.left < rightOf(b) && b.left < rightOf(a);
 
@@ -23,8 +27,6 @@ export function sitsUnder(upper: Frame, lower: Frame, gap: number): boolean {
     lower.top - bottomOf(upper) < gap * height
   );
 }
-
-const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
 
 /** About how wide a text is, in Hangul syllables. */
 export function widthInSyllables(text: string): number {

@@ -1,5 +1,5 @@
 import type {Frame, TextLine} from '../../../shared/device';
-import {levelled, middleOf, widthInSyllables} from './geometry';
+import {levelled, medianOf, middleOf, widthInSyllables} from './geometry';
 import {labelOf, laterLabelOffsets, type Label} from './labels';
 import {keyOf, tidy} from './text';
 
@@ -33,14 +33,23 @@ const isPlaced = (line: Line): line is PlacedLine => Boolean(line.frame?.height)
 const liesOnItsSide = (lines: PlacedLine[]) =>
   lines.filter(({frame}) => frame.height > frame.width).length > lines.length / 2;
 
-/** Labels of one length stand in a straight column however they are aligned, so they show a tilt. */
+/** In a tilted photo the column of labels leans, and long lines get frames taller than their type. */
 function tiltOf(lines: PlacedLine[]): number {
-  const column = lines.filter(({label, key}) => label && !label.rest && key.length === 4);
-  const first = column[0]?.frame;
-  const last = column[column.length - 1]?.frame;
-  if (!first || !last || last.top - first.top < 3 * first.height) return 0;
-  const slope = (first.left - last.left) / (last.top - first.top);
-  return Math.abs(slope) > LEAST_TILT && Math.abs(slope) < MOST_TILT ? slope : 0;
+  const labels = lines.filter(({label}) => label).map(({frame}) => frame);
+  if (labels.length < 3) return 0;
+  const lean = medianOf(
+    labels
+      .flatMap((a, at) =>
+        labels.slice(at + 1).map(b => (a.left - b.left) / (middleOf(b) - middleOf(a))),
+      )
+      .filter(slope => Math.abs(slope) < MOST_TILT),
+  );
+  const swelling = medianOf(
+    lines
+      .filter(({key}) => key.length > 5)
+      .map(({text, frame}) => frame.height / frame.width - 1 / widthInSyllables(text)),
+  );
+  return Math.abs(lean) > LEAST_TILT && swelling > Math.abs(lean) / 2 ? lean : 0;
 }
 
 const topDown = (lines: PlacedLine[]) =>
@@ -56,6 +65,6 @@ export function linesOf(recognized: readonly TextLine[]): Line[] {
   if (placed.length < lines.length || liesOnItsSide(placed)) {
     return lines.map(({frame, ...line}) => line);
   }
-  const slope = tiltOf(topDown(placed));
+  const slope = tiltOf(placed);
   return topDown(placed.map(line => ({...line, frame: levelled(line.frame, slope)})));
 }

@@ -24,6 +24,8 @@ export const hasLetters = (text: string) => /\D/.test(keyOf(text));
 
 export const digitsOf = (text: string) => text.replace(/\D/g, '');
 
+export const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+
 /** Splits a list written as words with white space between them. */
 export const words = (list: string) => list.trim().split(/\s+/);
 

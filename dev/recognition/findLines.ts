@@ -17,7 +17,7 @@ const MOST_LINES = 60;
 
 function isScrapOf(scrap: Frame, {left, top, width, height}: Frame): boolean {
   const [x, y] = [scrap.left + scrap.width / 2 - left, scrap.top + scrap.height / 2 - top];
-  return scrap.width < width && x > 0 && x < width && y > 0 && y < height;
+  return scrap.width < Math.min(width, 2 * height) && x > 0 && x < width && y > 0 && y < height;
 }
 
 function layersOf(view: View) {

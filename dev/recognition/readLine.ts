@@ -8,6 +8,8 @@ interface Verdict {
   /** The likeliest text, then a rival where the looks were split over a number. */
   texts: string[];
   confidence: number;
+  /** Whether more than one look gave these letters. */
+  isConfirmed: boolean;
 }
 
 const LOOKS: Look[] = [
@@ -26,7 +28,7 @@ const CLOSE_VOTE = 0.3;
 
 const digitsOf = ({text}: Piece) => text.replace(/\D/g, '');
 const lettersOf = (pieces: Piece[]) =>
-  pieces.map(({text}) => text.replace(/[^\p{L}\p{N}]/gu, '')).join('');
+  pieces.map(({text}) => text.replace(/[^\p{L}\p{N}]/gu, '').toLowerCase()).join('');
 
 function textOf(pieces: Piece[]): string {
   const spaced = pieces.map(({text, left, startsWord}, at) => {
@@ -55,7 +57,7 @@ function ballotFor(piece: Piece, readings: Piece[][]) {
     a.text === b.text ? 1 : 0.8 * Number(lettersOf([a]) === lettersOf([b]));
   return ranked(
     votes.map(vote => ({...vote, left, right})),
-    choice => sumOf(votes, vote => agreement(vote, choice) * Math.exp((vote.confidence - 100) / 5)),
+    choice => sumOf(votes, vote => agreement(vote, choice) * Math.exp((vote.confidence - 100) / 8)),
   );
 }
 
@@ -78,6 +80,7 @@ function verdictOn(readings: Piece[][]): Verdict {
   return {
     texts: isDate ? [...new Set([text, textOf(rivals)])] : [text],
     confidence: confidenceOf(winners),
+    isConfirmed: readings.filter(pieces => lettersOf(pieces) === lettersOf(winners)).length > 1,
   };
 }
 

@@ -39,7 +39,9 @@ export async function readLines(photo: ImageBitmap): Promise<TextLine[]> {
   const lines = await Promise.all(readers.map(read => read()));
   return lines
     .filter(
-      ({confidence, texts}) => confidence > (texts[0]!.length > 2 ? LEGIBLE : LEGIBLE_IF_SHORT),
+      ({confidence, texts, isConfirmed}) =>
+        confidence >
+        (isConfirmed || texts[0]!.replace(/ /g, '').length > 2 ? LEGIBLE : LEGIBLE_IF_SHORT),
     )
     .flatMap(({texts, frame}) => texts.map(text => ({text, frame})));
 }

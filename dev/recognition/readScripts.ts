@@ -20,15 +20,19 @@ const TOUCHING_COLUMNS = 6;
 // What BH, C], L+ and the like look like to the Korean model.
 const LATIN_IN_DISGUISE = /[매배태때이미디나내비]/;
 // Unlike "of" and "Lt", which are what 아 and 나 look like to the English one.
-const TRUE_LATIN = /^[RM]$|[A-Z][A-Z+\])\d]|[[(\d][A-Z]|[A-Za-z][a-z]{2}|\d ?(?:m|k?g)/;
+const TRUE_LATIN = /[A-Z][A-Z+\])\d]|[[(\d][A-Z]|[A-Za-z][a-z]{2}|\d ?(?:m|k?g)/;
 
+const LATIN_FOR_ONE_SYLLABLE = /^[RM]$|[A-Z][+\])]/;
 const HANGUL_IN_DISGUISE = /^(?:[IT]T|BE|[ACEHLOZ]H|O[FIL])$|[|}]/;
 
 const isLongNumber = ({text}: Glyph) => /^\W*(?:\d\W*){6,}$/.test(text);
 
 async function asLatin(image: Gray, {left, right}: Span, startsWord = false): Promise<Piece> {
+  // With no Hangul around them capitals fill the line's whole height, and need more room.
+  const isWholeLine = right - left > image.width - 32;
+  const height = isWholeLine ? image.height : MODEL_HEIGHT.eng;
   const glyphs = await readGlyphs(
-    onPaper(image, {left: left - 1, right: right + 1}, MODEL_HEIGHT.eng),
+    onPaper(image, {left: left - 1, right: right + 1}, height),
     'eng',
   );
   return {...spelled(glyphs), left, right, startsWord};
@@ -68,8 +72,8 @@ async function withLatin(image: Gray, pieces: Piece[]): Promise<Piece[]> {
     return korean.text || isFound ? [betterOf(korean, latin)] : [];
   }
   const isClearer = latin.confidence > Math.max(CLEAR_LATIN, confidenceOf(pieces));
-  if (isClearer && TRUE_LATIN.test(latin.text) && !HANGUL_IN_DISGUISE.test(latin.text))
-    return [latin];
+  const isLikely = (pieces.length === 1 ? LATIN_FOR_ONE_SYLLABLE : TRUE_LATIN).test(latin.text);
+  if (isClearer && isLikely && !HANGUL_IN_DISGUISE.test(latin.text)) return [latin];
   return rereadWhere(image, pieces, piece => !isKoreanPrint(piece));
 }
 
@@ -104,7 +108,7 @@ export async function readScripts(line: FoundLine, look: Look): Promise<Piece[]>
   const korean = piecesOf(await readGlyphs(image, 'kor'), ink, unit);
   const sure = korean.filter(piece => !mayBeLatin(piece, korean)).length;
   let pieces = await rereadWhere(image, korean, piece => mayBeLatin(piece, korean));
-  if (!korean.length || (sure && sure * unit < (whole.right - whole.left) / 3)) {
+  if (!korean.length || (pieces.some(isSyllable) && sure * unit < (whole.right - whole.left) / 3)) {
     const latin = await asLatin(image, whole);
     const isWords = /[a-z]{3}|^[a-z]+$/i.test(latin.text);
     if (isWords && latin.confidence > Math.max(SURE, confidenceOf(pieces))) pieces = [latin];

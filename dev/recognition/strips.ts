@@ -5,12 +5,15 @@ import type {Gray} from './pixels';
 /** Marks in a row that may be one line of text. */
 interface Strip extends Mark {
   marks: Mark[];
+  /** Known once the marks have formed words. */
+  paper?: number;
 }
 
 const LOWEST_LINE = 13;
 const TALLEST_NAME = 64;
 const TALLEST_LINE = 130;
 const WIDEST_GAP = 60;
+const MOST_MARKS_A_SQUARE = 7;
 const LEAST_PLAINNESS = 0.78;
 
 const overlapY = (a: Mark, b: Mark) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
@@ -23,13 +26,13 @@ const shareOf = ({marks}: Strip, test: (mark: Mark) => boolean) =>
 /** Tells a logo or a picture from the words beside it, which it would otherwise tie together. */
 function areStrangers(low: Strip, tall: Strip, gap: number): boolean {
   const tints = [low, tall].map(({chroma, area}) => chroma / area);
+  if (Math.abs((low.paper ?? 0) - (tall.paper ?? 0)) > 20) return true;
+  if (heightOf(tall) > Math.max(TALLEST_NAME, 1.35 * heightOf(low)) && gap > 14) return true;
   if (Math.min(...tints) < 20 && Math.max(...tints) > 55) return true;
   const isPunctuation = low.marks.length <= 2 && low.area < 0.09 * heightOf(tall) ** 2;
   const isSpeck = Math.min(widthOf(low), widthOf(tall)) < 0.75 * heightOf(tall) && !isPunctuation;
   if (isSpeck && gap > 0.6 * heightOf(tall)) return true;
-  if (heightOf(tall) > 1.7 * heightOf(low)) {
-    return low.marks.length > 3 || (heightOf(tall) > TALLEST_NAME && gap > 14);
-  }
+  if (heightOf(tall) > 1.7 * heightOf(low)) return low.marks.length > 3;
   const areWords = widthOf(low) > 1.2 * heightOf(tall) && widthOf(tall) > 1.2 * heightOf(tall);
   const drop = Math.abs(low.top + low.bottom - tall.top - tall.bottom) / 2;
   const isOtherInk = Math.abs(low.depth - tall.depth) > 0.3 * Math.max(low.depth, tall.depth);
@@ -100,25 +103,28 @@ function surroundsOf(strip: Strip, {data, width, height}: Gray) {
     [strip.top - margin, strip.top - 2],
     [strip.bottom + margin, strip.bottom + 1],
   ].map(rows => rows.map(borderAt));
-  const paper = Math.max(...sides.flat().map(({tone}) => tone));
+  const paper = Math.min(...sides.map(rows => Math.max(...rows.map(({tone}) => tone))));
   const plainness =
     sides.reduce((sum, rows) => sum + Math.max(...rows.map(row => row.plainness)), 0) / 2;
   const lightestInside = Math.max(...rowAt((strip.top + strip.bottom) >> 1));
+  const isSpeckled =
+    strip.marks.length > 4 + (MOST_MARKS_A_SQUARE * widthOf(strip)) / heightOf(strip);
   return {
     paper,
-    isPlain: plainness > LEAST_PLAINNESS && lightestInside < paper + 0.5 * strip.depth,
+    isPlain:
+      plainness > LEAST_PLAINNESS && !isSpeckled && lightestInside < paper + 0.5 * strip.depth,
   };
 }
 
 /** Gathers marks into lines, nearest first, so that words form before anything far can claim them. */
 export function stripsOf(marks: Mark[], gray: Gray): (Mark & {paper: number})[] {
+  const printed = (strips: Strip[]) =>
+    strips.map(strip => ({...strip, ...surroundsOf(strip, gray)})).filter(({isPlain}) => isPlain);
   const single = marks.map(mark => ({...mark, marks: [mark]}));
   const words = [sideBySide(0.15), sideBySide(0.3), sideBySide(0.45), stacked]
     .reduce(merged, single)
-    .filter(strip => heightOf(strip) < TALLEST_LINE && surroundsOf(strip, gray).isPlain);
-  return [sideBySide(1), stacked]
-    .reduce(merged, words)
+    .filter(strip => heightOf(strip) < TALLEST_LINE);
+  return printed([sideBySide(1), stacked].reduce(merged, printed(words)))
     .filter(strip => heightOf(strip) >= LOWEST_LINE && widthOf(strip) > 0.45 * heightOf(strip))
-    .map(strip => ({...strip, ...surroundsOf(strip, gray)}))
-    .filter(strip => strip.isPlain && !isBarcode(strip));
+    .filter(strip => !isBarcode(strip));
 }

@@ -34,6 +34,19 @@ const KNOWN: Spelling[] = KNOWN_BRANDS.flatMap(spellings =>
 const byShape = (spellings: Spelling[]) => new Map(spellings.map(one => [one.shape, one]));
 const KNOWN_BY_SHAPE = byShape(KNOWN);
 
+// A misread brand keeps its first or its last character, so only those that share one are compared.
+const endsOf = (shape: string) => [`${shape[0]}-`, `-${shape[shape.length - 1]}`];
+
+function byEnd(spellings: Spelling[]): Map<string, Spelling[]> {
+  const index = new Map<string, Spelling[]>();
+  for (const spelling of spellings) {
+    for (const end of endsOf(spelling.shape)) index.set(end, [...(index.get(end) ?? []), spelling]);
+  }
+  return index;
+}
+
+const KNOWN_BY_END = byEnd(KNOWN);
+
 function allowedCost(shape: string): number {
   if (!hasHangul(shape)) return shape.length >= 7 ? WHOLE_CHARACTER : 0;
   if (shape.length <= 3) return shape.length - 2;
@@ -46,21 +59,21 @@ function costOfReading(shape: string, known: string): number {
   const lostFirstLetter =
     known.length === shape.length + 1 && shape.length > 1 && known.endsWith(shape);
   if (lostFirstLetter && !hasHangul(known)) return WHOLE_CHARACTER;
-  const sharesAnEnd = shape[0] === known[0] || shape[shape.length - 1] === known[known.length - 1];
+
   const spareLength = known.length >= 5 ? 1 : 0;
-  if (!sharesAnEnd || Math.abs(shape.length - known.length) > spareLength) return Infinity;
+  if (Math.abs(shape.length - known.length) > spareLength) return Infinity;
   const cost = misreadCost(shape, known);
   return cost <= allowedCost(known) ? cost : Infinity;
 }
 
 /** Looks brands up among the known ones and the user's own, whose spelling is the one given back. */
 export function brandBook(savedBrands: readonly string[], preferKorean: boolean): BrandBook {
-  const saved = savedBrands.map(text => {
+  const saved = [...new Set(savedBrands)].map(text => {
     const shape = shapeOf(tidy(text));
     return {text, shape, family: KNOWN_BY_SHAPE.get(shape)?.family ?? text};
   });
   const savedByShape = byShape(saved);
-  const all = [...saved, ...KNOWN];
+  const indexes = [byEnd(saved), KNOWN_BY_END];
 
   function matchOf(spelling: Spelling | undefined, shape: string): BrandMatch | undefined {
     if (!spelling || !shape) return undefined;
@@ -71,7 +84,11 @@ export function brandBook(savedBrands: readonly string[], preferKorean: boolean)
   }
 
   const exactly = (shape: string) => savedByShape.get(shape) ?? KNOWN_BY_SHAPE.get(shape);
-  const nearly = (shape: string) => cheapest(all, one => costOfReading(shape, one.shape));
+  const nearly = (shape: string) =>
+    cheapest(
+      indexes.flatMap(index => endsOf(shape).flatMap(end => index.get(end) ?? [])),
+      one => costOfReading(shape, one.shape),
+    );
 
   function named(text: string) {
     const shape = shapeOf(text);

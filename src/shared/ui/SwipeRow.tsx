@@ -1,47 +1,61 @@
-import {
-  createContext,
-  memo,
-  use,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type RefObject,
-} from 'react';
-import {Pressable, View} from 'react-native';
-import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {createContext, memo, use, useLayoutEffect, useState, type ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {Copy} from './Copy';
 import {FlatRow} from './FlatRow';
 import {layout} from './layout';
 
-const Parts = createContext<{row: ReactNode; behind: ReactNode}>({row: null, behind: null});
-const RowSlot = () => use(Parts).row;
-const BehindSlot = () => use(Parts).behind;
+// One gesture and one animated value a row. The library's Swipeable has several of each, and
+// mounting a screenful of them takes more than a frame.
 
-interface TrackProps {
-  controls: RefObject<SwipeableMethods | null>;
-  onOpenChange(open: boolean): void;
+const ACTION_WIDTH = 112;
+const FLING_SECONDS = 0.1;
+const SPRING = {duration: 120, dampingRatio: 1};
+
+interface Slide {
+  offset: SharedValue<number>;
+  setOpen(open: boolean): void;
 }
 
-// A Swipeable is costly to render, so it takes its content by context and sits out recycling.
-const Track = memo(function Track({controls, onOpenChange}: TrackProps) {
-  const styles = useStyles();
+function comeToRest({offset, setOpen}: Slide, open: boolean) {
+  'worklet';
+  offset.set(
+    withSpring(open ? -ACTION_WIDTH : 0, SPRING, finished => {
+      if (finished && !open) scheduleOnRN(setOpen, false);
+    }),
+  );
+}
+
+const Content = createContext<ReactNode>(null);
+const ContentSlot = () => use(Content);
+
+// Takes its content by context, so that refilling a recycled row leaves the gesture alone.
+const Slider = memo(function Slider({offset, setOpen}: Slide) {
+  const position = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
+  const pan = Gesture.Pan()
+    .activeOffsetX([-10, 10])
+    .failOffsetY([-20, 20])
+    .onStart(() => scheduleOnRN(setOpen, true))
+    .onChange(({changeX}) => offset.set(clamp(offset.get() + changeX, -ACTION_WIDTH, 0)))
+    .onEnd(({velocityX}) =>
+      comeToRest({offset, setOpen}, offset.get() + velocityX * FLING_SECONDS < -ACTION_WIDTH / 3),
+    );
   return (
-    <Swipeable
-      ref={controls}
-      overshootRight={false}
-      rightThreshold={40}
-      onSwipeableOpenStartDrag={() => onOpenChange(true)}
-      onSwipeableClose={() => onOpenChange(false)}
-      renderRightActions={() => (
-        <View style={styles.behind}>
-          <BehindSlot />
-        </View>
-      )}>
-      <RowSlot />
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View style={position}>
+        <ContentSlot />
+      </Animated.View>
+    </GestureDetector>
   );
 });
 
@@ -53,51 +67,67 @@ interface Props extends Action {
   children: ReactNode;
 }
 
-export function SwipeRow({identity, label, onPress, action, destructive, children}: Props) {
+export function SwipeRow({identity, action, destructive, onPress, ...row}: Props) {
   const styles = useStyles();
-  const controls = useRef<SwipeableMethods>(null);
+  const offset = useSharedValue(0);
   const [open, setOpen] = useState(false);
 
   useLayoutEffect(() => {
     if (!open) return;
-    const track = controls.current;
     return () => {
-      track?.reset();
+      offset.set(0);
       setOpen(false);
     };
-  }, [identity, open]);
+  }, [identity, offset, open]);
 
-  const row = (
-    <FlatRow label={label} shortcut={action} onPress={() => open || onPress()}>
-      {children}
-    </FlatRow>
-  );
-  const behind = open && (
-    <Pressable
-      role="button"
-      aria-label={action.label}
-      onPress={() => action.onPress()}
-      style={({pressed}) => [
-        layout.fill,
-        layout.centered,
-        destructive ? styles.destructive : styles.action,
-        pressed && styles.pressed,
-      ]}>
-      <Copy kind="strong" tone="background" centered>
-        {action.label}
-      </Copy>
-    </Pressable>
+  const content = (
+    <>
+      {/* With a mouse, the end of a swipe also counts as a press. */}
+      <FlatRow {...row} shortcut={action} onPress={() => open || onPress()} />
+      {open && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => comeToRest({offset, setOpen}, false)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
   return (
-    <Parts value={{row, behind}}>
-      <Track controls={controls} onOpenChange={setOpen} />
-    </Parts>
+    <View>
+      {open && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          style={({pressed}) => [
+            layout.centered,
+            styles.action,
+            destructive && styles.destructive,
+            pressed && styles.pressed,
+          ]}>
+          <Copy kind="strong" tone="background" centered>
+            {action.label}
+          </Copy>
+        </Pressable>
+      )}
+      <Content value={content}>
+        <Slider offset={offset} setOpen={setOpen} />
+      </Content>
+    </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  behind: {width: 112},
-  action: {backgroundColor: palette.foreground},
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTION_WIDTH,
+    backgroundColor: palette.foreground,
+  },
   destructive: {backgroundColor: palette.danger},
   pressed: {backgroundColor: palette.secondary},
 }));

@@ -101,17 +101,24 @@ test('brand order is 가나다, blind to case, no brand last, ties by expiry, an
   expect(names()).toEqual(['14', '09', '13', '10', '11', '12', '08']);
 });
 
-test.each(['아이스라떼', '라떼'.normalize('NFD'), 'gs 25', 'ＧＳ２５', '4321-87', '4321 87'])(
-  'searching "%s" finds the one voucher',
-  async query => {
-    await openList([
-      voucher(),
-      voucher({name: '아이스 라떼', brand: 'GS25', barcodeValue: '0043218765'}),
-    ]);
-    await type('Search', query);
-    expect(names()).toEqual(['아이스 라떼']);
-  },
-);
+test.each([
+  '아이스라떼',
+  '아잇',
+  '아이슬',
+  '라ㄸ',
+  '라떼'.normalize('NFD'),
+  'gs 25',
+  'ＧＳ２５',
+  '4321-87',
+  '4321 87',
+])('searching "%s" finds the one voucher', async query => {
+  await openList([
+    voucher(),
+    voucher({name: '아이스 라떼', brand: 'GS25', barcodeValue: '0043218765'}),
+  ]);
+  await type('Search', query);
+  expect(names()).toEqual(['아이스 라떼']);
+});
 
 test('tab counts follow the search, and a match in another tab is one tap away', async () => {
   await openList([voucher(), voucher({name: 'Latte', usedReason: 'used'})]);

@@ -6,8 +6,8 @@ import {
   selectSavedBrands,
   type Voucher,
 } from '../../entities/voucher';
-import {withoutSeparators} from '../../shared/lib';
 import {selectToday, type RootState} from '../../shared/store';
+import {fold, searchTextOf} from './searchText';
 
 const selectBrandRanks = createSelector([selectSavedBrands], brands => {
   const {compare} = new Intl.Collator('ko', {sensitivity: 'base'});
@@ -28,20 +28,6 @@ const selectByBrand = createSelector([selectByExpiry, selectBrandRanks], (vouche
 
 const selectSorted = (state: RootState) =>
   selectSettings(state).sortOrder === 'brand' ? selectByBrand(state) : selectByExpiry(state);
-
-const fold = (text: string) => withoutSeparators(text).toLowerCase();
-
-const searchTexts = new WeakMap<Voucher, string>();
-
-function searchTextOf(voucher: Voucher): string {
-  let text = searchTexts.get(voucher);
-  if (text === undefined) {
-    // Brand and name run together, as people say them. The number stands apart.
-    text = `${fold(voucher.brand + voucher.name)} ${fold(voucher.barcodeValue)}`;
-    searchTexts.set(voucher, text);
-  }
-  return text;
-}
 
 export const selectFound = createSelector(
   [selectSorted, selectToday, (_: RootState, query: string) => fold(query)],

@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {use, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {raised, SUNK, themedStyles} from '../theme';
 import {Copy} from './Copy';
+import {JustShown} from './usePresses';
 
 const LABEL_TONES = {
   primary: 'background',
@@ -24,12 +25,13 @@ export interface ActionButtonProps extends Action {
 
 export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: ActionButtonProps) {
   const styles = useStyles();
+  const justShown = use(JustShown);
   const look = disabled ? 'disabled' : kind;
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled || busy}
+      disabled={disabled || busy || justShown}
       onPress={() => onPress()}
       style={({pressed}) => [styles.button, styles[look], pressed && styles.sunk]}>
       <Copy kind="strong" tone={LABEL_TONES[look]} centered>

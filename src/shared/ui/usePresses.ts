@@ -1,6 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {createContext, useEffect, useRef, useState} from 'react';
 
 const DOUBLE_TAP_MS = 350;
+
+/** True on a screen that has only just come into view, perhaps under a double tap's second half. */
+export const JustShown = createContext(false);
 
 /** Ignores presses while the last one's work is still running. */
 export function useOnePress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
@@ -19,8 +22,8 @@ export function useOnePress<Args extends unknown[]>(work: (...args: Args) => Pro
 }
 
 /** True just after `meaning` changes, when a double tap's second half would hit the new meaning. */
-export function useJustChanged(meaning: unknown): boolean {
-  const [settled, setSettled] = useState(meaning);
+export function useJustChanged(meaning: unknown, before = meaning): boolean {
+  const [settled, setSettled] = useState(before);
   const changed = settled !== meaning;
   useEffect(() => {
     if (!changed) return;

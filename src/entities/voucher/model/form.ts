@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import type {Dictionary} from '../../../shared/i18n';
 import {tidyLine, withoutSeparators} from '../../../shared/lib';
@@ -22,7 +23,7 @@ function codeOf({barcodeValue, exactCode}: VoucherFormValues): string {
   return /^\d*$/.test(bare) ? bare : barcodeValue.normalize('NFKC').trim();
 }
 
-function detailsSchema({problems, tooLong}: Dictionary['form']) {
+const detailsSchema = weakMapMemoize(({problems, tooLong}: Dictionary['form']) => {
   const upTo = (limit: number) =>
     z.string().refine(text => [...text].length <= limit, tooLong(limit));
   return z
@@ -45,9 +46,9 @@ function detailsSchema({problems, tooLong}: Dictionary['form']) {
         context.addIssue({code: 'custom', path: ['barcodeValue'], message: problems[problem]});
       }
     });
-}
+});
 
-export interface FormCheck {
+interface FormCheck {
   details?: VoucherDetails;
   errors: Partial<Record<keyof VoucherDetails, string>>;
 }

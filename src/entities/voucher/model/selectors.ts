@@ -1,4 +1,5 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {addDays, compareText, type Day} from '../../../shared/lib';
 import {selectToday, type RootState} from '../../../shared/store';
 import {groupByStatus} from './status';
@@ -30,8 +31,11 @@ export const selectExpiringSoon = createSelector([selectUnused, selectToday], (u
   return unused.filter(voucher => voucher.expiryDate <= lastDay);
 });
 
-export const selectSavedBrands = createSelector([selectVouchers], vouchers =>
-  [...new Set(vouchers.map(voucher => voucher.brand))].filter(Boolean),
+export const selectSavedBrands = createSelector(
+  [selectVouchers],
+  vouchers => [...new Set(vouchers.map(voucher => voucher.brand))].filter(Boolean),
+  // Most changes leave the brands as they were, and collating them is slow on a phone.
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 /** Another voucher with this code, an unused one if there is one. Empty codes never match. */

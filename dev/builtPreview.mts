@@ -22,7 +22,7 @@ export async function withBuiltPreview<Result>(
   }
 }
 
-/** A phone-sized page with `count` sample vouchers and notifications allowed. */
+/** A phone-sized page with `count` sample vouchers. */
 export async function openSamples(browser: Browser, url: string, count: number) {
   const page = await browser.newPage({
     viewport: {width: 390, height: 844},
@@ -31,6 +31,6 @@ export async function openSamples(browser: Browser, url: string, count: number) 
     timezoneId: 'Asia/Seoul',
   });
   await page.goto(`${url}?samples=${count}`);
-  await page.getByRole('button', {name: 'Allow'}).click({timeout: 120_000});
+  await page.getByRole('tablist').waitFor({timeout: 120_000});
   return page;
 }

@@ -4,6 +4,7 @@ import {openSlots} from '../../src/app/storage/slots';
 import {LIMITS, type VouchersState} from '../../src/entities/voucher';
 import {wallClock} from '../../src/shared/lib';
 import {clock} from '../device/clock';
+import {reminders} from '../device/reminders';
 import {storage} from '../device/storage';
 import {drawPhoto} from './drawPhoto';
 import {PRODUCTS, sampleVouchers} from './vouchers';
@@ -35,4 +36,5 @@ export async function loadSamples(count: number) {
     createStore('dasseo-photos', 'photos'),
   );
   await slots.write(encode({items: [...own, ...samples]}));
+  await reminders.requestPermission();
 }

@@ -1,15 +1,15 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import {AppState, BackHandler, Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
-import {getLocales, getTimeZone} from 'react-native-localize';
+import {getLocales} from 'react-native-localize';
 import {version} from '../../package.json';
 import type {Clipboard, Clock, Haptics, System} from '../shared/device';
 import {everyMinute} from './everyMinute';
 
 export const clock: Clock = {
   now: () => Date.now(),
-  // Asked of the phone each time, since the JavaScript engine keeps the zone that it started in.
-  timeZone: getTimeZone,
+  // Intl asks the phone each time. On iOS it refuses some names, unless it reported them itself.
+  timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   onTick: listener => everyMinute(clock.now, listener),
 };
 

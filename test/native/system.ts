@@ -30,6 +30,9 @@ export function createSystemModules(os: OS, emit: Emit) {
       if (getColorScheme() !== before) emit('appearanceChanged', {colorScheme: getColorScheme()});
     },
   };
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockImplementation(() => ({timeZone: settings.timeZone}));
   const getColorScheme = () =>
     settings.schemeOverride === 'unspecified' ? settings.scheme : settings.schemeOverride;
 
@@ -38,7 +41,6 @@ export function createSystemModules(os: OS, emit: Emit) {
     RNCClipboard: {...eventSource, setString: jest.fn()},
     RNHapticFeedback: {trigger: jest.fn()},
     RNLocalize: {
-      getTimeZone: () => settings.timeZone,
       getLocales: () =>
         settings.languages.map(languageTag => {
           const [languageCode, countryCode] = languageTag.split('-');

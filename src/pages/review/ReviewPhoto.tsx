@@ -1,30 +1,30 @@
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {WholePhoto, type Photo} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {useRoutes} from '../../shared/routes';
 import {CORNER, raised, themedStyles} from '../../shared/theme';
 import {Glyph, Working} from '../../shared/ui';
 
-const HEIGHT = 168;
 const WIDTH = 216;
+const TALL_SCREEN = 800;
 // On most vouchers the name, code and date sit this far down, under the picture.
 const DETAILS_AT = 0.66;
 
 /** The part of the photo to check the fields against. A tap shows all of it. */
-function Excerpt({photo}: {photo: Photo}) {
+function Excerpt({photo, room}: {photo: Photo; room: number}) {
   const styles = useStyles();
   const {voucher} = useStrings();
   const routes = useRoutes();
 
   const height = WIDTH / photo.aspect;
-  const spare = HEIGHT - height;
-  const top = spare > 0 ? spare / 2 : Math.max(spare, HEIGHT / 2 - height * DETAILS_AT);
+  const spare = room - height;
+  const top = spare > 0 ? spare / 2 : Math.max(spare, room / 2 - height * DETAILS_AT);
   return (
     <Pressable
       role="button"
       aria-label={voucher.viewPhoto}
       onPress={() => routes.navigate('Photo', {photo})}
-      style={({pressed}) => [styles.window, pressed && styles.pressed]}>
+      style={({pressed}) => [styles.excerpt, {height: room}, pressed && styles.pressed]}>
       <View style={{top}}>
         <WholePhoto photo={photo} width={WIDTH} />
       </View>
@@ -38,10 +38,11 @@ function Excerpt({photo}: {photo: Photo}) {
 export function ReviewPhoto({photo, reading}: {photo: Photo | undefined; reading: boolean}) {
   const styles = useStyles();
   const {review} = useStrings();
+  const height = useWindowDimensions().height < TALL_SCREEN ? 168 : 224;
   // The spinner lies over the photo, so that the fields don't jump when it goes.
   return (
-    <View>
-      {photo ? <Excerpt photo={photo} /> : <View style={styles.window} />}
+    <View style={[styles.window, {height}]}>
+      {photo && <Excerpt photo={photo} room={height} />}
       {reading && (
         <View style={styles.spinner}>
           <Working label={review.reading} />
@@ -53,17 +54,16 @@ export function ReviewPhoto({photo, reading}: {photo: Photo | undefined; reading
 
 const useStyles = themedStyles(palette => ({
   window: {
-    height: HEIGHT,
-    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: CORNER,
     overflow: 'hidden',
     backgroundColor: palette.field,
   },
+  excerpt: {alignItems: 'center'},
   pressed: {backgroundColor: palette.tag},
   spinner: {
     ...raised(palette.foreground),
     position: 'absolute',
-    top: HEIGHT / 2 - 24,
     alignSelf: 'center',
     padding: 12,
     pointerEvents: 'none',

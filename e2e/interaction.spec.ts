@@ -99,3 +99,47 @@ test('the photo zooms, and Back closes the viewer, a dialog or the sheet before 
   await page.keyboard.press('Escape');
   await expect(app.control('Mark used')).toBeVisible();
 });
+
+test('a photo taken with the camera goes to Review, and Retake returns to Add', async ({app}) => {
+  await app.open([]);
+  await app.tap('Add voucher');
+  await app.tap('Take photo');
+  await expect(app.control('Camera', 'heading')).toBeVisible();
+  await app.tap('Take photo');
+  await expect(app.control('View photo')).toBeVisible();
+  await app.tap('Retake');
+  await expect(app.control('Choose from gallery')).toBeVisible();
+});
+
+test.describe('with fingers', () => {
+  test.use({hasTouch: true, isMobile: true, viewport: {width: 390, height: 844}});
+
+  test('a swipe offers "Mark used", and a pinch opens the photo', async ({app, page}) => {
+    const screen = await page.context().newCDPSession(page);
+    async function drag(target, ...directions) {
+      await target.click({trial: true});
+      const {x, y, width, height} = await target.boundingBox();
+      for (let step = 1; step <= 10; step++) {
+        await screen.send('Input.dispatchTouchEvent', {
+          type: step === 1 ? 'touchStart' : 'touchMove',
+          touchPoints: directions.map((way, id) => ({
+            id,
+            x: x + width / 2 + way * step * 14,
+            y: y + height / 2,
+          })),
+        });
+      }
+      // Lifted in motion, the finger starts a fling, and Chromium takes the next tap to stop it.
+      await page.waitForTimeout(200);
+      await screen.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    }
+
+    await app.open([], {path: '/?samples=2'});
+    await app.tap('Vouchers', 'tab');
+    await drag(app.rows().first(), -1);
+    await app.tap('Mark used');
+    await app.rows().tap();
+    await drag(app.control('View photo'), -1, 1);
+    await expect(app.control('Zoom in')).toBeVisible();
+  });
+});

@@ -9,7 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {themedStyles} from '../theme';
+import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {Copy} from './Copy';
 import {FlatRow} from './FlatRow';
@@ -43,6 +43,8 @@ const ContentSlot = () => use(Content);
 const Slider = memo(function Slider({offset, setOpen}: Slide) {
   const position = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
   const pan = Gesture.Pan()
+    // The left edge is iOS's swipe back.
+    .hitSlop({left: -GUTTER})
     .activeOffsetX([-10, 10])
     .failOffsetY([-20, 20])
     .onStart(() => scheduleOnRN(setOpen, true))

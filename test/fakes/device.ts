@@ -2,7 +2,7 @@ import {fakeDisk} from './disk';
 import {fakeEvent} from './events';
 import {fakeScheduler} from './scheduler';
 
-export const NOW = '2027-01-07T12:00+09:00';
+const NOW = '2027-01-07T12:00+09:00';
 
 export function fakeDevice({
   now = NOW,

@@ -16,7 +16,7 @@ export interface LoadedPart {
   doubtful: (string | null)[];
 }
 
-export interface LoadOptions {
+interface LoadOptions {
   now: number;
   defaults: Record<StoredPart, object>;
   /** The user agreed to go on without data that has no good copy. */

@@ -6,7 +6,7 @@ interface Repairs {
   rejected: number;
 }
 
-export interface StorageStatus {
+interface StorageStatus {
   /** What loading had to mend, until the user has been told. */
   repairs: Repairs | null;
   /** The first of a run of failures. `handled` when the screen that was saving reports it. */

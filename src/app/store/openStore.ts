@@ -11,7 +11,7 @@ import {createWriter} from '../storage/writer';
 import {recordAlerts} from './recordAlerts';
 import {rootReducer, type RootState} from './rootReducer';
 
-export interface OpenedStore {
+interface OpenedStore {
   store: Store<RootState> & {dispatch: AppDispatch};
   /** Writes whatever is unsaved. A failure is shown to the user, not thrown. */
   saveAll(): Promise<void>;

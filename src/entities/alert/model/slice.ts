@@ -24,7 +24,7 @@ export const alertsSchema = z.object({
 });
 
 export type Alert = z.infer<typeof alertSchema>;
-export type AlertsState = z.infer<typeof alertsSchema>;
+type AlertsState = z.infer<typeof alertsSchema>;
 
 const initialState: AlertsState = {items: [], deletedIds: [], alertedUpTo: null};
 

@@ -32,7 +32,7 @@ export const giftsSchema = z.object({
 export type Wording = z.infer<typeof wordingSchema>;
 export type GiftDraft = z.infer<typeof draftSchema>;
 export type HandOff = z.infer<typeof handOffSchema>;
-export type GiftsState = z.infer<typeof giftsSchema>;
+type GiftsState = z.infer<typeof giftsSchema>;
 
 const initialState: GiftsState = {drafts: [], sentMessages: [], handOff: null};
 

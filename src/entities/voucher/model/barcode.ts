@@ -1,6 +1,6 @@
 import type {BarcodeFormat} from './voucher';
 
-export type BarcodeProblem = 'ean13Length' | 'ean13CheckDigit' | 'code128Characters';
+type BarcodeProblem = 'ean13Length' | 'ean13CheckDigit' | 'code128Characters';
 
 const weightedSum = (digits: string) =>
   [...digits].reduce((sum, digit, at) => sum + Number(digit) * (at % 2 ? 3 : 1), 0);

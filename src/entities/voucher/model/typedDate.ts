@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {dayOf, type Day} from '../../../shared/lib';
 
-export type DateProblem =
+type DateProblem =
   'dateMissing' | 'dateUnreadable' | 'dateImpossible' | 'dateAmbiguous' | 'dateOutOfRange';
 
 type Parts = [year: string, month: string, date: string];

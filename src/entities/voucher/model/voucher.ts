@@ -32,9 +32,7 @@ export type VoucherDetails = Pick<
   'name' | 'brand' | 'expiryDate' | 'barcodeValue' | 'barcodeFormat' | 'memo'
 >;
 
-export type Usage = Pick<Voucher, 'usedAt' | 'usedReason' | 'giftMessage'>;
-
-export const NOT_USED: Usage = {usedAt: null, usedReason: null, giftMessage: null};
+export const NOT_USED = {usedAt: null, usedReason: null, giftMessage: null};
 
 export const titleOf = ({brand, name}: Pick<Voucher, 'brand' | 'name'>): string =>
   name.startsWith(brand) ? name : `${brand} ${name}`;

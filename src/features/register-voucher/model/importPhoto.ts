@@ -13,7 +13,7 @@ export class PhotoRefused extends Error {
   }
 }
 
-export function storedSizeOf({width, height}: Size): Size {
+function storedSizeOf({width, height}: Size): Size {
   const wanted = Math.max(
     LONG_EDGE / Math.max(width, height),
     MIN_SHORT_EDGE / Math.min(width, height),

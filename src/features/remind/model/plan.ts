@@ -10,7 +10,7 @@ export const MAX_PENDING = 50;
 const EXACT_DAYS = 8;
 const LOOK_AHEAD = {from: 3, to: 13};
 
-export interface PlanInput {
+interface PlanInput {
   /** Vouchers not yet used, by expiry day, soonest first. */
   groups: ExpiryGroup[];
   settings: Settings;

@@ -22,7 +22,7 @@ async function clearCharacters(readers: LineReader[]): Promise<number> {
 }
 
 /** A photo may lie on its side or upside down with nothing in the file to say so. */
-async function uprightReaders(photo: ImageBitmap): Promise<LineReader[]> {
+async function uprightReaders(photo: ImageBitmap) {
   let best = {readers: [] as LineReader[], clear: -1};
   for (const quarterTurns of QUARTER_TURNS) {
     const readers = findLines(photo, quarterTurns).map(lineReader);
@@ -30,18 +30,18 @@ async function uprightReaders(photo: ImageBitmap): Promise<LineReader[]> {
     if (clear > best.clear) best = {readers, clear};
     if (clear >= ENOUGH_CHARACTERS) break;
   }
-  return best.readers;
+  return {readers: best.readers, hasPrint: best.clear >= ENOUGH_CHARACTERS};
 }
 
 /** Frames are those of the photo once upright, level and scaled. */
 export async function readLines(photo: ImageBitmap): Promise<TextLine[]> {
-  const readers = await uprightReaders(photo);
+  const {readers, hasPrint} = await uprightReaders(photo);
   const lines = await Promise.all(readers.map(read => read()));
   return lines
-    .filter(
-      ({confidence, texts, isConfirmed}) =>
-        confidence >
-        (isConfirmed || texts[0]!.replace(/ /g, '').length > 2 ? LEGIBLE : LEGIBLE_IF_SHORT),
-    )
+    .filter(({confidence, texts, isConfirmed}) => {
+      const isLong = texts[0]!.replace(/ /g, '').length > 2;
+      if (!hasPrint) return isLong && confidence > CLEAR;
+      return confidence > (isLong || isConfirmed ? LEGIBLE : LEGIBLE_IF_SHORT);
+    })
     .flatMap(({texts, frame}) => texts.map(text => ({text, frame})));
 }

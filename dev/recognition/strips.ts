@@ -48,18 +48,16 @@ const sideBySide = (reach: number) => (a: Strip, b: Strip) => {
 
 /** Syllables such as 스 and 국 are flat parts one over another, with nothing upright to tie them. */
 function stacked(a: Strip, b: Strip): boolean {
+  if (overlapX(a, b) < 0.6 * Math.min(widthOf(a), widthOf(b))) return false;
   const [low, tall] = byHeight(a, b);
-  const together = Math.max(a.bottom, b.bottom) - Math.min(a.top, b.top);
+  const gap = -overlapY(a, b);
+  const together = heightOf(low) + gap + heightOf(tall);
+  if (gap < -0.2 * heightOf(low) && together <= TALLEST_NAME) return true;
   const isFlat = (mark: Mark) => widthOf(mark) > Math.max(1.2 * heightOf(mark), 0.5 * together);
   const areWholeLines =
-    widthOf(low) > 1.5 * together && heightOf(low) > Math.max(20, 0.7 * heightOf(tall));
-  return (
-    overlapX(a, b) > 0.6 * Math.min(widthOf(a), widthOf(b)) &&
-    -overlapY(a, b) <
-      Math.min(9, (heightOf(low) < 0.5 * heightOf(tall) ? 0.3 : 0.2) * heightOf(tall)) &&
-    shareOf(low, isFlat) > 0.5 &&
-    !areWholeLines
-  );
+    gap > 2 && widthOf(low) > 1.5 * together && heightOf(low) > Math.max(20, 0.7 * heightOf(tall));
+  const widestGap = (heightOf(low) < 0.5 * heightOf(tall) ? 0.35 : 0.2) * heightOf(tall);
+  return gap < Math.min(10, widestGap) && shareOf(low, isFlat) > 0.5 && !areWholeLines;
 }
 
 function merged(strips: Strip[], belong: (a: Strip, b: Strip) => boolean): Strip[] {

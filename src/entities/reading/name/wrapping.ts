@@ -30,8 +30,9 @@ function wrapsOnto(upper: Line, lower: Line): boolean {
     middleOf(b) > bottomOf(a);
   if (b.top > bottomOf(a) + a.height || !(hangsUnderValue || sitsUnder(a, b, 1))) return false;
   const ratio = typeSize(lower.text, b) / typeSize(upper.text, a);
-  // A few characters say little about their size.
-  const leeway = lower.key.length <= 3 || isLeftOpen(upper.text) ? 1.6 : 1.2;
+  // A few Latin letters or digits say little about their size.
+  const leeway =
+    (lower.key.length <= 3 && !hasHangul(lower.key)) || isLeftOpen(upper.text) ? 1.6 : 1.22;
   return ratio < leeway && ratio > 1 / leeway && a.width > 0.6 * b.width;
 }
 

@@ -98,9 +98,12 @@ export function fieldsOf(lines: Line[]): Field[] {
     line.label && !line.label.rest ? [{kind: line.label.kind, line}] : [],
   );
   const pairs = lines[0]?.frame ? pairByPlace(open, lines) : pairByOrder(open, lines);
+  // Where values start with a colon, a lone character in its place is that colon misread.
+  const hasColons = [...pairs.keys()].some(({text}) => text.startsWith(':'));
+  const valueOf = ({text}: Line) => withoutSeparator(hasColons ? text.replace(/^\w /, '') : text);
   return lines.flatMap(line => {
     if (line.label?.rest) return [{kind: line.label.kind, value: line.label.rest, line}];
     const label = pairs.get(line);
-    return label ? [{kind: label.kind, value: withoutSeparator(line.text), line}] : [];
+    return label ? [{kind: label.kind, value: valueOf(line), line}] : [];
   });
 }

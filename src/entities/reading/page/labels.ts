@@ -67,6 +67,7 @@ function allowedCost(word: string, rest: string): number {
 
 function koreanLabel(text: string): Label | undefined {
   const opening = /^[가-힣 ]*/.exec(text)![0].replace(/ /g, '');
+  if (opening.length < 2) return undefined;
   const best = cheapest(SPELLINGS, ({word}) => {
     if (word.length > opening.length) return Infinity;
     if (word[0] !== opening[0] && word[1] !== opening[1] && word[2] !== opening[2]) return Infinity;

@@ -9,6 +9,7 @@ import {Backdrop} from './Backdrop';
 import {Copy} from './Copy';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
+import {useJustChanged} from './usePresses';
 
 interface Props {
   title: string;
@@ -27,6 +28,7 @@ interface Props {
 export function Prompt({title, lines = [], actions, onDismiss, insists, wide, children}: Props) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const justShown = useJustChanged(true, false);
   const scale = useSharedValue(0.94);
   const popIn = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   useOverlay(onDismiss);
@@ -37,7 +39,7 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, wide, ch
       <KeyboardAvoidingView
         behavior="padding"
         style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
-        <Backdrop onPress={insists ? undefined : onDismiss} />
+        <Backdrop onPress={insists || justShown ? undefined : onDismiss} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -58,7 +60,7 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, wide, ch
           <View style={styles.actions}>
             <ButtonRow>
               {actions.map(action => (
-                <ActionButton key={action.label} {...action} />
+                <ActionButton key={action.label} {...action} busy={action.busy || justShown} />
               ))}
             </ButtonRow>
           </View>

@@ -15,7 +15,7 @@ async function launch({ReactNative}) {
   const [, provideRoot]: any = register.mock.calls.find(([name]) => name === appName);
   const screen = await renderAsync(createElement(provideRoot()));
   const press = async (name: string) =>
-    fireEventAsync.press(await screen.findByRole('button', {name}));
+    fireEventAsync.press(await screen.findByRole('button', {name, disabled: false}));
   return {screen, press, act, waitFor};
 }
 

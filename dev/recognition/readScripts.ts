@@ -68,7 +68,10 @@ async function withLatin(image: Gray, pieces: Piece[]): Promise<Piece[]> {
   );
   if (!pieces.some(isKoreanPrint)) {
     const korean = {...latin, ...spelled(pieces)};
-    const isFound = latin.confidence > LEGIBLE_LATIN && !HANGUL_IN_DISGUISE.test(latin.text);
+    const isFound =
+      latin.confidence > LEGIBLE_LATIN &&
+      /^[A-Z\d+]/.test(latin.text) &&
+      !HANGUL_IN_DISGUISE.test(latin.text);
     return korean.text || isFound ? [betterOf(korean, latin)] : [];
   }
   const isClearer = latin.confidence > Math.max(CLEAR_LATIN, confidenceOf(pieces));

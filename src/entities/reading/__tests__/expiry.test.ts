@@ -60,6 +60,7 @@ test.each([
   ['has no year', ['유효기간 3월 15일까지'], '2027-03-15'],
   ['has no year and has just passed', ['유효기간 12월 31일까지'], '2026-12-31'],
   ['could be day or month first', ['Expires 03/04/2027'], '2027-03-04'],
+  ['has lost a dot', ['기간 : 2706.05 까지'], '2027-06-05'],
   ['seems to have lost a digit', ['유효기간 2027.03.1'], '2027-03-01'],
   ['has passed, as the start of a range would have', ['유효기간 2026.12.30'], '2026-12-30'],
   ['is labelled but long past', ['유효기간 2024.06.11'], '2024-06-11'],

@@ -12,6 +12,8 @@ export interface BrandMatch {
 export interface BrandBook {
   /** The brand that the whole text names. */
   named(text: string): BrandMatch | undefined;
+  /** A looser match for a few characters that are known to stand for a brand. */
+  resembling(text: string): BrandMatch | undefined;
   /** The first brand that some of the text's words name. */
   within(text: string): BrandMatch | undefined;
 }
@@ -56,14 +58,17 @@ function allowedCost(shape: string): number {
 }
 
 function costOfReading(shape: string, known: string): number {
-  const lostFirstLetter =
-    known.length === shape.length + 1 && shape.length > 1 && known.endsWith(shape);
-  if (lostFirstLetter && !hasHangul(known)) return WHOLE_CHARACTER;
-
   const spareLength = known.length >= 5 ? 1 : 0;
   if (Math.abs(shape.length - known.length) > spareLength) return Infinity;
   const cost = misreadCost(shape, known);
   return cost <= allowedCost(known) ? cost : Infinity;
+}
+
+function costOfScrap(shape: string, known: string): number {
+  const lost = known.length - shape.length;
+  if (shape.length > 3 || lost < 0 || lost > 1) return Infinity;
+  const cost = misreadCost(shape, known);
+  return cost <= (lost || !hasHangul(shape) ? WHOLE_CHARACTER : shape.length - 1) ? cost : Infinity;
 }
 
 /** Looks brands up among the known ones and the user's own, whose spelling is the one given back. */
@@ -84,10 +89,10 @@ export function brandBook(savedBrands: readonly string[], preferKorean: boolean)
   }
 
   const exactly = (shape: string) => savedByShape.get(shape) ?? KNOWN_BY_SHAPE.get(shape);
-  const nearly = (shape: string) =>
+  const nearly = (shape: string, costOf = costOfReading) =>
     cheapest(
       indexes.flatMap(index => endsOf(shape).flatMap(end => index.get(end) ?? [])),
-      one => costOfReading(shape, one.shape),
+      one => costOf(shape, one.shape),
     );
 
   function named(text: string) {
@@ -107,5 +112,7 @@ export function brandBook(savedBrands: readonly string[], preferKorean: boolean)
     return undefined;
   }
 
-  return {named, within};
+  const resembling = (text: string) => matchOf(nearly(shapeOf(text), costOfScrap), shapeOf(text));
+
+  return {named, resembling, within};
 }

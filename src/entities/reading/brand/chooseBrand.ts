@@ -43,6 +43,13 @@ export function chooseBrand(page: Page, book: BrandBook, labelled: string, title
 
   for (const text of printed) {
     const whole = book.named(text);
+    const scrap =
+      !whole &&
+      text === labelled &&
+      printed.every(one => !book.named(one)) &&
+      book.resembling(text);
+    if (scrap && (keyOf(text).length < 3 || !isRepeated(text)))
+      return {value: scrap.name, unsure: true};
     // Two equal readings far from any known brand are another shop, not the same slip twice.
     if (isRepeated(text) && hasLetters(text) && (!whole || whole.cost > 2)) {
       return {value: text, unsure: false};

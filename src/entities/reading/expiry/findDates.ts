@@ -53,6 +53,11 @@ const SPELLINGS = [
   spelling(`\\d(20\\d\\d)${DOT}(\\d\\d)${DOT}(\\d\\d)`, yearFirst),
   spelling('(20\\d\\d)[.,]?([01]\\d)[.,]?([0-3]\\d)', yearFirst),
   spelling(`(\\d\\d)(?:${DOT}| ?년 ?)(\\d\\d?)(?:${DOT}| ?월 ?)(\\d\\d?)`, yearFirst),
+  // A short year, with a dot lost.
+  spelling(
+    '(?=\\d*(?:\\.\\d| ?까지))([23]\\d)\\.?([01]\\d)\\.?([0-3]\\d)',
+    (year, month, date) => ({year, month, date, ambiguous: true}),
+  ),
   spelling('(\\d\\d?) ?월 ?(\\d\\d?)(?= ?일)', yearless),
   spelling('(\\d\\d?)[./] ?(\\d\\d?)(?=\\.? ?(?:$|까지|~|\\([월화수목금토일]))', yearless),
 ];

@@ -119,7 +119,7 @@ export const en = {
       dateMissing: 'Enter the expiry date',
       dateUnreadable: 'Type the date like 2027-03-15',
       dateImpossible: 'There is no such date',
-      dateAmbiguous: 'Day and month could be either way round. Type the year first: 2027-03-15',
+      dateAmbiguous: 'This could be two dates. Type the whole year first: 2027-03-15',
       dateOutOfRange: 'The year must be from 2000 to 2099',
       ean13Length: 'EAN13 needs exactly 13 digits',
       ean13CheckDigit: 'The EAN13 check digit is wrong. Check the number, or choose CODE128',

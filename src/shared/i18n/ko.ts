@@ -117,7 +117,7 @@ export const ko: Dictionary = {
       dateMissing: '유효기간을 입력해 주세요',
       dateUnreadable: '2027-03-15처럼 입력해 주세요',
       dateImpossible: '달력에 없는 날짜예요',
-      dateAmbiguous: '월과 일을 구분할 수 없어요. 2027-03-15처럼 연도부터 입력해 주세요',
+      dateAmbiguous: '두 가지 날짜로 읽혀요. 2027-03-15처럼 네 자리 연도부터 입력해 주세요',
       dateOutOfRange: '2000년부터 2099년까지만 입력할 수 있어요',
       ean13Length: 'EAN13은 숫자 13자리여야 해요',
       ean13CheckDigit: 'EAN13 검증 숫자가 맞지 않아요. 번호를 확인하거나 CODE128을 골라 주세요',

@@ -1,9 +1,10 @@
 import {useEffect, useEffectEvent, useRef, useState, type ComponentType} from 'react';
-import {View, type TextInput} from 'react-native';
+import {Platform, View, type TextInput} from 'react-native';
 import type {Reading} from '../../entities/reading';
 import {BARCODE_FORMATS, parseTypedDate} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
+import {selectToday, useAppSelector} from '../../shared/store';
 import {
   Captioned,
   Chip,
@@ -74,7 +75,7 @@ export function VoucherFields({form, reading, DatePicker}: Props) {
   const {values} = form;
   const shared = {form, reading};
 
-  const typedDate = parseTypedDate(values.expiryDate);
+  const typedDate = parseTypedDate(values.expiryDate, useAppSelector(selectToday));
   const day = 'day' in typedDate ? typedDate.day : null;
   const otherDates = reading?.otherDates.length
     ? [reading.expiryDate, ...reading.otherDates].filter(other => other && other !== day)
@@ -95,7 +96,11 @@ export function VoucherFields({form, reading, DatePicker}: Props) {
         {...shared}
         name="expiryDate"
         placeholder="YYYY-MM-DD"
-        keyboardType="numbers-and-punctuation"
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+        // Shows how the date was understood.
+        onBlur={() =>
+          day && day !== values.expiryDate ? form.edit({expiryDate: day}) : form.leave('expiryDate')
+        }
         after={
           <GlyphButton glyph="calendar" label={strings.pickDate} onPress={() => setPicking(true)} />
         }

@@ -10,7 +10,7 @@ import {
 } from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
-import {useAppDispatch} from '../../shared/store';
+import {selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
 import {useOnePress} from '../../shared/ui';
 import {warningFor, type SaveWarning} from './saveWarning';
 
@@ -25,6 +25,7 @@ interface Options {
 export function useVoucherForm({base, stored, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
   const [warning, setWarning] = useState<SaveWarning>();
   const [failure, setFailure] = useState<string>();
   const untouched = formValuesOf(base);
@@ -47,7 +48,7 @@ export function useVoucherForm({base, stored, onSave}: Options) {
     validateOnBlur: false,
     validateOnChange: false,
     async onSubmit(edits) {
-      const {details} = checkForm({...untouched, ...edits}, strings);
+      const {details} = checkForm({...untouched, ...edits}, strings, today);
       if (!details) return;
       const found = dispatch(warningFor(details, stored ? base : undefined));
       if (found) setWarning(found);
@@ -56,7 +57,7 @@ export function useVoucherForm({base, stored, onSave}: Options) {
   });
 
   const values = {...untouched, ...formik.values};
-  const {details, errors} = checkForm(values, strings);
+  const {details, errors} = checkForm(values, strings, today);
   const edited = (field: keyof VoucherFormValues) => values[field] !== untouched[field];
 
   return {

@@ -6,6 +6,7 @@ const check = (typed, base = {}) =>
   checkForm(
     {...formValuesOf({name: 'Latte', expiryDate: '2027-01-01', ...base}), ...typed},
     strings,
+    '2027-01-07',
   );
 
 test.each([
@@ -32,6 +33,7 @@ test.each([
   ['2027.2.29', 'dateImpossible'],
   ['2027-13-01', 'dateImpossible'],
   ['03/04/2027', 'dateAmbiguous'],
+  ['28/02/27', 'dateAmbiguous'],
   ['2207-03-15', 'dateOutOfRange'],
   ['3월 15일', 'dateUnreadable'],
   ['2027315', 'dateUnreadable'],
@@ -43,7 +45,7 @@ test.each([
 test.each([
   ['0012 3456-7890', '001234567890'],
   ['００１２\u00a03456–7890\n', '001234567890'],
-  [' AB-12 ', 'AB-12'],
+  [' AB-12 3456 ', 'AB-123456'],
 ])('the typed code %j is %s', (barcodeValue, code) => {
   expect(check({barcodeValue, barcodeFormat: 'CODE128'}).details.barcodeValue).toBe(code);
 });

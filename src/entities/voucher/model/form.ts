@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import type {Dictionary} from '../../../shared/i18n';
-import {tidyLine, withoutSeparators} from '../../../shared/lib';
+import {tidyLine, withoutSeparators, type Day} from '../../../shared/lib';
 import {barcodeProblem, groupDigits} from './barcode';
 import {parseTypedDate} from './typedDate';
 import {BARCODE_FORMATS, LIMITS, type VoucherDetails} from './voucher';
@@ -16,14 +16,16 @@ export function formValuesOf(details: Partial<VoucherDetails> = {}): VoucherForm
   return {name, brand, expiryDate, barcodeFormat, memo, ...codeFields(details.barcodeValue ?? '')};
 }
 
-/** Hyphens in a scanned code are part of it. In a typed number they only help the eye. */
-function codeOf({barcodeValue, exactCode}: VoucherFormValues): string {
+/** Spaces and hyphens in a scanned code are part of it. Typed ones mostly help the eye. */
+function codeOf({barcodeValue, barcodeFormat, exactCode}: VoucherFormValues): string {
   if (barcodeValue === groupDigits(exactCode)) return exactCode;
   const bare = withoutSeparators(barcodeValue);
-  return /^\d*$/.test(bare) ? bare : barcodeValue.normalize('NFKC').trim();
+  if (/^\d*$/.test(bare)) return bare;
+  const typed = barcodeValue.normalize('NFKC').trim();
+  return barcodeFormat === 'CODE128' ? typed.replace(/\s/g, '') : typed;
 }
 
-const detailsSchema = weakMapMemoize(({problems, tooLong}: Dictionary['form']) => {
+const detailsSchema = weakMapMemoize(({problems, tooLong}: Dictionary['form'], today: Day) => {
   const upTo = (limit: number) =>
     z.string().refine(text => [...text].length <= limit, tooLong(limit));
   return z
@@ -31,7 +33,7 @@ const detailsSchema = weakMapMemoize(({problems, tooLong}: Dictionary['form']) =
       name: upTo(LIMITS.name).min(1, problems.nameMissing),
       brand: upTo(LIMITS.brand),
       expiryDate: z.string().transform((typed, context) => {
-        const date = parseTypedDate(typed);
+        const date = parseTypedDate(typed, today);
         if ('day' in date) return date.day;
         context.addIssue({code: 'custom', message: problems[date.problem], continue: true});
         return typed;
@@ -53,9 +55,9 @@ interface FormCheck {
   errors: Partial<Record<keyof VoucherDetails, string>>;
 }
 
-export function checkForm(values: VoucherFormValues, strings: Dictionary): FormCheck {
+export function checkForm(values: VoucherFormValues, strings: Dictionary, today: Day): FormCheck {
   const barcodeValue = codeOf(values);
-  const {data, error} = detailsSchema(strings.form).safeParse({
+  const {data, error} = detailsSchema(strings.form, today).safeParse({
     name: tidyLine(values.name),
     brand: tidyLine(values.brand),
     expiryDate: values.expiryDate,

@@ -8,7 +8,13 @@ type Parts = [year: string, month: string, date: string];
 
 const MONTH_NAMES = moment.localeData('en').monthsShort();
 
-function partsOf(text: string): Parts | DateProblem {
+/** 28/02/27 read year first, as Koreans write it, would remind a year after a day-first voucher. */
+function mayBeSoonerDayFirst([first, month, last]: Parts, today: Day): boolean {
+  const dayFirst = dayOf(2000 + Number(last), Number(month), Number(first));
+  return dayFirst !== null && dayFirst >= today && Number(last) < Number(first);
+}
+
+function partsOf(text: string, today: Day): Parts | DateProblem {
   const numbers = text.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   const namedMonth = MONTH_NAMES.findIndex(name => text.includes(name.toLowerCase())) + 1;
@@ -21,6 +27,7 @@ function partsOf(text: string): Parts | DateProblem {
     return [first.slice(0, -4), first.slice(-4, -2), first.slice(-2)];
   }
   if (numbers.length !== 3) return 'dateUnreadable';
+  if (mayBeSoonerDayFirst([first, second, third], today)) return 'dateAmbiguous';
   if (third.length !== 4) return first.length % 2 ? 'dateUnreadable' : [first, second, third];
   if (Number(first) > 12) return [third, second, first];
   const oneReading = Number(second) > 12 || Number(first) === Number(second);
@@ -28,14 +35,14 @@ function partsOf(text: string): Parts | DateProblem {
 }
 
 /** Reads 2027-03-15, 2027.3.15, 20270315, 27/3/15, 2027년 3월 15일, Mar 15 2027 and the like. */
-export function parseTypedDate(typed: string): {day: Day} | {problem: DateProblem} {
+export function parseTypedDate(typed: string, today: Day): {day: Day} | {problem: DateProblem} {
   const text = typed
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\d{1,2}:\d\d(:\d\d)?/, '');
   if (!typed.trim()) return {problem: 'dateMissing'};
 
-  const parts = partsOf(text);
+  const parts = partsOf(text, today);
   if (typeof parts === 'string') return {problem: parts};
   const year = Number(parts[0]) + (parts[0].length === 2 ? 2000 : 0);
   if (year < 2000 || year > 2099) return {problem: 'dateOutOfRange'};

@@ -120,6 +120,25 @@ test.each([
   expect(names()).toEqual(['아이스 라떼']);
 });
 
+test.each([
+  ['달빛제고', ['딸기 케이크']],
+  ['케이크 달빛', ['딸기 케이크']],
+  ['5678 9000', []],
+])('searching "%s" finds %j', async (query, found) => {
+  await openList([voucher(), voucher({name: '딸기 케이크', brand: '달빛제과'})]);
+  await type('Search', query);
+  expect(names()).toEqual(found);
+});
+
+test('"See all vouchers" starts from the whole Unused tab', async () => {
+  await openList([...'ABCDEF'].map(name => voucher({name})));
+  await tap('Expired 0', 'tab');
+  await type('Search', 'nothing');
+  await tap('Home', 'tab');
+  await tap('See all vouchers');
+  expect(names()).toHaveLength(6);
+});
+
 test('tab counts follow the search, and a match in another tab is one tap away', async () => {
   await openList([voucher(), voucher({name: 'Latte', usedReason: 'used'})]);
   await type('Search', 'latte');

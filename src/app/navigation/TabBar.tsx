@@ -26,7 +26,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             role="tab"
             aria-label={tabs[name]}
             aria-selected={current}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, undefined, {merge: true})}
             style={styles.tab}>
             {({pressed}) => (
               <>

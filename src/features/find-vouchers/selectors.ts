@@ -7,7 +7,7 @@ import {
   type Voucher,
 } from '../../entities/voucher';
 import {selectToday, type RootState} from '../../shared/store';
-import {fold, searchTextOf} from './searchText';
+import {search} from './search';
 
 const selectBrandRanks = createSelector([selectSavedBrands], brands => {
   const {compare} = new Intl.Collator('ko', {sensitivity: 'base'});
@@ -30,12 +30,8 @@ const selectSorted = (state: RootState) =>
   selectSettings(state).sortOrder === 'brand' ? selectByBrand(state) : selectByExpiry(state);
 
 export const selectFound = createSelector(
-  [selectSorted, selectToday, (_: RootState, query: string) => fold(query)],
-  (vouchers, today, query) =>
-    groupByStatus(
-      query ? vouchers.filter(voucher => searchTextOf(voucher).includes(query)) : vouchers,
-      today,
-    ),
+  [selectSorted, selectToday, (_: RootState, query: string) => query],
+  (vouchers, today, query) => groupByStatus(search(vouchers, query), today),
   // The default would keep a result for every query ever typed.
   {memoize: lruMemoize, argsMemoize: lruMemoize},
 );

@@ -1,3 +1,4 @@
+import {nanoid} from 'nanoid/non-secure';
 import {StyleSheet, View} from 'react-native';
 import {selectExpiringSoon, selectHasVouchers, selectUnused} from '../../entities/voucher';
 import {AddButton, CLEAR_OF_ADD_BUTTON} from '../../features/register-voucher';
@@ -42,7 +43,10 @@ function Overview() {
       ))}
       {!showsAll && (
         <View style={[layout.gutters, styles.more]}>
-          <Chip label={home.seeAll} onPress={() => routes.navigate('Vouchers')} />
+          <Chip
+            label={home.seeAll}
+            onPress={() => routes.navigate('Vouchers', {visit: nanoid()})}
+          />
         </View>
       )}
     </Scroller>

@@ -1,3 +1,4 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectSettings, settingsChanged} from '../../entities/settings';
@@ -5,6 +6,7 @@ import {STATUSES, type Status} from '../../entities/voucher';
 import {selectFound} from '../../features/find-vouchers';
 import {AddButton} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
+import type {TabRoutes} from '../../shared/routes';
 import {useAppDispatch, useAppSelector} from '../../shared/store';
 import {
   Chip,
@@ -20,7 +22,7 @@ import {VoucherList} from './VoucherList';
 
 const EMPTY_GLYPHS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as const;
 
-export function VouchersPage() {
+function Finder() {
   const {list, tabs, voucher} = useStrings();
   const dispatch = useAppDispatch();
   const [tab, setTab] = useState<Status>('unused');
@@ -74,6 +76,10 @@ export function VouchersPage() {
       {query === '' && <AddButton />}
     </Page>
   );
+}
+
+export function VouchersPage({route}: BottomTabScreenProps<TabRoutes, 'Vouchers'>) {
+  return <Finder key={route.params?.visit} />;
 }
 
 const styles = StyleSheet.create({controls: {paddingBottom: 8}});

@@ -5,7 +5,10 @@ import type {
 } from '@react-navigation/native-stack';
 import type {PickedImage, ScannedBarcode} from '../device';
 
-export type TabRoutes = Record<'Home' | 'Vouchers' | 'Calendar' | 'Settings', undefined>;
+export type TabRoutes = Record<'Home' | 'Calendar' | 'Settings', undefined> & {
+  /** A new `visit` clears the search and returns to Unused. */
+  Vouchers: {visit: string} | undefined;
+};
 
 export type StackRoutes = {
   /** `adding` opens the Add sheet over whichever tab is showing. */

@@ -76,6 +76,16 @@ test('a clock set back repeats no alert, and revives no deleted one', async () =
   expect(listedRows()).toEqual(['Americano, Expires in 3 days, Jan 14 09:00, Unread']);
 });
 
+test("moving the reminder time into the past still gives that day's alert", async () => {
+  await launchWith([voucher()], {now: '2027-01-17T08:30+09:00'});
+  await tap('Settings', 'tab');
+  await tap(/Reminder time/);
+  await type('Hour', '8');
+  await tap('Save');
+  await tap('Home', 'tab');
+  expect(await alerts()).toEqual(['Americano, Expires today, Jan 17 08:00, Unread']);
+});
+
 test('an extended voucher is alerted afresh, and its alerts outlive it', async () => {
   const device = await launchWith([voucher()]);
   await at(device, '01-10T10:00');

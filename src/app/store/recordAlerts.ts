@@ -13,5 +13,8 @@ export const recordAlerts: Middleware<object, unknown, AppDispatch> =
     if (changesWhatIsDue(action)) dispatch(catchUpAlerts());
     const result = next(action);
     if (environmentObserved.match(action)) dispatch(catchUpAlerts());
+    if (settingsChanged.match(action) && action.payload.remindTime) {
+      dispatch(catchUpAlerts({allOfToday: true}));
+    }
     return result;
   };

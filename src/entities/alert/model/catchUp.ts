@@ -1,4 +1,5 @@
-import {selectTimeZone, type AppThunk} from '../../../shared/store';
+import {instantOf} from '../../../shared/lib';
+import {selectTimeZone, selectToday, type AppThunk} from '../../../shared/store';
 import {remindersDue, selectSettings, type DueReminder} from '../../settings';
 import {selectUnspentByDay, type ExpiryGroup} from '../../voucher';
 import {alertsCaughtUp, type Alert} from './slice';
@@ -8,9 +9,11 @@ function typeOf(daysLeft: number): Alert['type'] {
   return daysLeft === 0 ? 'today' : 'soon';
 }
 
-function alertsOf({at, daysLeft, group}: DueReminder<ExpiryGroup>): Alert[] {
+function alertsOf({at, daysLeft, group}: DueReminder<ExpiryGroup>, alertedUpTo: number): Alert[] {
   const firedAt = new Date(at).toISOString();
-  return group.vouchers.map(voucher => ({
+  // Time already passed over counts only for vouchers known to have been the same then.
+  const vouchers = group.vouchers.filter(({updatedAt}) => at > alertedUpTo || updatedAt <= firedAt);
+  return vouchers.map(voucher => ({
     id: `${voucher.id}.${group.day}.${daysLeft}`,
     voucherId: voucher.id,
     voucherName: voucher.name,
@@ -24,16 +27,20 @@ function alertsOf({at, daysLeft, group}: DueReminder<ExpiryGroup>): Alert[] {
 /**
  * Appends what fell due since the last call. It must also run before each change to vouchers or
  * settings, so that every stretch of time is judged by the state that held during it.
+ * `allOfToday` is for when today's reminder time has itself moved into the past.
  */
 export const catchUpAlerts =
-  (): AppThunk =>
+  ({allOfToday = false} = {}): AppThunk =>
   (dispatch, getState, {device}) => {
     const state = getState();
     const now = device.clock.now();
+    const timeZone = selectTimeZone(state);
+    const alertedUpTo = state.alerts.alertedUpTo ?? now;
+    const midnight = allOfToday ? instantOf(selectToday(state), '00:00', timeZone) - 1 : now;
     const due = remindersDue(selectUnspentByDay(state), selectSettings(state), {
-      timeZone: selectTimeZone(state),
-      after: state.alerts.alertedUpTo ?? now,
+      timeZone,
+      after: Math.min(alertedUpTo, midnight),
       until: now,
     });
-    dispatch(alertsCaughtUp({due: due.flatMap(alertsOf), now}));
+    dispatch(alertsCaughtUp({due: due.flatMap(one => alertsOf(one, alertedUpTo)), now}));
   };

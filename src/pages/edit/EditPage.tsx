@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import {changeVoucher, codeFields, type Voucher} from '../../entities/voucher';
 import {RescanButton} from '../../features/rescan-barcode';
 import {useStrings} from '../../shared/i18n';
@@ -20,6 +21,10 @@ function EditForm({voucher}: {voucher: Voucher}) {
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const finished = useRef(false);
+  const scroller = useRef<ScrollView>(null);
+  const inMemo = useRef(false);
+  // iOS scrolls to a one-line field by itself, but not to the memo.
+  const followMemo = () => inMemo.current && scroller.current?.scrollToEnd();
   const form = useVoucherForm({
     base: voucher,
     stored: true,
@@ -32,7 +37,7 @@ function EditForm({voucher}: {voucher: Voucher}) {
 
   return (
     <Page title={strings.edit.title} onBack={routes.goBack} footer={<SaveBar form={form} />}>
-      <Scroller>
+      <Scroller ref={scroller} onLayout={followMemo}>
         <VoucherFields form={form} DatePicker={DatePrompt} />
         {voucher.photo && (
           <RescanButton
@@ -40,7 +45,20 @@ function EditForm({voucher}: {voucher: Voucher}) {
             onFound={(code, barcodeFormat) => form.edit({...codeFields(code), barcodeFormat})}
           />
         )}
-        <VoucherField form={form} name="memo" multiline autoCorrect />
+        <VoucherField
+          form={form}
+          name="memo"
+          multiline
+          autoCorrect
+          onFocus={() => {
+            inMemo.current = true;
+            followMemo();
+          }}
+          onBlur={() => {
+            inMemo.current = false;
+            form.leave('memo');
+          }}
+        />
       </Scroller>
       <LeaveGuard losses={form.changed ? [strings.form.discardChanges] : []} finished={finished} />
     </Page>

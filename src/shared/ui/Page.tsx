@@ -1,8 +1,9 @@
 import type {ReactNode, Ref} from 'react';
-import {KeyboardAvoidingView, ScrollView, View, type ScrollViewProps} from 'react-native';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n';
 import {GUTTER, themedStyles} from '../theme';
+import {AboveKeyboard} from './AboveKeyboard';
 import {Copy} from './Copy';
 import {GlyphButton} from './GlyphButton';
 import {layout} from './layout';
@@ -22,7 +23,7 @@ export function Page({title, onBack, tools, footer, children}: Props) {
   const {common} = useStrings();
   const {top, bottom, left, right} = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       <View
         style={[
           layout.fill,
@@ -42,7 +43,7 @@ export function Page({title, onBack, tools, footer, children}: Props) {
         <View style={layout.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

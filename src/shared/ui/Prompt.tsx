@@ -1,9 +1,10 @@
 import {useEffect, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {LIFT, raised, themedStyles} from '../theme';
+import {AboveKeyboard} from './AboveKeyboard';
 import {ActionButton, ButtonRow, type ActionButtonProps} from './ActionButton';
 import {Backdrop} from './Backdrop';
 import {Copy} from './Copy';
@@ -36,9 +37,7 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, wide, ch
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
+      <AboveKeyboard style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
         <Backdrop onPress={insists || justShown ? undefined : onDismiss} />
         <Animated.View
           role="dialog"
@@ -65,7 +64,7 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, wide, ch
             </ButtonRow>
           </View>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Portal>
   );
 }

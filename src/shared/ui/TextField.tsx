@@ -3,6 +3,7 @@ import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import {CORNER, FACES, OUTLINE, TARGET, themedStyles, usePalette} from '../theme';
 import {Copy} from './Copy';
 import {layout} from './layout';
+import {LiveCopy} from './LiveCopy';
 
 export interface FieldNote {
   text: string;
@@ -28,13 +29,12 @@ export function Captioned({label, note, counter, children}: CaptionedProps) {
       {children}
       {(note || counter !== undefined) && (
         <View style={layout.row}>
-          <Copy
+          <LiveCopy
             kind={note?.problem ? 'small' : 'smallStrong'}
             tone={note?.problem ? 'danger' : 'foreground'}
-            aria-live="polite"
             style={layout.fill}>
             {note?.text}
-          </Copy>
+          </LiveCopy>
           {counter !== undefined && (
             <Copy kind="small" tone={note?.problem ? 'danger' : 'secondary'}>
               {counter}
@@ -77,7 +77,10 @@ export function TextField(props: TextFieldProps) {
           // iOS thins this colour itself and uses it for the caret; Android paints it solid.
           selectionColor={Platform.OS === 'ios' ? palette.foreground : palette.softShadow}
           {...input}
-          onFocus={() => setFocused(true)}
+          onFocus={event => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
           onBlur={event => {
             setFocused(false);
             input.onBlur?.(event);

@@ -7,13 +7,14 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {AccessibilityInfo, Platform, Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {GUTTER, TARGET} from '../theme';
 import type {Action} from './ActionButton';
 import {Copy} from './Copy';
 import {layout} from './layout';
+import {LiveCopy} from './LiveCopy';
 
 const SHOWN_MS = 6000;
 const STILL = {animation: {scale: 0}};
@@ -57,8 +58,8 @@ export function ToastHost({ref, clearance, children}: Props) {
 
   const show = useCallback<ShowToast>((message, action) => {
     setToast(last => ({turn: (last?.turn ?? 0) + 1, message, action}));
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    // It would lie behind the keyboard.
+    Keyboard.dismiss();
   }, []);
 
   return (
@@ -77,9 +78,9 @@ export function ToastHost({ref, clearance, children}: Props) {
           contentStyle={styles.content}
           onDismiss={() => setToast(current => (current === toast ? undefined : current))}>
           <View style={layout.row}>
-            <Copy kind="small" tone="background" style={layout.fill}>
+            <LiveCopy kind="small" tone="background" style={layout.fill}>
               {toast.message}
-            </Copy>
+            </LiveCopy>
             {toast.action && <ToastAction {...toast.action} onDone={dismiss} />}
           </View>
         </Snackbar>

@@ -6,6 +6,7 @@ export * from './FlatRow';
 export * from './GlyphButton';
 export * from './glyphs/Glyph';
 export * from './layout';
+export * from './LiveCopy';
 export * from './Notice';
 export {OverlayHost} from './overlays';
 export * from './Page';

@@ -5,7 +5,7 @@ import {Calendar} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {Copy, GlyphButton, layout} from '../../shared/ui';
+import {Copy, GlyphButton, layout, LiveCopy} from '../../shared/ui';
 import {DayCell, GridContext, type DayMark} from './DayCell';
 
 const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
@@ -46,9 +46,9 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
     <View>
       <View style={layout.row}>
         <GlyphButton glyph="left" label={calendar.previousMonth} onPress={() => step(-1)} />
-        <Copy kind="strong" centered aria-live="polite" style={layout.fill}>
+        <LiveCopy kind="strong" centered style={layout.fill}>
           {dates.format(month, 'month')}
-        </Copy>
+        </LiveCopy>
         <GlyphButton glyph="right" label={calendar.nextMonth} onPress={() => step(1)} />
       </View>
       <View style={styles.weekdays} aria-hidden>

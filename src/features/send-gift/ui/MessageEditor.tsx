@@ -1,7 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {lengthOfMessage, MESSAGE_LIMIT, TEMPLATE_KEYS} from '../../../entities/gift';
 import {useStrings} from '../../../shared/i18n';
-import {Chip, ChipChoices, Copy, layout, SectionTitle, TextField} from '../../../shared/ui';
+import {Chip, ChipChoices, layout, LiveCopy, SectionTitle, TextField} from '../../../shared/ui';
 import type {Draft} from '../model/useDraft';
 
 export function MessageEditor({draft}: {draft: Draft}) {
@@ -31,9 +31,9 @@ export function MessageEditor({draft}: {draft: Draft}) {
       />
       {draft.canUndo && (
         <View style={layout.row}>
-          <Copy kind="small" tone="secondary" aria-live="polite" style={layout.fill}>
+          <LiveCopy kind="small" tone="secondary" style={layout.fill}>
             {gift.replaced}
-          </Copy>
+          </LiveCopy>
           <Chip label={common.undo} onPress={draft.undo} />
         </View>
       )}

@@ -8,13 +8,13 @@ import {CORNER} from '../../shared/theme';
 interface Props {
   photo: Photo;
   /** The photo stands in for a barcode that the app can't draw. */
-  atTill?: boolean;
+  large?: boolean;
 }
 
-export function PhotoButton({photo, atTill}: Props) {
+export function PhotoButton({photo, large}: Props) {
   const {voucher} = useStrings();
   const routes = useRoutes();
-  const open = () => routes.navigate('Photo', {photo, atTill});
+  const open = () => routes.navigate('Photo', {photo, atTill: true});
   return (
     <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(open)} touchAction="pan-y">
       <View collapsable={false}>
@@ -23,7 +23,7 @@ export function PhotoButton({photo, atTill}: Props) {
           aria-label={voucher.viewPhoto}
           onPress={open}
           style={({pressed}) => [styles.photo, pressed && styles.pressed]}>
-          <FramedPhoto photo={photo} height={atTill ? 440 : 200} />
+          <FramedPhoto photo={photo} height={large ? undefined : 200} />
         </Pressable>
       </View>
     </GestureDetector>

@@ -23,7 +23,7 @@ export function TillTicket({voucher}: {voucher: Voucher}) {
   if (!barcodeValue && !photo) return <Notice glyph="coupon" text={detail.noBarcode} />;
   return (
     <View style={layout.stack}>
-      {!format && photo && <PhotoButton photo={photo} atTill />}
+      {!format && photo && <PhotoButton photo={photo} large />}
       {barcodeValue !== '' && (
         <Ticket>
           <View style={styles.paper}>

@@ -64,8 +64,8 @@ export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
     <Image
       {...source}
       aria-label={voucher.photo}
-      // Android would otherwise decode it at the size shown, and zooming would blur it.
-      resizeMethod="scale"
+      // Android would otherwise shrink a long screenshot to 2048 px, and its barcode with it.
+      resizeMethod="none"
       accessibilityIgnoresInvertColors
       style={[styles.paper, {width, height: width / photo.aspect}]}
     />
@@ -74,11 +74,14 @@ export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
 
 const FRAMED_WIDTH = 272;
 
-/** The whole photo, centred in a band of the given height. */
-export function FramedPhoto({photo, height}: {photo: Photo; height: number}) {
+/** The whole photo, centred in a band. With no `height`, the band is as tall as the photo needs. */
+export function FramedPhoto({photo, height}: {photo: Photo; height?: number}) {
   return (
-    <View style={[useStyles().frame, layout.centered, {height}]}>
-      <WholePhoto photo={photo} width={Math.min(FRAMED_WIDTH, height * photo.aspect)} />
+    <View style={[useStyles().frame, layout.centered, {minHeight: height ?? 120}]}>
+      <WholePhoto
+        photo={photo}
+        width={Math.min(FRAMED_WIDTH, (height ?? Infinity) * photo.aspect)}
+      />
     </View>
   );
 }

@@ -126,6 +126,15 @@ test('the tap that started the app opens its voucher, exactly once', async () =>
   expect(screen.queryByText('9000 1234 5678')).toBeNull();
 });
 
+test('a dialog left open does not cover the voucher that a notification opens', async () => {
+  const device = await launchWith([voucher()]);
+  await tap('Settings', 'tab');
+  await tap('Delete all data');
+  await happen(() => device.reminders.tap(device.reminders.pending[0]));
+  expect(screen.getByText('9000 1234 5678')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel')).toBeNull();
+});
+
 describe('permission', () => {
   test('while denied, Home and Settings say so, and granting it schedules on return', async () => {
     const device = await launchWith([], {permission: 'undetermined'});

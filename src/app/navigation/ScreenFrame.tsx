@@ -1,16 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {Covered, JustShown, useJustChanged} from '../../shared/ui';
+import {Covered, ScreenPresence, useJustChanged} from '../../shared/ui';
 import {CrashGuard} from '../CrashGuard';
 
 export function ScreenFrame({onBack, children}: {onBack?(): void; children: ReactNode}) {
   const focused = useIsFocused();
-  const justShown = useJustChanged(focused, false);
+  const shown = useJustChanged(focused, false) ? 'justShown' : 'shown';
   return (
     <Covered covered={!focused}>
-      <JustShown value={justShown}>
+      <ScreenPresence value={focused ? shown : 'covered'}>
         <CrashGuard onBack={onBack}>{children}</CrashGuard>
-      </JustShown>
+      </ScreenPresence>
     </Covered>
   );
 }

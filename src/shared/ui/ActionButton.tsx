@@ -2,7 +2,7 @@ import {use, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {raised, SUNK, themedStyles} from '../theme';
 import {Copy} from './Copy';
-import {JustShown} from './usePresses';
+import {ScreenPresence} from './presence';
 
 const LABEL_TONES = {
   primary: 'background',
@@ -25,7 +25,7 @@ export interface ActionButtonProps extends Action {
 
 export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: ActionButtonProps) {
   const styles = useStyles();
-  const justShown = use(JustShown);
+  const justShown = use(ScreenPresence) === 'justShown';
   const look = disabled ? 'disabled' : kind;
   return (
     <Pressable

@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {use, useEffect, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import {Backdrop} from './Backdrop';
 import {Copy} from './Copy';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
+import {ScreenPresence} from './presence';
 import {useJustChanged} from './usePresses';
 
 interface Props {
@@ -25,8 +26,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A dialog, shown for as long as it is mounted. */
-export function Prompt({title, lines = [], actions, onDismiss, insists, wide, children}: Props) {
+function Card({title, lines = [], actions, onDismiss, insists, wide, children}: Props) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const justShown = useJustChanged(true, false);
@@ -67,6 +67,11 @@ export function Prompt({title, lines = [], actions, onDismiss, insists, wide, ch
       </AboveKeyboard>
     </Portal>
   );
+}
+
+/** A dialog, shown while it is mounted. It waits while a notification opens a screen over its own. */
+export function Prompt(props: Props) {
+  return use(ScreenPresence) === 'covered' ? null : <Card {...props} />;
 }
 
 const useStyles = themedStyles(palette => ({

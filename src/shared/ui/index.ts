@@ -11,6 +11,7 @@ export * from './Notice';
 export {OverlayHost} from './overlays';
 export * from './Page';
 export * from './Placard';
+export * from './presence';
 export * from './Prompt';
 export * from './RowList';
 export * from './Sheet';

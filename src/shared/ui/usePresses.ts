@@ -1,9 +1,6 @@
-import {createContext, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 const DOUBLE_TAP_MS = 350;
-
-/** True on a screen that has only just come into view, perhaps under a double tap's second half. */
-export const JustShown = createContext(false);
 
 /** Ignores presses while the last one's work is still running. */
 export function useOnePress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {

@@ -70,7 +70,7 @@ export async function tour({app, page}, t, inspect) {
       giftMessage: 'Enjoy!',
     }),
   ];
-  await app.open(vouchers, {path: '/?samples=4'});
+  await app.open(vouchers, {path: '/?samples=4', hibernates: true});
   await see('home', t.home.expiringSoon);
   await page.clock.setSystemTime(Date.now() + 2 * 86_400_000);
   await expect(control(t.alerts.title)).toHaveText(/\d/);

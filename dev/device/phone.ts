@@ -23,6 +23,7 @@ const FACTORY_STATE = {
   cameraAllowed: true,
   galleryAllowed: true,
   kakaoTalkInstalled: true,
+  hibernates: false,
   storageFull: false,
   fullBrightness: false,
   themeChoice: 'system' as ThemeChoice,

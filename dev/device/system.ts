@@ -11,6 +11,7 @@ export const system: System = {
   languages: () => [...navigator.languages],
   onForegroundChange: foreground.on,
   onBack: back.on,
+  hibernatesWhenUnused: async () => phone.get().hibernates,
   openSettings: async () => phone.set({settingsOpened: true}),
 };
 

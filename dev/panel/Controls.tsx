@@ -11,6 +11,7 @@ const SWITCHES = [
   ['cameraAllowed', 'Camera allowed'],
   ['galleryAllowed', 'Gallery allowed'],
   ['kakaoTalkInstalled', 'KakaoTalk installed'],
+  ['hibernates', 'Pauses unused apps'],
   ['storageFull', 'Storage full'],
 ] as const;
 

@@ -5,6 +5,7 @@ import {getLocales} from 'react-native-localize';
 import {version} from '../../package.json';
 import type {Clipboard, Clock, Haptics, System} from '../shared/device';
 import {everyMinute} from './everyMinute';
+import Hibernation from './specs/NativeHibernationAndroid';
 
 export const clock: Clock = {
   now: () => Date.now(),
@@ -34,6 +35,7 @@ export const system: System = {
     });
     return () => subscription.remove();
   },
+  hibernatesWhenUnused: async () => Hibernation?.isEnabled() ?? false,
   openSettings: () => Linking.openSettings(),
 };
 

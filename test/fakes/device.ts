@@ -67,6 +67,7 @@ export function fakeDevice({
       languages: () => [phone.language],
       onForegroundChange: foreground.on,
       onBack: back.on,
+      hibernatesWhenUnused: jest.fn(async () => false),
       openSettings: resolves(),
     },
   };

@@ -60,6 +60,7 @@ export function createSystemModules(os: OS, emit: Emit) {
     },
     DeviceEventManager: {invokeDefaultBackPressHandler: jest.fn()},
     SettingsManager: {getConstants: () => ({settings: {}}), setValues: jest.fn()},
+    HibernationAndroid: os === 'android' ? {isEnabled: async () => true} : null,
     WindowThemeAndroid:
       os === 'android' ? {rememberChoice: jest.fn(), setSystemBars: jest.fn()} : null,
   };

@@ -135,6 +135,24 @@ test('a dialog left open does not cover the voucher that a notification opens', 
   expect(screen.queryByText('Cancel')).toBeNull();
 });
 
+test('where the phone pauses unused apps, a far expiry asks for an exemption until it is given', async () => {
+  const device = await deviceWith([voucher()]);
+  device.system.hibernatesWhenUnused.mockResolvedValue(true);
+  const asking = () => screen.queryByText('Keep reminders running') !== null;
+  await launch(device);
+  expect(asking()).toBe(false);
+  await pickFromGallery(device, picture({expiry: '2027.12.01', code: '111122223333'}));
+  await tap('Save');
+  await tap('Not now');
+  expect(asking()).toBe(false);
+
+  await tap('Settings', 'tab');
+  await tap('Open settings');
+  device.system.hibernatesWhenUnused.mockResolvedValue(false);
+  await happen(device.phone.comeBack);
+  expect(asking()).toBe(false);
+});
+
 describe('permission', () => {
   test('while denied, Home and Settings say so, and granting it schedules on return', async () => {
     const device = await launchWith([], {permission: 'undetermined'});

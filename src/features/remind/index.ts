@@ -4,4 +4,4 @@ export {permissionReducer} from './model/permission';
 export {NotifyPrompt} from './ui/NotifyPrompt';
 export {ReminderSettings} from './ui/ReminderSettings';
 export {RemindersLeft} from './ui/RemindersLeft';
-export {RemindersOffBanner} from './ui/RemindersOffBanner';
+export {ReminderBanner} from './ui/ReminderBanner';

@@ -12,6 +12,10 @@ describe.each(PLATFORMS)('the system on %s', os => {
     expect(device.system.languages()).toEqual(['ko-KR', 'en-US']);
   });
 
+  it('knows that only Android hibernates an unused app', async () => {
+    expect(await startPhone(os).device.system.hibernatesWhenUnused()).toBe(os === 'android');
+  });
+
   it('ticks as each minute begins', () => {
     const {clock} = startPhone(os).device;
     jest.useFakeTimers({now: 45_000});

@@ -2,7 +2,7 @@ import {nanoid} from 'nanoid/non-secure';
 import {StyleSheet, View} from 'react-native';
 import {selectExpiringSoon, selectHasVouchers, selectUnused} from '../../entities/voucher';
 import {AddButton, CLEAR_OF_ADD_BUTTON} from '../../features/register-voucher';
-import {RemindersOffBanner} from '../../features/remind';
+import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
 import {useRoutes} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
@@ -23,7 +23,7 @@ function Overview() {
 
   return (
     <Scroller bleed contentContainerStyle={CLEAR_OF_ADD_BUTTON}>
-      <RemindersOffBanner />
+      <ReminderBanner onHome />
       <View accessible style={[layout.gutters, styles.count]}>
         <Copy kind="hero">{unused.length}</Copy>
         <Copy style={layout.fill}>{` ${home.unusedCount(unused.length)}`}</Copy>
@@ -65,7 +65,7 @@ export function HomePage() {
         <Overview />
       ) : (
         <>
-          <RemindersOffBanner />
+          <ReminderBanner onHome />
           <Placard
             glyph="tickets"
             title={home.emptyTitle}

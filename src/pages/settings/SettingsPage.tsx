@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Platform, View} from 'react-native';
 import {ThemeChooser} from '../../features/choose-theme';
 import {DeleteAllPrompt} from '../../features/delete-all-data';
-import {ReminderSettings, RemindersOffBanner} from '../../features/remind';
+import {ReminderSettings, ReminderBanner} from '../../features/remind';
 import {useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
 import {Copy, FlatRow, Glyph, layout, Page, Scroller, SectionTitle} from '../../shared/ui';
@@ -15,7 +15,7 @@ export function SettingsPage() {
   return (
     <Page title={tabs.Settings}>
       <Scroller bleed>
-        <RemindersOffBanner />
+        <ReminderBanner />
         <SectionTitle inset>{settings.reminders}</SectionTitle>
         <ReminderSettings />
 

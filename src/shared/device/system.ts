@@ -16,6 +16,8 @@ export interface System {
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Android's Back. Only the newest listener is called, in place of navigation. */
   onBack(listener: () => void): Unsubscribe;
+  /** Whether the system will stop the app, and drop its reminders, after months unopened. */
+  hibernatesWhenUnused(): Promise<boolean>;
   openSettings(): Promise<void>;
 }
 

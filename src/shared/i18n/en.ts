@@ -222,6 +222,9 @@ export const en = {
     lookAhead: (count: number, date: string) => `${count} vouchers expire by ${date}`,
     off: 'Reminders are off',
     offHint: 'Allow notifications to hear before a voucher expires.',
+    hibernation: 'Keep reminders running',
+    hibernationHint:
+      'Android stops the reminders of an app left unopened for months. Turn off "Pause app activity if unused".',
     allow: 'Allow',
     notNow: 'Not now',
     askTitle: 'Allow notifications?',

@@ -214,6 +214,9 @@ export const ko: Dictionary = {
     lookAhead: (count, date) => `${date}까지 쿠폰 ${count}장이 만료돼요`,
     off: '알림이 꺼져 있어요',
     offHint: '알림을 허용하면 만료 전에 알려 드려요.',
+    hibernation: '알림이 멈추지 않게 해 주세요',
+    hibernationHint:
+      '몇 달 동안 앱을 열지 않으면 Android가 알림을 멈춰요. "사용하지 않을 때 앱 활동 일시중지"를 꺼 주세요.',
     allow: '허용',
     notNow: '나중에',
     askTitle: '알림을 보내도 될까요?',

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {CORNER, OUTLINE, themedStyles} from '../theme';
+import {CORNER, GUTTER, OUTLINE, themedStyles} from '../theme';
 import {Copy} from './Copy';
 import {Glyph, type GlyphName} from './glyphs/Glyph';
 import {layout} from './layout';
@@ -10,14 +10,18 @@ interface Props {
   text: string;
   glyph?: GlyphName;
   problem?: boolean;
+  /** Keeps the gutters itself, among rows that reach the screen's edges. */
+  inset?: boolean;
   children?: ReactNode;
 }
 
-export function Notice({title, text, glyph = 'warning', problem, children}: Props) {
+export function Notice({title, text, glyph = 'warning', problem, inset, children}: Props) {
   const styles = useStyles();
   const tone = problem ? 'danger' : 'secondary';
   return (
-    <View role={problem ? 'alert' : undefined} style={[styles.notice, problem && styles.problem]}>
+    <View
+      role={problem ? 'alert' : undefined}
+      style={[styles.notice, problem && styles.problem, inset && styles.inset]}>
       <View style={layout.row}>
         <Glyph name={glyph} tone={tone} />
         <View style={layout.fill}>
@@ -40,5 +44,6 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.tag,
     borderRadius: CORNER,
   },
+  inset: {marginHorizontal: GUTTER, marginTop: 4, marginBottom: 8},
   problem: {borderColor: palette.danger},
 }));

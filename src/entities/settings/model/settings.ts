@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   theme: z.enum(THEME_CHOICES),
   sortOrder: z.enum(['expiry', 'brand']),
   askedToNotify: z.boolean(),
+  hibernationDismissed: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -26,6 +27,7 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   sortOrder: 'expiry',
   askedToNotify: false,
+  hibernationDismissed: false,
 };
 
 const slice = createSlice({

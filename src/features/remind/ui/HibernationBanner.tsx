@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import {selectSettings, settingsChanged} from '../../../entities/settings';
+import {selectUnused} from '../../../entities/voucher';
+import {useDevice} from '../../../shared/device';
+import {useStrings} from '../../../shared/i18n';
+import {addDays, inBackground} from '../../../shared/lib';
+import {selectToday, useAppDispatch, useAppSelector, type RootState} from '../../../shared/store';
+import {Chip, layout, Notice} from '../../../shared/ui';
+
+// Android waits about three months.
+const SAFE_DAYS = 80;
+
+const selectAtRisk = (state: RootState) =>
+  (selectUnused(state).at(-1)?.expiryDate ?? '') > addDays(selectToday(state), SAFE_DAYS);
+
+/** Only the user can exempt the app, so it asks once a voucher's reminders depend on that. */
+export function HibernationBanner({dismissible}: {dismissible?: boolean}) {
+  const {common, reminders} = useStrings();
+  const {system} = useDevice();
+  const dispatch = useAppDispatch();
+  const atRisk = useAppSelector(selectAtRisk);
+  const dismissed = useAppSelector(state => selectSettings(state).hibernationDismissed);
+  const [hibernates, setHibernates] = useState(false);
+
+  useEffect(() => {
+    const check = () => inBackground(system.hibernatesWhenUnused().then(setHibernates));
+    check();
+    return system.onForegroundChange(check);
+  }, [system]);
+
+  if (!hibernates || !atRisk || (dismissible && dismissed)) return null;
+  const dismiss = () => dispatch(settingsChanged({hibernationDismissed: true}));
+  return (
+    <Notice inset glyph="bellAsleep" title={reminders.hibernation} text={reminders.hibernationHint}>
+      <View style={layout.row}>
+        {dismissible && <Chip label={reminders.notNow} onPress={dismiss} />}
+        <View style={layout.fill}>
+          <Chip label={common.openSettings} onPress={() => inBackground(system.openSettings())} />
+        </View>
+      </View>
+    </Notice>
+  );
+}

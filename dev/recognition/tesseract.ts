@@ -7,7 +7,7 @@ import type {Gray} from './pixels';
 
 const MODELS = {kor: koreanUrl, eng: englishUrl};
 
-export type Language = keyof typeof MODELS;
+type Language = keyof typeof MODELS;
 
 export interface Glyph {
   text: string;

@@ -107,6 +107,7 @@ export async function tour({app, page}, t, inspect) {
   await back();
   await field(t.list.search).fill('아이스');
   await see('no results', t.list.noResults);
+  await tap(t.list.clearSearch);
   await tap(t.add.title);
   await tap(t.add.camera);
   await see('camera', t.camera.aim);

@@ -66,7 +66,7 @@ describe.each(CASES)('%i vouchers in %s, seed %i', (count, timeZone, seed) => {
     }
 
     const tally = entries =>
-      entries.reduce((sums, [when, add]) => ({...sums, [when]: (sums[when] ?? 0) + add}), {});
+      entries.reduce((sums, [when, add]) => sums.set(when, (sums.get(when) ?? 0) + add), new Map());
     const wanted = vouchers.flatMap(({expiryDate}) => [
       ...[7, 3, 1, 0].map(days => `${addDays(expiryDate, -days)} 09:00`),
       `${addDays(expiryDate, 1)} 00:05`,
@@ -80,6 +80,8 @@ describe.each(CASES)('%i vouchers in %s, seed %i', (count, timeZone, seed) => {
     expect(tally(fired)).toEqual(tally(wanted.filter(when => when > start).map(when => [when, 1])));
   });
 });
+
+const inAnyOrder = reminders => reminders.map(reminder => JSON.stringify(reminder)).sort();
 
 const step = fc.record({
   kind: fc.constantFrom('add', 'edit', 'use', 'undo', 'delete', 'settings', 'jump', 'restart'),
@@ -131,8 +133,8 @@ test.each(ZONES.flatMap(zone => [8, 60, 1000].map(count => [count, zone])))(
             restart: async () => (app.stop(), (app = await startHeadless(device))),
           }[kind]();
           await (kind === 'restart' ? doing : settle());
-          expect(new Set(device.reminders.pending)).toEqual(
-            new Set(planFor(app.getState(), device.phone.now)),
+          expect(inAnyOrder(device.reminders.pending)).toEqual(
+            inAnyOrder(planFor(app.getState(), device.phone.now)),
           );
         }
         app.stop();

@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
 import {CORNER, themedStyles} from '../../shared/theme';
-import {Copy, Glyph, type GlyphName} from '../../shared/ui';
+import {AppText, Glyph, type GlyphName} from '../../shared/ui';
 
 const TABS: {name: keyof TabRoutes; glyph: GlyphName}[] = [
   {name: 'Home', glyph: 'home'},
@@ -33,12 +33,12 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
                 <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
                   <Glyph name={glyph} size={26} tone={tone} />
                 </View>
-                <Copy
+                <AppText
                   kind={current ? 'tinyStrong' : 'tiny'}
                   tone={tone}
                   maxFontSizeMultiplier={1.3}>
                   {tabs[name]}
-                </Copy>
+                </AppText>
               </>
             )}
           </Pressable>

@@ -12,7 +12,7 @@ import {
   themedStyles,
   usePalette,
 } from '../../shared/theme';
-import {Copy, Glyph, layout} from '../../shared/ui';
+import {AppText, Glyph, layout} from '../../shared/ui';
 
 /** A tiny voucher list in that scheme's colours. */
 function Miniature({scheme}: {scheme: ColorScheme}) {
@@ -57,17 +57,17 @@ export function ThemeChooser() {
             </View>
             <View style={[styles.line, layout.centered]}>
               {theme === chosen && <Glyph name="check" size={20} />}
-              <Copy kind={theme === chosen ? 'smallStrong' : 'small'}>
+              <AppText kind={theme === chosen ? 'smallStrong' : 'small'}>
                 {settings.themes[theme]}
-              </Copy>
+              </AppText>
             </View>
           </Pressable>
         ))}
       </View>
       {chosen === 'system' && (
-        <Copy kind="small" tone="secondary">
+        <AppText kind="small" tone="secondary">
           {settings.systemIs[scheme]}
-        </Copy>
+        </AppText>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 export {clearOldSharedCopies, messengerOpenReducer} from './model/handOff';
 export {useDraft} from './model/useDraft';
 export {GiftPreview} from './ui/GiftPreview';
-export {MessageEditor} from './ui/MessageEditor';
+export {DraftForm} from './ui/DraftForm';
 export {SendButtons} from './ui/SendButtons';
 export {SentQuestion} from './ui/SentQuestion';

@@ -6,7 +6,7 @@ import {wallClock} from '../../shared/lib';
 import {useRoutes} from '../../shared/routes';
 import {selectTimeZone, selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
 import {themedStyles} from '../../shared/theme';
-import {Copy, Glyph, layout, SwipeRow} from '../../shared/ui';
+import {AppText, Glyph, layout, SwipeRow} from '../../shared/ui';
 
 const GLYPHS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
 
@@ -37,16 +37,16 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
       onPress={open}>
       <Glyph name={GLYPHS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
       <View style={layout.fill}>
-        <Copy kind={alert.read ? 'plain' : 'strong'} numberOfLines={1}>
+        <AppText kind={alert.read ? 'plain' : 'strong'} numberOfLines={1}>
           {alert.voucherName}
-        </Copy>
+        </AppText>
         <View style={styles.facts}>
-          <Copy kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">
+          <AppText kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">
             {news}
-          </Copy>
-          <Copy kind="small" tone="secondary">
+          </AppText>
+          <AppText kind="small" tone="secondary">
             {when}
-          </Copy>
+          </AppText>
         </View>
       </View>
       <View style={[styles.dot, !alert.read && styles.unread]} />

@@ -4,7 +4,7 @@ import {selectUnused, selectVouchersByDay, statusOf, type Voucher} from '../../e
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {Chip, Copy, layout, Page, RowList, SectionTitle} from '../../shared/ui';
+import {Chip, AppText, layout, Page, RowList, SectionTitle} from '../../shared/ui';
 import {MonthGrid} from '../../widgets/month-grid';
 import {VoucherRow} from '../../widgets/voucher-row';
 
@@ -57,9 +57,9 @@ export function CalendarPage() {
       </View>
       <SectionTitle inset>{dates.format(day, 'heading')}</SectionTitle>
       {!byDay.has(day) && (
-        <Copy tone="secondary" style={layout.gutters}>
+        <AppText tone="secondary" style={layout.gutters}>
           {calendar.nothing}
-        </Copy>
+        </AppText>
       )}
     </>
   );

@@ -6,7 +6,7 @@ import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
 import {CORNER, GUTTER, OUTLINE, PRINT, themedStyles} from '../../shared/theme';
-import {ActionButton, ButtonRow, LiveCopy, Page, Placard, useOnePress} from '../../shared/ui';
+import {ActionButton, ButtonRow, LiveText, Page, Placard, useOnePress} from '../../shared/ui';
 
 // A code last seen longer ago than this may belong to another voucher.
 const SIGHTING_MS = 1500;
@@ -52,9 +52,9 @@ export function CameraPage({navigation}: RouteProps<'Camera'>) {
 
   const footer = (
     <>
-      <LiveCopy kind={inSight ? 'smallStrong' : 'small'} centered>
+      <LiveText kind={inSight ? 'smallStrong' : 'small'} centered>
         {inSight ? camera.barcodeFound : camera.aim}
-      </LiveCopy>
+      </LiveText>
       <ButtonRow>
         <ActionButton
           kind="primary"

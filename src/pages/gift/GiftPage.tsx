@@ -1,8 +1,8 @@
 import type {Voucher} from '../../entities/voucher';
-import {GiftPreview, MessageEditor, SendButtons, useDraft} from '../../features/send-gift';
+import {GiftPreview, DraftForm, SendButtons, useDraft} from '../../features/send-gift';
 import {useStrings} from '../../shared/i18n';
 import {useRoutes, type RouteProps} from '../../shared/routes';
-import {Copy, Page, Scroller, SectionTitle} from '../../shared/ui';
+import {AppText, Page, Scroller, SectionTitle} from '../../shared/ui';
 import {VoucherGate} from '../../widgets/voucher-gate';
 
 function GiftComposer({voucher}: {voucher: Voucher}) {
@@ -15,12 +15,12 @@ function GiftComposer({voucher}: {voucher: Voucher}) {
       onBack={routes.goBack}
       footer={<SendButtons voucher={voucher} message={draft.text} />}>
       <Scroller>
-        <MessageEditor draft={draft} />
+        <DraftForm draft={draft} />
         <SectionTitle>{gift.preview}</SectionTitle>
         <GiftPreview voucher={voucher} message={draft.text} />
-        <Copy kind="small" tone="secondary">
+        <AppText kind="small" tone="secondary">
           {gift.willCopy}
-        </Copy>
+        </AppText>
       </Scroller>
     </Page>
   );

@@ -6,9 +6,9 @@ import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
 import {useRoutes} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
-import {Chip, Copy, layout, Page, Placard, Scroller, SectionTitle} from '../../shared/ui';
+import {Chip, AppText, layout, Page, Placard, Scroller, SectionTitle} from '../../shared/ui';
 import {VoucherRow} from '../../widgets/voucher-row';
-import {Bell} from './Bell';
+import {AlertsButton} from './AlertsButton';
 import {SoonStrip} from './SoonStrip';
 
 const LATER_ROWS = 5;
@@ -25,16 +25,16 @@ function Overview() {
     <Scroller bleed contentContainerStyle={CLEAR_OF_ADD_BUTTON}>
       <ReminderBanner onHome />
       <View accessible style={[layout.gutters, styles.count]}>
-        <Copy kind="hero">{unused.length}</Copy>
-        <Copy style={layout.fill}>{` ${home.unusedCount(unused.length)}`}</Copy>
+        <AppText kind="hero">{unused.length}</AppText>
+        <AppText style={layout.fill}>{` ${home.unusedCount(unused.length)}`}</AppText>
       </View>
       <SectionTitle inset>{home.expiringSoon}</SectionTitle>
       {soon.length > 0 ? (
         <SoonStrip vouchers={soon} />
       ) : (
-        <Copy tone="secondary" style={layout.gutters}>
+        <AppText tone="secondary" style={layout.gutters}>
           {home.nothingSoon}
-        </Copy>
+        </AppText>
       )}
       {later.length > 0 && <SectionTitle inset>{home.later}</SectionTitle>}
       {/* Keyed by place: a swipe row costs more to mount than to refill. */}
@@ -60,7 +60,7 @@ export function HomePage() {
   const addFirst = {label: home.addFirst, onPress: () => routes.navigate('Tabs', {adding: true})};
 
   return (
-    <Page title={appName} tools={<Bell />}>
+    <Page title={appName} tools={<AlertsButton />}>
       {hasVouchers ? (
         <Overview />
       ) : (

@@ -3,7 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {Thumbnail, useSummary, type Voucher} from '../../entities/voucher';
 import {useRoutes} from '../../shared/routes';
 import {GUTTER, LIFT, OUTLINE} from '../../shared/theme';
-import {Copy, layout, Perforation, Tag, Ticket} from '../../shared/ui';
+import {AppText, layout, Perforation, Tag, Ticket} from '../../shared/ui';
 
 const WIDTH = 156;
 const GAP = 16;
@@ -18,13 +18,13 @@ const Card = memo(function Card({voucher}: {voucher: Voucher}) {
       <Thumbnail photo={voucher.photo} width={WIDTH - 2 * OUTLINE} height={112} />
       <Perforation />
       <View style={styles.stub}>
-        <Copy kind="smallStrong" numberOfLines={1}>
+        <AppText kind="smallStrong" numberOfLines={1}>
           {voucher.name}
-        </Copy>
+        </AppText>
         <View style={styles.facts}>
-          <Copy kind="small" tone="secondary" numberOfLines={1} style={layout.fill}>
+          <AppText kind="small" tone="secondary" numberOfLines={1} style={layout.fill}>
             {voucher.brand}
-          </Copy>
+          </AppText>
           <Tag {...tag} />
         </View>
       </View>

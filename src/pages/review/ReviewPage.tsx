@@ -3,7 +3,7 @@ import {MAX_PHOTO_MB, PhotoRefused, useRegistration} from '../../features/regist
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
-import {Copy, Page, Placard, useJustChanged, useToast} from '../../shared/ui';
+import {AppText, Page, Placard, useJustChanged, useToast} from '../../shared/ui';
 import {LeaveGuard} from '../../widgets/voucher-form';
 import {ReviewForm} from './ReviewForm';
 
@@ -27,9 +27,9 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
     title: total === 0 ? review.manualTitle : review.title,
     onBack: navigation.goBack,
     tools: total > 1 && (
-      <Copy kind="small" tone="secondary">
+      <AppText kind="small" tone="secondary">
         {review.position(at + 1, total)}
-      </Copy>
+      </AppText>
     ),
   };
   const alternative =

@@ -5,7 +5,7 @@ import {DeleteAllPrompt} from '../../features/delete-all-data';
 import {ReminderSettings, ReminderBanner} from '../../features/remind';
 import {useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {Copy, FlatRow, Glyph, layout, Page, Scroller, SectionTitle} from '../../shared/ui';
+import {AppText, FlatRow, Glyph, layout, Page, Scroller, SectionTitle} from '../../shared/ui';
 
 export function SettingsPage() {
   const {appName, erase, settings, tabs} = useStrings();
@@ -25,19 +25,19 @@ export function SettingsPage() {
         <SectionTitle inset>{settings.data}</SectionTitle>
         <FlatRow label={erase.title} onPress={() => setErasing(true)}>
           <Glyph name="bin" tone="danger" />
-          <Copy kind="strong" tone="danger" style={layout.fill}>
+          <AppText kind="strong" tone="danger" style={layout.fill}>
             {erase.title}
-          </Copy>
+          </AppText>
         </FlatRow>
 
         <SectionTitle inset>{settings.about}</SectionTitle>
         <View style={[layout.gutters, layout.stack]}>
-          <Copy kind="strong">{`${appName} · ${settings.version} ${system.appVersion}`}</Copy>
-          <Copy kind="small">{settings.privacy}</Copy>
-          {Platform.OS === 'ios' && <Copy kind="small">{settings.privacyOnIos}</Copy>}
-          <Copy kind="small" tone="secondary">
+          <AppText kind="strong">{`${appName} · ${settings.version} ${system.appVersion}`}</AppText>
+          <AppText kind="small">{settings.privacy}</AppText>
+          {Platform.OS === 'ios' && <AppText kind="small">{settings.privacyOnIos}</AppText>}
+          <AppText kind="small" tone="secondary">
             {settings.credits}
-          </Copy>
+          </AppText>
         </View>
       </Scroller>
       {erasing && <DeleteAllPrompt onClose={() => setErasing(false)} />}

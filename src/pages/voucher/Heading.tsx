@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSummary, type Voucher} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
-import {Copy, layout, Tag} from '../../shared/ui';
+import {AppText, layout, Tag} from '../../shared/ui';
 
 export function Heading({voucher}: {voucher: Voucher}) {
   const strings = useStrings();
@@ -10,21 +10,21 @@ export function Heading({voucher}: {voucher: Voucher}) {
   return (
     <View style={styles.heading}>
       {voucher.brand !== '' && (
-        <Copy kind="small" tone="secondary">
+        <AppText kind="small" tone="secondary">
           {voucher.brand}
-        </Copy>
+        </AppText>
       )}
-      <Copy kind="heading" role="heading" aria-level={2}>
+      <AppText kind="heading" role="heading" aria-level={2}>
         {voucher.name}
-      </Copy>
+      </AppText>
       <View style={layout.wrap}>
         {status === 'unused' && <Tag label={strings.voucher.status.unused} />}
         <Tag {...tag} />
-        <Copy kind="small" tone="secondary">
+        <AppText kind="small" tone="secondary">
           {strings.detail.until(dates.format(voucher.expiryDate, 'full'))}
-        </Copy>
+        </AppText>
       </View>
-      {status !== 'unused' && <Copy kind="smallStrong">{when}</Copy>}
+      {status !== 'unused' && <AppText kind="smallStrong">{when}</AppText>}
     </View>
   );
 }

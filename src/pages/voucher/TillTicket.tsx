@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Barcode, barcodeProblem, groupDigits, type Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {PRINT} from '../../shared/theme';
-import {Copy, layout, Notice, Ticket} from '../../shared/ui';
+import {AppText, layout, Notice, Ticket} from '../../shared/ui';
 import {PhotoButton} from './PhotoButton';
 
 // What fits on one line of the largest digits, on a 320 px screen.
@@ -28,13 +28,13 @@ export function TillTicket({voucher}: {voucher: Voucher}) {
         <Ticket>
           <View style={styles.paper}>
             {format && <Barcode value={barcodeValue} format={format} />}
-            <Copy
+            <AppText
               selectable
               centered
               kind={digits.length > LARGE_DIGITS ? 'heading' : 'digits'}
               style={styles.digits}>
               {digits}
-            </Copy>
+            </AppText>
           </View>
         </Ticket>
       )}

@@ -11,7 +11,7 @@ import {selectToday, useAppSelector} from '../../shared/store';
 import {
   ActionButton,
   ButtonRow,
-  Copy,
+  AppText,
   GlyphButton,
   Page,
   Scroller,
@@ -48,7 +48,7 @@ function Passage({title, text}: {title: string; text: string | null}) {
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <Copy selectable>{text}</Copy>
+      <AppText selectable>{text}</AppText>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {use, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {raised, SUNK, themedStyles} from '../theme';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {ScreenPresence} from './presence';
 
 const LABEL_TONES = {
@@ -34,9 +34,9 @@ export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: A
       disabled={disabled || busy || justShown}
       onPress={() => onPress()}
       style={({pressed}) => [styles.button, styles[look], pressed && styles.sunk]}>
-      <Copy kind="strong" tone={LABEL_TONES[look]} centered>
+      <AppText kind="strong" tone={LABEL_TONES[look]} centered>
         {label}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }

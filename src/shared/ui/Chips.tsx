@@ -1,7 +1,7 @@
 import {Pressable, View} from 'react-native';
 import {CORNER, TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {layout} from './layout';
 
 interface ChipProps extends Action {
@@ -21,12 +21,12 @@ export function Chip({label, onPress, role = 'button', chosen = false, hint}: Ch
       accessibilityHint={hint}
       onPress={() => onPress()}
       style={({pressed}) => [styles.chip, pressed && styles.pressed, chosen && styles.chosen]}>
-      <Copy
+      <AppText
         kind={chosen ? 'smallStrong' : 'small'}
         tone={chosen ? 'background' : 'foreground'}
         numberOfLines={2}>
         {label}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {CORNER, GUTTER, OUTLINE, themedStyles} from '../theme';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {Glyph, type GlyphName} from './glyphs/Glyph';
 import {layout} from './layout';
 
@@ -25,10 +25,10 @@ export function Notice({title, text, glyph = 'warning', problem, inset, children
       <View style={layout.row}>
         <Glyph name={glyph} tone={tone} />
         <View style={layout.fill}>
-          {title !== undefined && <Copy kind="strong">{title}</Copy>}
-          <Copy kind="small" tone={tone}>
+          {title !== undefined && <AppText kind="strong">{title}</AppText>}
+          <AppText kind="small" tone={tone}>
             {text}
-          </Copy>
+          </AppText>
         </View>
       </View>
       {children}

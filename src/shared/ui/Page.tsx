@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n';
 import {GUTTER, themedStyles} from '../theme';
 import {AboveKeyboard} from './AboveKeyboard';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {GlyphButton} from './GlyphButton';
 import {layout} from './layout';
 
@@ -35,9 +35,9 @@ export function Page({title, onBack, tools, footer, children}: Props) {
               <GlyphButton glyph="left" label={common.back} onPress={onBack} />
             </View>
           )}
-          <Copy kind="title" role="heading" numberOfLines={1} style={layout.fill}>
+          <AppText kind="title" role="heading" numberOfLines={1} style={layout.fill}>
             {title}
-          </Copy>
+          </AppText>
           {tools}
         </View>
         <View style={layout.fill}>{children}</View>
@@ -67,14 +67,14 @@ export function Scroller({bleed, contentContainerStyle, ...rest}: ScrollerProps)
 export function SectionTitle({children, inset}: {children: string; inset?: boolean}) {
   const styles = useStyles();
   return (
-    <Copy
+    <AppText
       kind="tinyStrong"
       tone="secondary"
       role="heading"
       aria-level={2}
       style={[styles.section, inset && styles.inset]}>
       {children}
-    </Copy>
+    </AppText>
   );
 }
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {ActionButton, ButtonRow, type Action} from './ActionButton';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {Glyph, type GlyphName} from './glyphs/Glyph';
 import {layout} from './layout';
 import {Scroller} from './Page';
@@ -20,13 +20,13 @@ export function Placard({glyph, title, hint, actions = []}: Props) {
     <Scroller contentContainerStyle={layout.centered}>
       <View style={styles.placard}>
         {glyph && <Glyph name={glyph} size={126} />}
-        <Copy kind="title" role="heading" aria-level={2} centered style={styles.title}>
+        <AppText kind="title" role="heading" aria-level={2} centered style={styles.title}>
           {title}
-        </Copy>
+        </AppText>
         {hint !== undefined && (
-          <Copy kind="small" tone="secondary" centered style={styles.hint}>
+          <AppText kind="small" tone="secondary" centered style={styles.hint}>
             {hint}
-          </Copy>
+          </AppText>
         )}
         {actions.map((action, at) => (
           <ButtonRow key={action.label}>

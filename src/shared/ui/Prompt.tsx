@@ -7,7 +7,7 @@ import {LIFT, raised, themedStyles} from '../theme';
 import {AboveKeyboard} from './AboveKeyboard';
 import {ActionButton, ButtonRow, type ActionButtonProps} from './ActionButton';
 import {Backdrop} from './Backdrop';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
 import {ScreenPresence} from './presence';
@@ -46,13 +46,13 @@ function Card({title, lines = [], actions, onDismiss, insists, wide, children}: 
           onAccessibilityEscape={onDismiss}
           style={[styles.card, {marginTop: top + 8, marginBottom: bottom + 8}, popIn]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Copy kind="heading" role="heading" centered>
+            <AppText kind="heading" role="heading" centered>
               {title}
-            </Copy>
+            </AppText>
             {lines.map(line => (
-              <Copy key={line} kind="small" tone="secondary" centered>
+              <AppText key={line} kind="small" tone="secondary" centered>
                 {line}
-              </Copy>
+              </AppText>
             ))}
             {children}
           </ScrollView>

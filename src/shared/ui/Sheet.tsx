@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n';
 import {CORNER, GUTTER, OUTLINE, themedStyles} from '../theme';
 import {Backdrop} from './Backdrop';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {GlyphButton} from './GlyphButton';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
@@ -47,9 +47,9 @@ export function Sheet({title, onDismiss, children}: Props) {
             onAccessibilityEscape={onDismiss}
             style={[styles.sheet, {paddingBottom: bottom + 20}]}>
             <View style={[layout.row, styles.titleBar]}>
-              <Copy kind="title" role="heading" style={layout.fill}>
+              <AppText kind="title" role="heading" style={layout.fill}>
                 {title}
-              </Copy>
+              </AppText>
               <GlyphButton glyph="close" label={common.close} onPress={onDismiss} />
             </View>
             {children}

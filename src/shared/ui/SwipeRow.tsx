@@ -11,7 +11,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {FlatRow} from './FlatRow';
 import {layout} from './layout';
 
@@ -109,9 +109,9 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
             destructive && styles.destructive,
             pressed && styles.pressed,
           ]}>
-          <Copy kind="strong" tone="background" centered>
+          <AppText kind="strong" tone="background" centered>
             {action.label}
-          </Copy>
+          </AppText>
         </Pressable>
       )}
       <Content value={content}>

@@ -1,14 +1,14 @@
 import {View} from 'react-native';
 import {CORNER, themedStyles} from '../theme';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 
 export function Tag({label, urgent}: {label: string; urgent?: boolean}) {
   const styles = useStyles();
   return (
     <View style={[styles.tag, urgent && styles.urgent]}>
-      <Copy kind="tag" tone={urgent ? 'background' : 'foreground'}>
+      <AppText kind="tag" tone={urgent ? 'background' : 'foreground'}>
         {label}
-      </Copy>
+      </AppText>
     </View>
   );
 }

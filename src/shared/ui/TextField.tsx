@@ -1,9 +1,9 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import {CORNER, FACES, OUTLINE, TARGET, themedStyles, usePalette} from '../theme';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {layout} from './layout';
-import {LiveCopy} from './LiveCopy';
+import {LiveText} from './LiveText';
 
 export interface FieldNote {
   text: string;
@@ -22,23 +22,23 @@ export function Captioned({label, note, counter, children}: CaptionedProps) {
   return (
     <View style={useStyles().captioned}>
       {label !== undefined && (
-        <Copy kind="small" tone="secondary" aria-hidden>
+        <AppText kind="small" tone="secondary" aria-hidden>
           {label}
-        </Copy>
+        </AppText>
       )}
       {children}
       {(note || counter !== undefined) && (
         <View style={layout.row}>
-          <LiveCopy
+          <LiveText
             kind={note?.problem ? 'small' : 'smallStrong'}
             tone={note?.problem ? 'danger' : 'foreground'}
             style={layout.fill}>
             {note?.text}
-          </LiveCopy>
+          </LiveText>
           {counter !== undefined && (
-            <Copy kind="small" tone={note?.problem ? 'danger' : 'secondary'}>
+            <AppText kind="small" tone={note?.problem ? 'danger' : 'secondary'}>
               {counter}
-            </Copy>
+            </AppText>
           )}
         </View>
       )}

@@ -12,9 +12,9 @@ import {Snackbar} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {GUTTER, TARGET} from '../theme';
 import type {Action} from './ActionButton';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {layout} from './layout';
-import {LiveCopy} from './LiveCopy';
+import {LiveText} from './LiveText';
 
 const SHOWN_MS = 6000;
 const STILL = {animation: {scale: 0}};
@@ -35,9 +35,9 @@ function ToastAction({label, onPress, onDone}: Action & {onDone(): void}) {
         onPress();
       }}
       style={({pressed}) => [layout.centered, styles.action, pressed && styles.pressed]}>
-      <Copy kind="smallStrong" tone="background">
+      <AppText kind="smallStrong" tone="background">
         {label}
-      </Copy>
+      </AppText>
     </Pressable>
   );
 }
@@ -78,9 +78,9 @@ export function ToastHost({ref, clearance, children}: Props) {
           contentStyle={styles.content}
           onDismiss={() => setToast(current => (current === toast ? undefined : current))}>
           <View style={layout.row}>
-            <LiveCopy kind="small" tone="background" style={layout.fill}>
+            <LiveText kind="small" tone="background" style={layout.fill}>
               {toast.message}
-            </LiveCopy>
+            </LiveText>
             {toast.action && <ToastAction {...toast.action} onDone={dismiss} />}
           </View>
         </Snackbar>

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {CORNER, OUTLINE, themedStyles} from '../theme';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {FlatRow} from './FlatRow';
 import {Glyph} from './glyphs/Glyph';
 import {layout} from './layout';
@@ -15,7 +15,7 @@ export function ToggleRow({label, on, onChange}: Props) {
   const styles = useStyles();
   return (
     <FlatRow role="switch" aria-checked={on} label={label} onPress={() => onChange(!on)}>
-      <Copy style={layout.fill}>{label}</Copy>
+      <AppText style={layout.fill}>{label}</AppText>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={[layout.centered, styles.knob, on && styles.knobOn]}>
           {on && <Glyph name="check" size={18} />}

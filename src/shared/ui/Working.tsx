@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 import {layout} from './layout';
 
 export function Working({label}: {label: string}) {
   return (
     <View style={[layout.row, layout.centered]} aria-live="polite">
       <ActivityIndicator size={20} aria-label={label} />
-      <Copy kind="smallStrong">{label}</Copy>
+      <AppText kind="smallStrong">{label}</AppText>
     </View>
   );
 }

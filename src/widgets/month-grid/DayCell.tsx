@@ -4,7 +4,7 @@ import type {DateData} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {CORNER, OUTLINE, themedStyles} from '../../shared/theme';
-import {Copy} from '../../shared/ui';
+import {AppText} from '../../shared/ui';
 
 export interface DayMark {
   count: number;
@@ -41,13 +41,13 @@ const Cell = memo(function Cell({day, isToday, isChosen, count, live, onChoose}:
       accessibilityHint={isToday ? calendar.today : undefined}
       onPress={() => onChoose(day)}
       style={({pressed}) => [styles.cell, pressed && styles.pressed]}>
-      <Copy
+      <AppText
         centered
         tone={isChosen ? 'background' : 'foreground'}
         maxFontSizeMultiplier={1.3}
         style={[styles.number, isToday && styles.today, isChosen && styles.chosen]}>
         {Number(day.slice(8))}
-      </Copy>
+      </AppText>
       {Boolean(count) && <View style={[styles.dot, live && styles.liveDot]} />}
     </Pressable>
   );

@@ -5,7 +5,7 @@ import {Calendar} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {Copy, GlyphButton, layout, LiveCopy} from '../../shared/ui';
+import {AppText, GlyphButton, layout, LiveText} from '../../shared/ui';
 import {DayCell, GridContext, type DayMark} from './DayCell';
 
 const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
@@ -46,14 +46,14 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
     <View>
       <View style={layout.row}>
         <GlyphButton glyph="left" label={calendar.previousMonth} onPress={() => step(-1)} />
-        <LiveCopy kind="strong" centered style={layout.fill}>
+        <LiveText kind="strong" centered style={layout.fill}>
           {dates.format(month, 'month')}
-        </LiveCopy>
+        </LiveText>
         <GlyphButton glyph="right" label={calendar.nextMonth} onPress={() => step(1)} />
       </View>
       <View style={styles.weekdays} aria-hidden>
         {dates.weekdays.map(weekday => (
-          <Copy
+          <AppText
             key={weekday}
             kind="small"
             tone="secondary"
@@ -61,7 +61,7 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
             maxFontSizeMultiplier={1.3}
             style={layout.fill}>
             {weekday}
-          </Copy>
+          </AppText>
         ))}
       </View>
       <GridContext value={{...grid, today}}>

@@ -5,7 +5,7 @@ import {useMoves} from '../../features/move-voucher';
 import {useStrings} from '../../shared/i18n';
 import {useRoutes} from '../../shared/routes';
 import {CORNER} from '../../shared/theme';
-import {Copy, layout, SwipeRow, Tag} from '../../shared/ui';
+import {AppText, layout, SwipeRow, Tag} from '../../shared/ui';
 
 export const VoucherRow = memo(function VoucherRow({voucher}: {voucher: Voucher}) {
   const {common, usage} = useStrings();
@@ -25,16 +25,16 @@ export const VoucherRow = memo(function VoucherRow({voucher}: {voucher: Voucher}
       onPress={() => routes.navigate('Voucher', {id: voucher.id})}>
       <Thumbnail photo={voucher.photo} width={48} height={48} corner={CORNER} />
       <View style={layout.fill}>
-        <Copy kind="strong" numberOfLines={1}>
+        <AppText kind="strong" numberOfLines={1}>
           {voucher.name}
-        </Copy>
+        </AppText>
         <View style={styles.facts}>
-          <Copy kind="small" tone="secondary" numberOfLines={1} style={styles.brand}>
+          <AppText kind="small" tone="secondary" numberOfLines={1} style={styles.brand}>
             {voucher.brand}
-          </Copy>
-          <Copy kind="small" tone="secondary" style={styles.when}>
+          </AppText>
+          <AppText kind="small" tone="secondary" style={styles.when}>
             {voucher.brand ? ` · ${when}` : when}
-          </Copy>
+          </AppText>
         </View>
       </View>
       {status === 'unused' && <Tag {...tag} />}

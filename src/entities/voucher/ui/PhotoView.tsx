@@ -3,7 +3,7 @@ import {Image, View} from 'react-native';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {PRINT, themedStyles} from '../../../shared/theme';
-import {Copy, Glyph, layout} from '../../../shared/ui';
+import {AppText, Glyph, layout} from '../../../shared/ui';
 import type {Photo} from '../model/voucher';
 
 function useSource(photo: Photo | null) {
@@ -54,9 +54,9 @@ export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
     return (
       <View style={[layout.centered, layout.stack]}>
         <Glyph name="brokenFile" size={42} tone="secondary" />
-        <Copy kind="small" tone="secondary">
+        <AppText kind="small" tone="secondary">
           {voucher.photoMissing}
-        </Copy>
+        </AppText>
       </View>
     );
   }

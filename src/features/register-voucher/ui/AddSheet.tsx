@@ -6,7 +6,7 @@ import {inBackground} from '../../../shared/lib';
 import {useAppSelector} from '../../../shared/store';
 import {
   Chip,
-  Copy,
+  AppText,
   FlatRow,
   Glyph,
   layout,
@@ -24,11 +24,11 @@ function Source({glyph, hint, ...action}: Action & {glyph: GlyphName; hint?: str
         <Glyph name={glyph} size={32} />
       </View>
       <View style={layout.fill}>
-        <Copy kind="strong">{action.label}</Copy>
+        <AppText kind="strong">{action.label}</AppText>
         {hint !== undefined && (
-          <Copy kind="small" tone="secondary">
+          <AppText kind="small" tone="secondary">
             {hint}
-          </Copy>
+          </AppText>
         )}
       </View>
     </FlatRow>

@@ -2,15 +2,15 @@ import {useState} from 'react';
 import {REMINDER_TOGGLES, selectSettings, settingsChanged} from '../../../entities/settings';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
-import {Copy, FlatRow, Glyph, layout, ToggleRow, type Action} from '../../../shared/ui';
+import {AppText, FlatRow, Glyph, layout, ToggleRow, type Action} from '../../../shared/ui';
 import {changePermission, selectPermission} from '../model/permission';
 import {TimePrompt} from './TimePrompt';
 
 function ValueRow({label, value, onPress}: Action & {value: string}) {
   return (
     <FlatRow label={`${label}, ${value}`} onPress={onPress}>
-      <Copy style={layout.fill}>{label}</Copy>
-      <Copy kind="strong">{value}</Copy>
+      <AppText style={layout.fill}>{label}</AppText>
+      <AppText kind="strong">{value}</AppText>
       <Glyph name="right" size={20} tone="secondary" />
     </FlatRow>
   );

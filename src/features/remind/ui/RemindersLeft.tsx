@@ -3,7 +3,7 @@ import {dDayLabel} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
 import type {Day} from '../../../shared/lib';
 import {selectTimeZone, useAppSelector, type RootState} from '../../../shared/store';
-import {Copy} from '../../../shared/ui';
+import {AppText} from '../../../shared/ui';
 import {selectPermission} from '../model/permission';
 
 const selectOffsetsLeft = (state: RootState, day: Day) =>
@@ -21,14 +21,14 @@ export function RemindersLeft({expiryDate}: {expiryDate: Day}) {
   const time = useAppSelector(state => selectSettings(state).remindTime);
   const allowed = (useAppSelector(selectPermission) ?? 'granted') === 'granted';
 
-  if (!offsets) return <Copy tone="secondary">{detail.noReminders}</Copy>;
+  if (!offsets) return <AppText tone="secondary">{detail.noReminders}</AppText>;
   return (
     <>
-      <Copy>{detail.remindersAt(offsets, time)}</Copy>
+      <AppText>{detail.remindersAt(offsets, time)}</AppText>
       {!allowed && (
-        <Copy kind="small" tone="danger">
+        <AppText kind="small" tone="danger">
           {reminders.off}
-        </Copy>
+        </AppText>
       )}
     </>
   );

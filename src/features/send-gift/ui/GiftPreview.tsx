@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {footerOf} from '../../../entities/gift';
 import {FramedPhoto, type Voucher} from '../../../entities/voucher';
 import {selectLanguage, useAppSelector} from '../../../shared/store';
-import {Copy, Perforation, Ticket} from '../../../shared/ui';
+import {AppText, Perforation, Ticket} from '../../../shared/ui';
 
 export function GiftPreview({voucher, message}: {voucher: Voucher; message: string}) {
   const language = useAppSelector(selectLanguage);
@@ -16,10 +16,10 @@ export function GiftPreview({voucher, message}: {voucher: Voucher; message: stri
         </>
       )}
       <View style={styles.text}>
-        {words !== '' && <Copy>{words}</Copy>}
-        <Copy kind="small" tone="secondary">
+        {words !== '' && <AppText>{words}</AppText>}
+        <AppText kind="small" tone="secondary">
           {footerOf(voucher, language)}
-        </Copy>
+        </AppText>
       </View>
     </Ticket>
   );

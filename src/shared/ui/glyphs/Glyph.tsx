@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {usePalette} from '../../theme';
-import type {Tone} from '../Copy';
+import type {Tone} from '../AppText';
 import {DRAWN} from './drawn';
 import streamline from './streamline.json';
 

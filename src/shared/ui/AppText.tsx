@@ -13,7 +13,7 @@ interface Props extends TextProps {
 const LARGE_KINDS = new Set(['hero', 'title', 'digits']);
 
 /** All of the app's text. */
-export function Copy({kind = 'plain', tone = 'foreground', centered, style, ...rest}: Props) {
+export function AppText({kind = 'plain', tone = 'foreground', centered, style, ...rest}: Props) {
   const styles = useStyles();
   return (
     <Text

@@ -7,7 +7,7 @@ import {useAppSelector} from '../../shared/store';
 import {FACES} from '../../shared/theme';
 import {GlyphButton} from '../../shared/ui';
 
-export function Bell() {
+export function AlertsButton() {
   const {alerts} = useStrings();
   const routes = useRoutes();
   const unread = useAppSelector(selectUnreadCount);

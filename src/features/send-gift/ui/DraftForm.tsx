@@ -1,10 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {lengthOfMessage, MESSAGE_LIMIT, TEMPLATE_KEYS} from '../../../entities/gift';
 import {useStrings} from '../../../shared/i18n';
-import {Chip, ChipChoices, layout, LiveCopy, SectionTitle, TextField} from '../../../shared/ui';
+import {Chip, ChipChoices, layout, LiveText, SectionTitle, TextField} from '../../../shared/ui';
 import type {Draft} from '../model/useDraft';
 
-export function MessageEditor({draft}: {draft: Draft}) {
+export function DraftForm({draft}: {draft: Draft}) {
   const {gift, common} = useStrings();
   const length = lengthOfMessage(draft.text);
   const tooLong = length > MESSAGE_LIMIT;
@@ -31,9 +31,9 @@ export function MessageEditor({draft}: {draft: Draft}) {
       />
       {draft.canUndo && (
         <View style={layout.row}>
-          <LiveCopy kind="small" tone="secondary" style={layout.fill}>
+          <LiveText kind="small" tone="secondary" style={layout.fill}>
             {gift.replaced}
-          </LiveCopy>
+          </LiveText>
           <Chip label={common.undo} onPress={draft.undo} />
         </View>
       )}

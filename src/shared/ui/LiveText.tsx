@@ -1,13 +1,13 @@
 import {useEffect, type ComponentProps} from 'react';
 import {AccessibilityInfo, Platform} from 'react-native';
-import {Copy} from './Copy';
+import {AppText} from './AppText';
 
 /** Text that a screen reader speaks as it appears or changes. */
-export function LiveCopy(props: ComponentProps<typeof Copy> & {children: string | undefined}) {
+export function LiveText(props: ComponentProps<typeof AppText> & {children: string | undefined}) {
   const text = props.children;
   useEffect(() => {
     // iOS has no live regions.
     if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
-  return <Copy accessibilityLiveRegion="polite" {...props} />;
+  return <AppText accessibilityLiveRegion="polite" {...props} />;
 }

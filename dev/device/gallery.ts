@@ -5,7 +5,6 @@ import {phone} from './phone';
 export const pickedImageOf = (file: Blob): PickedImage => ({
   uri: URL.createObjectURL(file),
   bytes: file.size,
-  mimeType: file.type,
 });
 
 export const gallery: Gallery = {

@@ -4,6 +4,8 @@ import type {PhotoFiles, PickedImage, Size} from '../../src/shared/device';
 const JPEG_QUALITY = 0.95;
 const MISSING_PHOTO = 'data:image/jpeg;base64,';
 
+export const photoDatabase = createStore('dasseo-photos', 'photos');
+
 /** Decodes off the main thread, upright by the file's EXIF. */
 async function decode({uri}: PickedImage): Promise<ImageBitmap> {
   const response = await fetch(uri);
@@ -23,9 +25,8 @@ function toJpeg(bitmap: ImageBitmap, {width, height}: Size): Promise<Blob> {
 }
 
 export async function openBrowserPhotos(): Promise<PhotoFiles> {
-  const database = createStore('dasseo-photos', 'photos');
   // A stored Blob is only a handle, so this reads no pixels.
-  const blobs = new Map(await entries<string, Blob>(database));
+  const blobs = new Map(await entries<string, Blob>(photoDatabase));
   const urls = new Map<string, string>();
 
   return {
@@ -35,10 +36,10 @@ export async function openBrowserPhotos(): Promise<PhotoFiles> {
       bitmap.close();
       return {width, height};
     },
-    async store(image, {to}, id) {
+    async store(image, size, id) {
       const name = `${id}.jpg`;
-      const blob = await toJpeg(await decode(image), to);
-      await set(name, blob, database);
+      const blob = await toJpeg(await decode(image), size);
+      await set(name, blob, photoDatabase);
       blobs.set(name, blob);
       return name;
     },
@@ -50,7 +51,7 @@ export async function openBrowserPhotos(): Promise<PhotoFiles> {
     },
     list: async () => [...blobs.keys()],
     async remove(name) {
-      await del(name, database);
+      await del(name, photoDatabase);
       URL.revokeObjectURL(urls.get(name) ?? '');
       urls.delete(name);
       blobs.delete(name);

@@ -7,7 +7,7 @@ import {createBrowserRecognizer} from '../recognition';
 /** Takes the chosen file down the preview's own path. */
 async function recognizeChosenFile(): Promise<RecognitionResult> {
   const file = document.querySelector('input')!.files![0]!;
-  const image = {uri: URL.createObjectURL(file), bytes: file.size, mimeType: file.type};
+  const image = {uri: URL.createObjectURL(file), bytes: file.size};
   const photos = await openBrowserPhotos();
   const {name} = await importPhoto(photos, image).finally(() => photos.release(image));
   return createBrowserRecognizer()

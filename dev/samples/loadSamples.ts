@@ -1,9 +1,10 @@
-import {createStore, setMany} from 'idb-keyval';
+import {setMany} from 'idb-keyval';
 import {decode, encode} from '../../src/app/storage/format';
 import {openSlots} from '../../src/app/storage/slots';
 import {LIMITS, type VouchersState} from '../../src/entities/voucher';
 import {wallClock} from '../../src/shared/lib';
 import {clock} from '../device/clock';
+import {photoDatabase} from '../device/photos';
 import {reminders} from '../device/reminders';
 import {storage} from '../device/storage';
 import {drawPhoto} from './drawPhoto';
@@ -33,7 +34,7 @@ export async function loadSamples(count: number) {
   );
   await setMany(
     samples.map(({photo}, at) => [photo!.name, pictures[at % DRAWN]]),
-    createStore('dasseo-photos', 'photos'),
+    photoDatabase,
   );
   await slots.write(encode({items: [...own, ...samples]}));
   await reminders.requestPermission();

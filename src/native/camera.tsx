@@ -39,7 +39,7 @@ function Viewfinder({ref, active, onReady, onBarcodes, onError}: ViewfinderProps
     async capture() {
       if (!view.current) throw new Error('The camera is not open');
       const {path} = await view.current.takePhoto();
-      return {uri: fileUri(path), mimeType: 'image/jpeg'};
+      return {uri: fileUri(path)};
     },
   }));
 

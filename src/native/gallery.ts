@@ -16,8 +16,6 @@ export const gallery: Gallery = {
     });
     if (errorCode === 'permission') return 'denied';
     if (errorCode) throw new Error(errorMessage ?? 'The gallery could not hand over the photos');
-    return assets.flatMap(({uri, fileSize, type}) =>
-      uri ? [{uri, bytes: fileSize, mimeType: type}] : [],
-    );
+    return assets.flatMap(({uri, fileSize}) => (uri ? [{uri, bytes: fileSize}] : []));
   },
 };

@@ -14,10 +14,10 @@ const removePickedFile = (name: string) => removeIfPresent(`${TemporaryDirectory
 
 export const photos: PhotoFiles = {
   measure: ({uri}) => PhotoCodec.measure(uri),
-  async store({uri}, {to}, id) {
+  async store({uri}, size, id) {
     const name = `${id}.jpg`;
     await makePhotoFolder();
-    await PhotoCodec.writeJpeg(uri, photoPath(name), to.width, to.height, JPEG_QUALITY);
+    await PhotoCodec.writeJpeg(uri, photoPath(name), size.width, size.height, JPEG_QUALITY);
     return name;
   },
   release: ({uri}) => removePickedFile(uri.slice(uri.lastIndexOf('/') + 1)),

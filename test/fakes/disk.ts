@@ -23,10 +23,10 @@ export function fakeDisk() {
       if (!size) throw new Error('Not decodable');
       return size;
     },
-    async store(image, {to}, id) {
+    async store(image, size, id) {
       await alive();
       if (disk.full) throw new Error('write failed: ENOSPC (No space left on device)');
-      disk.photos.set(`${id}.jpg`, {...image, size: to});
+      disk.photos.set(`${id}.jpg`, {...image, size});
       return `${id}.jpg`;
     },
     release: jest.fn(async () => {}),

@@ -7,11 +7,7 @@ const text = '생일 축하해! 👨‍👩‍👧\n1+1 & 50% off? #1';
 async function phoneWithPhoto(os) {
   const phone = startPhone(os);
   const image = pickerAsset(os, phone.disk);
-  const photoName = await phone.device.photos.store(
-    image,
-    {from: SCREENSHOT, to: SCREENSHOT},
-    'v1',
-  );
+  const photoName = await phone.device.photos.store(image, SCREENSHOT, 'v1');
   await phone.device.photos.release(image);
   return {...phone, gifts: phone.device.gifts, parcel: {text, photoName}};
 }

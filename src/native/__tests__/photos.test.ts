@@ -2,7 +2,7 @@ import {pickerAsset, SCREENSHOT} from '../../../test/native/media';
 import {nativeError} from '../../../test/native/nativeModule';
 import {bootPhone, PLATFORMS, startDevice, startPhone} from '../../../test/native/phone';
 
-const RESIZE = {from: SCREENSHOT, to: {width: 720, height: 1600}};
+const STORED_SIZE = {width: 720, height: 1600};
 
 describe.each(PLATFORMS)('the gallery on %s', os => {
   function pickWith(response) {
@@ -16,7 +16,7 @@ describe.each(PLATFORMS)('the gallery on %s', os => {
     const {picker, picked} = pickWith(disk => ({
       assets: [pickerAsset(os, disk), pickerAsset(os, disk, null), pickerAsset(os, disk)],
     }));
-    const image = {uri: expect.stringMatching(/^file:/), bytes: 482_113, mimeType: 'image/png'};
+    const image = {uri: expect.stringMatching(/^file:/), bytes: 482_113};
     expect(await picked).toEqual([image, image, image]);
     expect(picker.mock.calls[0][0]).toMatchObject({
       mediaType: 'photo',
@@ -47,11 +47,11 @@ describe.each(PLATFORMS)('photo files on %s', os => {
     const {device, disk} = startPhone(os);
     const [image] = await device.gallery.pick(1);
     expect(await device.photos.measure(image)).toEqual(SCREENSHOT);
-    expect(await device.photos.store(image, RESIZE, 'v1')).toBe('v1.jpg');
+    expect(await device.photos.store(image, STORED_SIZE, 'v1')).toBe('v1.jpg');
     await device.photos.release(image);
 
     const folder = `${disk.library.DocumentDirectoryPath}/photos`;
-    expect([...disk.files]).toEqual([[`${folder}/v1.jpg`, RESIZE.to]]);
+    expect([...disk.files]).toEqual([[`${folder}/v1.jpg`, STORED_SIZE]]);
     expect(disk.folders.get(folder)).toEqual({NSURLIsExcludedFromBackupKey: true});
     expect(device.photos.uriOf('v1.jpg')).toBe(`file://${folder}/v1.jpg`);
     expect(await device.photos.list()).toEqual(['v1.jpg']);
@@ -69,14 +69,14 @@ describe.each(PLATFORMS)('photo files on %s', os => {
     native.PhotoCodec.writeJpeg.mockRejectedValue(
       nativeError('PhotoCodec', 'ENOSPC (No space left on device)'),
     );
-    await expect(device.photos.store(pickerAsset(os, disk), RESIZE, 'v1')).rejects.toThrow(
+    await expect(device.photos.store(pickerAsset(os, disk), STORED_SIZE, 'v1')).rejects.toThrow(
       'ENOSPC',
     );
   });
 
   it('removes a photo twice without complaint, but rejects when it stays', async () => {
     const {device, disk} = startPhone(os);
-    const name = await device.photos.store(pickerAsset(os, disk), RESIZE, 'v1');
+    const name = await device.photos.store(pickerAsset(os, disk), STORED_SIZE, 'v1');
     disk.library.unlink.mockRejectedValueOnce(nativeError('RNFS', 'Permission denied'));
     await expect(device.photos.remove(name)).rejects.toThrow('Permission denied');
 
@@ -89,7 +89,9 @@ describe.each(PLATFORMS)('photo files on %s', os => {
     const original = 'file:///storage/emulated/0/DCIM/voucher.jpg';
     await disk.library.mkdir('/storage/emulated/0/DCIM');
     disk.write(original, SCREENSHOT);
-    const stored = device.photos.uriOf(await device.photos.store({uri: original}, RESIZE, 'v1'));
+    const stored = device.photos.uriOf(
+      await device.photos.store({uri: original}, STORED_SIZE, 'v1'),
+    );
 
     for (const uri of [original, stored]) {
       await device.photos.release({uri});

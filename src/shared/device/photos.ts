@@ -10,7 +10,6 @@ export interface Size {
 export interface PickedImage {
   uri: string;
   bytes?: number;
-  mimeType?: string;
 }
 
 export interface Gallery {
@@ -42,7 +41,7 @@ export interface PhotoFiles {
   /** The size in pixels once upright. Rejects when the file is not an image. */
   measure(image: PickedImage): Promise<Size>;
   /** Stores an upright copy without location data, and resolves to its name: `id` and a suffix. */
-  store(image: PickedImage, resize: {from: Size; to: Size}, id: string): Promise<string>;
+  store(image: PickedImage, size: Size, id: string): Promise<string>;
   /** Drops the picker's or camera's temporary file. */
   release(image: PickedImage): Promise<void>;
   uriOf(name: string): string;

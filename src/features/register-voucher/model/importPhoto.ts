@@ -25,9 +25,9 @@ function storedSizeOf({width, height}: Size): Size {
 /** Copies a picked image into the app's storage, resized. */
 export async function importPhoto(photos: PhotoFiles, image: PickedImage): Promise<Photo> {
   if ((image.bytes ?? 0) > MAX_PHOTO_MB * 1024 * 1024) throw new PhotoRefused('tooLarge');
-  const from = await photos.measure(image).catch(() => {
+  const size = await photos.measure(image).catch(() => {
     throw new PhotoRefused('notAnImage');
   });
-  const name = await photos.store(image, {from, to: storedSizeOf(from)}, nanoid());
-  return {name, aspect: from.width / from.height};
+  const name = await photos.store(image, storedSizeOf(size), nanoid());
+  return {name, aspect: size.width / size.height};
 }

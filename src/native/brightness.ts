@@ -1,11 +1,12 @@
 import {getBrightnessLevel, setBrightnessLevel} from '@adrianso/react-native-device-brightness';
 import {Platform} from 'react-native';
+import {createTurns} from '../shared/lib';
 
 const FULL = 1;
 const ANDROID_FOLLOW_SYSTEM = -1;
 
 let levelToRestore: number | null = null;
-let lastChange = Promise.resolve();
+const inTurn = createTurns();
 
 async function change(full: boolean): Promise<void> {
   if (full) {
@@ -20,8 +21,4 @@ async function change(full: boolean): Promise<void> {
 }
 
 /** One change at a time, or full brightness could be saved as the user's level. */
-export function setFullBrightness(full: boolean): Promise<void> {
-  const run = () => change(full);
-  lastChange = lastChange.then(run, run);
-  return lastChange;
-}
+export const setFullBrightness = (full: boolean): Promise<void> => inTurn(() => change(full));

@@ -3,7 +3,7 @@ import {changeVoucher, NOT_USED, statusOf, type Voucher} from '../../entities/vo
 import {useStrings} from '../../shared/i18n';
 import {failureOf, type Day} from '../../shared/lib';
 import {selectToday, useAppDispatch, type AppThunk} from '../../shared/store';
-import {useDevice} from '../../shared/device';
+import {timestampOf, useDevice} from '../../shared/device';
 import {useToast} from '../../shared/ui';
 
 /** Moves a voucher between Unused, Used and Expired, says where it went, and offers the way back. */
@@ -36,7 +36,7 @@ export function useMoves() {
 
     return {
       markUsed: (voucher: Voucher) =>
-        dispatch(move(voucher, {usedAt: new Date(clock.now()).toISOString(), usedReason: 'used'})),
+        dispatch(move(voucher, {usedAt: timestampOf(clock), usedReason: 'used'})),
       markGifted: (voucher: Voucher, usedAt: string, giftMessage: string) =>
         dispatch(move(voucher, {usedAt, usedReason: 'gifted', giftMessage})),
       undoUsed: (voucher: Voucher) => dispatch(move(voucher, NOT_USED)),

@@ -6,3 +6,4 @@ export * from './recognizer';
 export type * from './reminderScheduler';
 export type * from './screen';
 export type * from './system';
+export * from './timestamp';

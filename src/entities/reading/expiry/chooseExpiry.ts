@@ -1,4 +1,4 @@
-import {addDays} from '../../../shared/lib';
+import {addDays, compareText} from '../../../shared/lib';
 import type {Finding, Page} from '../page/page';
 import {findDates} from './findDates';
 import {mentionsOn, type Evidence, type Mention} from './mentions';
@@ -35,7 +35,7 @@ export function chooseExpiry(page: Page, today: string): Finding & {others: stri
     2 * STRENGTH[evidence] + Number(isPlausible(day, today));
   const ranked = mentionsOn(page, today)
     .filter(({evidence, day}) => evidence !== 'none' || isPlausible(day, today))
-    .sort((a, b) => weight(b) - weight(a) || Number(b.day > a.day) - Number(b.day < a.day));
+    .sort((a, b) => weight(b) - weight(a) || compareText(b.day, a.day));
   const [best] = ranked;
   const counted = best?.evidence === 'label' ? [] : countedFromIssue(page, today);
   const [value = '', ...others] = new Set([...counted, ...ranked.map(({day}) => day)]);

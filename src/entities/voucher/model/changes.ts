@@ -1,5 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
+import {timestampOf} from '../../../shared/device';
 import {afterPaint} from '../../../shared/lib';
 import type {AppThunk} from '../../../shared/store';
 import {selectIsFull, selectVoucher} from './selectors';
@@ -26,7 +27,7 @@ export const addVoucher =
   (details: VoucherDetails, photo: Photo | null): AppThunk<Promise<Voucher>> =>
   async (dispatch, getState, {device}) => {
     if (selectIsFull(getState())) throw new TooManyVouchers();
-    const now = new Date(device.clock.now()).toISOString();
+    const now = timestampOf(device.clock);
     const voucher = {id: nanoid(), ...details, photo, ...NOT_USED, createdAt: now, updatedAt: now};
     await dispatch(storeOrRevert(voucherAdded(voucher), voucherRemoved(voucher.id)));
     return voucher;
@@ -37,7 +38,7 @@ export const changeVoucher =
   async (dispatch, getState, {device}) => {
     const before = selectVoucher(getState(), id);
     if (!before) return;
-    const after = {...before, updatedAt: new Date(device.clock.now()).toISOString(), ...changes};
+    const after = {...before, updatedAt: timestampOf(device.clock), ...changes};
     await dispatch(storeOrRevert(voucherReplaced(after), voucherReplaced(before)));
   };
 

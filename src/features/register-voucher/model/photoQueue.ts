@@ -1,7 +1,7 @@
 import {readVoucher, type Reading} from '../../../entities/reading';
 import {selectSavedBrands, type Photo} from '../../../entities/voucher';
 import {recognizeInTime, type PickedImage, type ScannedBarcode} from '../../../shared/device';
-import {inBackground} from '../../../shared/lib';
+import {createTurns, inBackground} from '../../../shared/lib';
 import {selectToday, type AppThunk} from '../../../shared/store';
 import {importPhoto} from './importPhoto';
 
@@ -66,10 +66,9 @@ export const openPhotoQueue =
       }
     }
 
-    let work = images.reduce(
-      (earlier, _image, at) => earlier.then(() => prepare(at)),
-      Promise.resolve(),
-    );
+    const inTurn = createTurns();
+    const enqueue = (at: number) => inBackground(inTurn(() => prepare(at)));
+    images.forEach((_image, at) => enqueue(at));
 
     return {
       skip,
@@ -85,11 +84,11 @@ export const openPhotoQueue =
       },
       retry(at) {
         report(at, {});
-        work = work.then(() => prepare(at));
+        enqueue(at);
       },
       close() {
         images.forEach((_image, at) => skip(at));
-        inBackground(work.then(() => Promise.all(images.map(image => photos.release(image)))));
+        inBackground(inTurn(() => Promise.all(images.map(image => photos.release(image)))));
       },
     };
   };

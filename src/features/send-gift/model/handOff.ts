@@ -7,7 +7,7 @@ import {
   selectHandOff,
 } from '../../../entities/gift';
 import type {Voucher} from '../../../entities/voucher';
-import type {GiftHandOff, GiftParcel} from '../../../shared/device';
+import {timestampOf, type GiftHandOff, type GiftParcel} from '../../../shared/device';
 import {appResumed, selectLanguage, type AppThunk} from '../../../shared/store';
 
 export type Channel = 'sms' | 'kakaoTalk';
@@ -45,7 +45,7 @@ export const handOffGift =
   async (dispatch, getState, {device, vault}) => {
     if (selectHandOff(getState())?.voucherId === voucher.id) return;
     const text = giftTextOf(message, voucher, selectLanguage(getState()));
-    const at = new Date(device.clock.now()).toISOString();
+    const at = timestampOf(device.clock);
     dispatch(handOffBegan({voucherId: voucher.id, message: message.trim(), copied: false, at}));
 
     // Messengers often drop the text that comes with an image.

@@ -1,4 +1,4 @@
-import type {Middleware} from '@reduxjs/toolkit';
+import {isAnyOf, type Middleware} from '@reduxjs/toolkit';
 import {afterPaint} from '../../../shared/lib';
 import {
   appResumed,
@@ -7,8 +7,10 @@ import {
   type RootState,
 } from '../../../shared/store';
 import {applyPlan} from './applyPlan';
+import {permissionAnswered} from './permission';
 
-const PLAN_INPUTS = ['vouchers', 'settings', 'environment', 'permission'] as const;
+const PLAN_INPUTS = ['vouchers', 'settings', 'environment'] as const;
+const deviceMayDiffer = isAnyOf(appResumed, permissionAnswered);
 
 /** The one caller of the scheduler: no screen schedules or cancels, so none can forget to. */
 export const keepReminders: Middleware<object, RootState, AppDispatch> = ({dispatch, getState}) => {
@@ -31,7 +33,7 @@ export const keepReminders: Middleware<object, RootState, AppDispatch> = ({dispa
     const result = next(action);
     const after = getState();
     const retry = !settled && environmentObserved.match(action);
-    if (retry || appResumed.match(action) || PLAN_INPUTS.some(key => before[key] !== after[key])) {
+    if (retry || deviceMayDiffer(action) || PLAN_INPUTS.some(key => before[key] !== after[key])) {
       outdated = true;
       if (!running) void run();
     }

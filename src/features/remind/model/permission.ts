@@ -10,11 +10,13 @@ const slice = createSlice({
   initialState: null as NotificationPermission | null,
   reducers: {
     permissionObserved: (_, {payload}: PayloadAction<NotificationPermission>) => payload,
+    /** Unlike what a run of the plan observes, an answer calls for a new run. */
+    permissionAnswered: (_, {payload}: PayloadAction<NotificationPermission>) => payload,
   },
 });
 
 export const permissionReducer = slice.reducer;
-export const {permissionObserved} = slice.actions;
+export const {permissionObserved, permissionAnswered} = slice.actions;
 
 export const selectPermission = (state: RootState): NotificationPermission | null =>
   state.permission;
@@ -24,7 +26,7 @@ export const askToNotify =
   (dispatch, _, {device}) => {
     dispatch(settingsChanged({askedToNotify: true}));
     inBackground(
-      device.reminders.requestPermission().then(answer => dispatch(permissionObserved(answer))),
+      device.reminders.requestPermission().then(answer => dispatch(permissionAnswered(answer))),
     );
   };
 

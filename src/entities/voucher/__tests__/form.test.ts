@@ -34,6 +34,7 @@ test.each([
   ['2027-13-01', 'dateImpossible'],
   ['03/04/2027', 'dateAmbiguous'],
   ['28/02/27', 'dateAmbiguous'],
+  ['280227', 'dateAmbiguous'],
   ['2207-03-15', 'dateOutOfRange'],
   ['3월 15일', 'dateUnreadable'],
   ['2027315', 'dateUnreadable'],

@@ -14,7 +14,7 @@ function mayBeSoonerDayFirst([first, month, last]: Parts, today: Day): boolean {
   return dayFirst !== null && dayFirst >= today && Number(last) < Number(first);
 }
 
-function partsOf(text: string, today: Day): Parts | DateProblem {
+function partsOf(text: string): Parts | DateProblem {
   const numbers = text.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   const namedMonth = MONTH_NAMES.findIndex(name => text.includes(name.toLowerCase())) + 1;
@@ -27,7 +27,6 @@ function partsOf(text: string, today: Day): Parts | DateProblem {
     return [first.slice(0, -4), first.slice(-4, -2), first.slice(-2)];
   }
   if (numbers.length !== 3) return 'dateUnreadable';
-  if (mayBeSoonerDayFirst([first, second, third], today)) return 'dateAmbiguous';
   if (third.length !== 4) return first.length % 2 ? 'dateUnreadable' : [first, second, third];
   if (Number(first) > 12) return [third, second, first];
   const oneReading = Number(second) > 12 || Number(first) === Number(second);
@@ -42,8 +41,9 @@ export function parseTypedDate(typed: string, today: Day): {day: Day} | {problem
     .replace(/\d{1,2}:\d\d(:\d\d)?/, '');
   if (!typed.trim()) return {problem: 'dateMissing'};
 
-  const parts = partsOf(text, today);
+  const parts = partsOf(text);
   if (typeof parts === 'string') return {problem: parts};
+  if (mayBeSoonerDayFirst(parts, today)) return {problem: 'dateAmbiguous'};
   const year = Number(parts[0]) + (parts[0].length === 2 ? 2000 : 0);
   if (year < 2000 || year > 2099) return {problem: 'dateOutOfRange'};
   const day = dayOf(year, Number(parts[1]), Number(parts[2]));

@@ -86,6 +86,16 @@ test("moving the reminder time into the past still gives that day's alert", asyn
   expect(await alerts()).toEqual(['Americano, Expires today, Jan 17 08:00, Unread']);
 });
 
+test('flying east past a reminder time loses no alert', async () => {
+  const device = await launchWith([voucher()], {
+    now: '2027-01-09T20:00-08:00',
+    timeZone: 'America/Los_Angeles',
+  });
+  Object.assign(device.phone, {now: Date.parse('2027-01-11T05:00+09:00'), timeZone: 'Asia/Seoul'});
+  await restart(device);
+  expect(await alerts()).toEqual(['Americano, Expires in 7 days, Jan 10 09:00, Unread']);
+});
+
 test('an extended voucher is alerted afresh, and its alerts outlive it', async () => {
   const device = await launchWith([voucher()]);
   await at(device, '01-10T10:00');

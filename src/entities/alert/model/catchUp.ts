@@ -4,6 +4,8 @@ import {remindersDue, selectSettings, type DueReminder} from '../../settings';
 import {selectUnspentByDay, type ExpiryGroup} from '../../voucher';
 import {alertsCaughtUp, type Alert} from './slice';
 
+const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
+
 function typeOf(daysLeft: number): Alert['type'] {
   if (daysLeft < 0) return 'expired';
   return daysLeft === 0 ? 'today' : 'soon';
@@ -36,11 +38,13 @@ export const catchUpAlerts =
     const now = device.clock.now();
     const timeZone = selectTimeZone(state);
     const alertedUpTo = state.alerts.alertedUpTo ?? now;
+    // In a new zone, a reminder time that was still to come may lie before `alertedUpTo`.
+    const overlap = (state.alerts.timeZone ?? timeZone) === timeZone ? 0 : WIDEST_ZONE_GAP_MS;
     const midnight = allOfToday ? instantOf(selectToday(state), '00:00', timeZone) - 1 : now;
     const due = remindersDue(selectUnspentByDay(state), selectSettings(state), {
       timeZone,
-      after: Math.min(alertedUpTo, midnight),
+      after: Math.min(alertedUpTo - overlap, midnight),
       until: now,
     });
-    dispatch(alertsCaughtUp({due: due.flatMap(one => alertsOf(one, alertedUpTo)), now}));
+    dispatch(alertsCaughtUp({due: due.flatMap(one => alertsOf(one, alertedUpTo)), now, timeZone}));
   };

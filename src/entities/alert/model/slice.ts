@@ -21,19 +21,22 @@ export const alertsSchema = z.object({
   /** Kept because a later reminder time, or a clock set back, makes an alert fall due again. */
   deletedIds: z.array(z.string()),
   alertedUpTo: z.number().nullable(),
+  /** The zone whose reminder times `alertedUpTo` has covered. */
+  timeZone: z.string().nullable(),
 });
 
 export type Alert = z.infer<typeof alertSchema>;
 type AlertsState = z.infer<typeof alertsSchema>;
 
-const initialState: AlertsState = {items: [], deletedIds: [], alertedUpTo: null};
+const initialState: AlertsState = {items: [], deletedIds: [], alertedUpTo: null, timeZone: null};
 
 const slice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
-    alertsCaughtUp(state, {payload}: PayloadAction<{due: Alert[]; now: number}>) {
+    alertsCaughtUp(state, {payload}: PayloadAction<{due: Alert[]; now: number; timeZone: string}>) {
       state.alertedUpTo = payload.now;
+      state.timeZone = payload.timeZone;
       if (payload.due.length === 0) return;
       const known = new Set([...state.items.map(alert => alert.id), ...state.deletedIds]);
       state.items = [...payload.due.filter(alert => !known.has(alert.id)), ...state.items]

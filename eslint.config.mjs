@@ -40,7 +40,7 @@ const COLOR_LITERAL = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black|red|gr[ae]
 
 const slice = type => ({type, pattern: `src/${type}/*`, capture: ['slice']});
 const LAYERS = ['app', 'pages', 'widgets', 'features', 'entities', 'shared'];
-const downward = LAYERS.slice(0, -1).map((from, at) => ({from, allow: LAYERS.slice(at + 1)}));
+const downward = LAYERS.slice(0, -1).map((from, index) => ({from, allow: LAYERS.slice(index + 1)}));
 
 export default defineConfig(
   globalIgnores(['android/', 'ios/', 'build/', 'coverage/', 'test-results/', 'vendor/']),

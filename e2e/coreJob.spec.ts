@@ -58,13 +58,13 @@ for (const colorScheme of ['light', 'dark']) {
       await page.setViewportSize({width, height: 640});
       await page.emulateMedia({colorScheme});
       await app.open(
-        CODES.map(([barcodeFormat, barcodeValue], at) =>
-          voucher({name: `Code ${at}`, barcodeFormat, barcodeValue, photo: null}),
+        CODES.map(([barcodeFormat, barcodeValue], index) =>
+          voucher({name: `Code ${index}`, barcodeFormat, barcodeValue, photo: null}),
         ),
       );
       await app.tap('Vouchers', 'tab');
-      for (const [at, [, value, scannedAs]] of CODES.entries()) {
-        await app.tap(new RegExp(`^Code ${at}`));
+      for (const [index, [, value, scannedAs]] of CODES.entries()) {
+        await app.tap(new RegExp(`^Code ${index}`));
         expect(await app.scan()).toBe(`${scannedAs} ${value}`);
         await app.tap('Back');
       }

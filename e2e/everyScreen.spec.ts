@@ -16,14 +16,14 @@ function layoutFaults() {
   const layerOf = node => node.closest('[role=status]') ?? scrollerOf(node, 'overflowY');
   const faults = [];
 
-  for (const [at, text] of texts.entries()) {
+  for (const [index, text] of texts.entries()) {
     const box = text.getBoundingClientRect();
     const cut = text.scrollWidth > text.clientWidth + 1;
     const mayShorten = getComputedStyle(text).textOverflow === 'ellipsis' && text.tagName !== 'H1';
     const outside = box.right > innerWidth + 1 && !scrollerOf(text, 'overflowX');
     if (outside || (cut && !mayShorten)) faults.push(`clipped: ${text.textContent}`);
 
-    for (const other of texts.slice(0, at)) {
+    for (const other of texts.slice(0, index)) {
       const {left, right, top, bottom} = other.getBoundingClientRect();
       const shared = Math.min(
         right - box.left,

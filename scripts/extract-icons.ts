@@ -34,6 +34,6 @@ function pathsOf(name: string): string[] {
 
 const extracted = Object.entries(IN_USE).map(([ours, theirs]) => [ours, pathsOf(theirs)]);
 writeFileSync(
-  'src/shared/ui/glyphs/streamline.json',
+  'src/shared/ui/icons/streamline.json',
   `${JSON.stringify(Object.fromEntries(extracted), null, 2)}\n`,
 );

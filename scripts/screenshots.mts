@@ -63,10 +63,10 @@ const span = (count: number, size: number) => GAP + count * (size + GAP);
 const sheet = {width: span(COLUMNS, WIDTH), height: span(shots.length / COLUMNS, HEIGHT)};
 await sharp({create: {...sheet, channels: 3, background: '#777'}})
   .composite(
-    shots.map((input, at) => ({
+    shots.map((input, index) => ({
       input,
-      left: span(at % COLUMNS, WIDTH),
-      top: span(Math.floor(at / COLUMNS), HEIGHT),
+      left: span(index % COLUMNS, WIDTH),
+      top: span(Math.floor(index / COLUMNS), HEIGHT),
     })),
   )
   .png({palette: true})

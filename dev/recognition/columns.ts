@@ -10,8 +10,8 @@ const INK = 150;
 /** How much ink each column of a line image holds, in pixels. */
 export function inkByColumn({data, width}: Gray): Float32Array {
   const ink = new Float32Array(width);
-  data.forEach((tone, at) => {
-    if (tone < INK) ink[at % width]! += 1 - tone / 255;
+  data.forEach((tone, index) => {
+    if (tone < INK) ink[index % width]! += 1 - tone / 255;
   });
   return ink;
 }
@@ -47,17 +47,18 @@ function misfit(text: string, width: number, syllableWidth: number): number {
 }
 
 /** Where a character can start: after blank paper, or at the thinnest point between two that touch. */
-const canCutAt = (ink: Float32Array, at: number) =>
-  ink[at]! > 0 && (!ink[at - 1] || (ink[at]! <= ink[at - 1]! && ink[at]! < ink[at + 1]!));
+const canCutAt = (ink: Float32Array, index: number) =>
+  ink[index]! > 0 &&
+  (!ink[index - 1] || (ink[index]! <= ink[index - 1]! && ink[index]! < ink[index + 1]!));
 
 /**
  * Tesseract places a character up to a syllable off. This finds the true spans: cuts near its
  * guesses that cross the least ink and leave all syllables about equally wide.
  */
 export function spansOf(parts: Guess[], ink: Float32Array, textHeight: number): Span[] {
-  const starts = [...ink.keys()].filter(at => canCutAt(ink, at));
-  const endsByPart = parts.map((_, at) => {
-    const guess = parts[at + 1]?.left;
+  const starts = [...ink.keys()].filter(index => canCutAt(ink, index));
+  const endsByPart = parts.map((_, index) => {
+    const guess = parts[index + 1]?.left;
     if (guess === undefined) return [{cut: ink.length, cost: 0}];
     return [...starts.filter(cut => Math.abs(cut - guess) < 1.5 * textHeight), ink.length].map(
       cut => {
@@ -69,12 +70,12 @@ export function spansOf(parts: Guess[], ink: Float32Array, textHeight: number): 
   const cheaper = (a: Path, b: Path) => (b.cost < a.cost ? b : a);
   const bestPath = (syllableWidth: number) =>
     parts.reduce<Path[]>(
-      (paths, {text}, at) =>
-        endsByPart[at]!.map(end =>
+      (paths, {text}, index) =>
+        endsByPart[index]!.map(end =>
           paths
             .map(({cost, cuts}) => {
-              const cut = Math.max(cuts[at]!, end.cut);
-              const {left, right} = trimmed(ink, {left: cuts[at]!, right: cut});
+              const cut = Math.max(cuts[index]!, end.cut);
+              const {left, right} = trimmed(ink, {left: cuts[index]!, right: cut});
               const fit = misfit(text, (right - left) / textHeight, syllableWidth);
               return {cost: cost + end.cost + fit, cuts: [...cuts, cut]};
             })
@@ -83,5 +84,5 @@ export function spansOf(parts: Guess[], ink: Float32Array, textHeight: number): 
       [{cost: 0, cuts: [0]}],
     )[0]!;
   const {cuts} = SYLLABLE_WIDTHS.map(bestPath).reduce(cheaper);
-  return parts.map((_, at) => trimmed(ink, {left: cuts[at]!, right: cuts[at + 1]!}));
+  return parts.map((_, index) => trimmed(ink, {left: cuts[index]!, right: cuts[index + 1]!}));
 }

@@ -43,8 +43,8 @@ function spread(cells: Gray, reach: number, sign: 1 | -1): Gray {
       for (let x = 0; x < width; x++) {
         let best = -255;
         const last = Math.min(width - 1, x + reach);
-        for (let at = Math.max(0, x - reach); at <= last; at++) {
-          best = Math.max(best, Math.imul(sign, data[y * width + at]!));
+        for (let index = Math.max(0, x - reach); index <= last; index++) {
+          best = Math.max(best, Math.imul(sign, data[y * width + index]!));
         }
         flipped[x * height + y] = Math.abs(best);
       }

@@ -43,8 +43,8 @@ export function marksIn(gray: Gray, chroma: Gray): Mark[] {
     let first = 0;
     for (const {left, right, run} of spans) {
       while (first < above.length && above[first]!.right < left) first++;
-      for (let at = first; at < above.length && above[at]!.left <= right; at++) {
-        const [upper, lower] = [wholeOf(above[at]!.run), wholeOf(run)];
+      for (let index = first; index < above.length && above[index]!.left <= right; index++) {
+        const [upper, lower] = [wholeOf(above[index]!.run), wholeOf(run)];
         if (upper === lower) continue;
         absorb(upper, lower);
         absorbedBy.set(lower, upper);

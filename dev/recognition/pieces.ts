@@ -18,18 +18,20 @@ export function confidenceOf(parts: Glyph[]): number {
 }
 
 export const spelled = (glyphs: Glyph[]) => ({
-  text: glyphs.map(({text, startsWord}, at) => (at && startsWord ? ` ${text}` : text)).join(''),
+  text: glyphs
+    .map(({text, startsWord}, index) => (index && startsWord ? ` ${text}` : text))
+    .join(''),
   confidence: confidenceOf(glyphs),
 });
 
 /** Splits a list between every two neighbours that don't go together. */
 export function runsOf<T>(
   items: T[],
-  together: (previous: T, item: T, at: number) => boolean,
+  together: (previous: T, item: T, index: number) => boolean,
 ): T[][] {
   const runs: T[][] = [];
-  items.forEach((item, at) => {
-    if (at && together(items[at - 1]!, item, at)) runs.at(-1)!.push(item);
+  items.forEach((item, index) => {
+    if (index && together(items[index - 1]!, item, index)) runs.at(-1)!.push(item);
     else runs.push([item]);
   });
   return runs;
@@ -37,14 +39,14 @@ export function runsOf<T>(
 
 /** Groups the Korean model's glyphs and finds their spans, with an empty piece for ink that it skipped. */
 export function piecesOf(glyphs: Glyph[], ink: Float32Array, textHeight: number): Piece[] {
-  const endsLabel = (at: number) =>
-    glyphs[at]!.text === ':' && (!at || isSyllable(glyphs[at - 1]!));
+  const endsLabel = (index: number) =>
+    glyphs[index]!.text === ':' && (!index || isSyllable(glyphs[index - 1]!));
   const read = runsOf(
     glyphs,
-    (a, b, at) => !isSyllable(a) && !isSyllable(b) && !endsLabel(at - 1),
+    (a, b, index) => !isSyllable(a) && !isSyllable(b) && !endsLabel(index - 1),
   ).map(run => ({...run[0]!, ...spelled(run)}));
-  const guesses = read.flatMap((piece, at) => {
-    const next = read[at + 1];
+  const guesses = read.flatMap((piece, index) => {
+    const next = read[index + 1];
     const end = piece.left + (isSyllable(piece) ? 0.9 : 0.3) * textHeight;
     const hasRoomAfter = (next?.left ?? ink.length) - end > 0.6 * textHeight;
     const skipped = {text: '', confidence: 0, left: end, startsWord: true};
@@ -54,6 +56,6 @@ export function piecesOf(glyphs: Glyph[], ink: Float32Array, textHeight: number)
   });
   const spans = spansOf(guesses, ink, textHeight);
   return guesses
-    .map((guess, at) => ({...guess, ...spans[at]!}))
+    .map((guess, index) => ({...guess, ...spans[index]!}))
     .filter(({left, right}) => left < right);
 }

@@ -57,8 +57,8 @@ const channelBy =
   (toneOf: (red: number, green: number, blue: number) => number) =>
   ({data: rgba, width, height}: ImageData): Gray => {
     const data = new Uint8ClampedArray(width * height);
-    for (let at = 0; at < data.length; at++) {
-      data[at] = toneOf(rgba[4 * at]!, rgba[4 * at + 1]!, rgba[4 * at + 2]!);
+    for (let index = 0; index < data.length; index++) {
+      data[index] = toneOf(rgba[4 * index]!, rgba[4 * index + 1]!, rgba[4 * index + 2]!);
     }
     return {data, width, height};
   };
@@ -71,15 +71,15 @@ export const chromaOf = channelBy(
 
 export function negativeOf(gray: Gray): Gray {
   const data = new Uint8ClampedArray(gray.data.length);
-  for (let at = 0; at < data.length; at++) data[at] = 255 - gray.data[at]!;
+  for (let index = 0; index < data.length; index++) data[index] = 255 - gray.data[index]!;
   return {...gray, data};
 }
 
 /** An unsharp mask: sets each pixel off from its four neighbours at `reach`. */
 export function sharpened(gray: Gray, reach: number, amount: number): Gray {
   const {data, width} = gray;
-  const near = (at: number, step: number) =>
-    (data[at - step] ?? data[at]!) + (data[at + step] ?? data[at]!);
-  const blurred = (at: number) => (near(at, reach) + near(at, reach * width)) / 4;
-  return {...gray, data: data.map((tone, at) => tone + amount * (tone - blurred(at)))};
+  const near = (index: number, step: number) =>
+    (data[index - step] ?? data[index]!) + (data[index + step] ?? data[index]!);
+  const blurred = (index: number) => (near(index, reach) + near(index, reach * width)) / 4;
+  return {...gray, data: data.map((tone, index) => tone + amount * (tone - blurred(index)))};
 }

@@ -31,8 +31,8 @@ const lettersOf = (pieces: Piece[]) =>
   pieces.map(({text}) => text.replace(/[^\p{L}\p{N}]/gu, '').toLowerCase()).join('');
 
 function textOf(pieces: Piece[]): string {
-  const spaced = pieces.map(({text, left, startsWord}, at) => {
-    const gap = left - (pieces[at - 1]?.right ?? left);
+  const spaced = pieces.map(({text, left, startsWord}, index) => {
+    const gap = left - (pieces[index - 1]?.right ?? left);
     return gap > (startsWord ? NARROWEST_SPACE : WIDEST_LETTER_GAP) ? ` ${text}` : text;
   });
   return mended(spaced.join(''));

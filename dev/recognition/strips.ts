@@ -65,8 +65,8 @@ function merged(strips: Strip[], belong: (a: Strip, b: Strip) => boolean): Strip
   const kept = new Set(sorted);
   sorted.forEach((strip, from) => {
     if (!kept.has(strip)) return;
-    for (let at = from + 1; at < sorted.length; at++) {
-      const other = sorted[at]!;
+    for (let index = from + 1; index < sorted.length; index++) {
+      const other = sorted[index]!;
       if (other.top > strip.bottom + LOWEST_LINE) break;
       if (-overlapX(strip, other) > WIDEST_GAP || !kept.has(other) || !belong(strip, other))
         continue;

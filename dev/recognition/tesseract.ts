@@ -52,11 +52,11 @@ function glyphsOf(line: Line): Glyph[] {
   const spaced = line.text.match(/\s*\S/g) ?? [];
   return line.words
     .flatMap(word => word.symbols)
-    .map(({text, confidence, bbox}, at) => ({
+    .map(({text, confidence, bbox}, index) => ({
       text: text.replace('：', ':'),
       confidence: Math.max(confidence, LOWEST_CONFIDENCE),
       left: bbox.x0,
-      startsWord: /^\s/.test(spaced[at] ?? ''),
+      startsWord: /^\s/.test(spaced[index] ?? ''),
     }));
 }
 

@@ -30,10 +30,10 @@ export async function loadSamples(count: number) {
   const pictures = await Promise.all(
     samples
       .slice(0, DRAWN)
-      .map((voucher, at) => drawPhoto(voucher, PRODUCTS[at % PRODUCTS.length]!)),
+      .map((voucher, index) => drawPhoto(voucher, PRODUCTS[index % PRODUCTS.length]!)),
   );
   await setMany(
-    samples.map(({photo}, at) => [photo!.name, pictures[at % DRAWN]]),
+    samples.map(({photo}, index) => [photo!.name, pictures[index % DRAWN]]),
     photoDatabase,
   );
   await slots.write(encode({items: [...own, ...samples]}));

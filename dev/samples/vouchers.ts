@@ -23,20 +23,20 @@ const FIRST_DAYS_LEFT = [0, 3, 6, 15, 15, 41, 96, -5, 11, 180, -40];
 /** The same vouchers for the same count: a few telling cases, then a spread over the year. */
 export function sampleVouchers(count: number, today: Day, now: number): Voucher[] {
   const daysAgo = (days: number) => new Date(now - days * DAY_MS).toISOString();
-  return Array.from({length: count}, (_, at) => {
-    const {brand, name} = PRODUCTS[at % PRODUCTS.length]!;
-    const round = Math.floor(at / PRODUCTS.length);
-    const usedReason = ([null, 'used', 'gifted'] as const)[Math.max(0, (at % 10) - 7)]!;
+  return Array.from({length: count}, (_, index) => {
+    const {brand, name} = PRODUCTS[index % PRODUCTS.length]!;
+    const round = Math.floor(index / PRODUCTS.length);
+    const usedReason = ([null, 'used', 'gifted'] as const)[Math.max(0, (index % 10) - 7)]!;
     return {
-      id: `sample-${at}`,
+      id: `sample-${index}`,
       name,
       brand: round > 1 ? `${brand} ${(round % 15) + 1}호점` : brand,
-      expiryDate: addDays(today, FIRST_DAYS_LEFT[at] ?? ((at * 137) % 400) - 35),
-      barcodeValue: String(900_000_000_000 + (((at + 1) * 38_461_538_467) % 99_999_999_977)),
+      expiryDate: addDays(today, FIRST_DAYS_LEFT[index] ?? ((index * 137) % 400) - 35),
+      barcodeValue: String(900_000_000_000 + (((index + 1) * 38_461_538_467) % 99_999_999_977)),
       barcodeFormat: 'CODE128',
-      photo: {name: `sample-${at}.jpg`, aspect: PHOTO_SIZE.width / PHOTO_SIZE.height},
+      photo: {name: `sample-${index}.jpg`, aspect: PHOTO_SIZE.width / PHOTO_SIZE.height},
       memo: '',
-      usedAt: usedReason && daysAgo((at % 20) + 1),
+      usedAt: usedReason && daysAgo((index % 20) + 1),
       usedReason,
       giftMessage: usedReason === 'gifted' ? '시험 보느라 고생했어. 맛있게 먹어!' : null,
       createdAt: daysAgo(60),

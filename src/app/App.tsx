@@ -7,7 +7,7 @@ import {selectLanguage, useAppSelector} from '../shared/store';
 import {Navigation} from './navigation/Navigation';
 import {startApp, type RunningApp} from './startApp';
 import {LoadFailurePage} from './storage/LoadFailurePage';
-import {Surface} from './Surface';
+import {RootProviders} from './RootProviders';
 
 function Running() {
   const {screen} = useDevice();
@@ -15,9 +15,9 @@ function Running() {
   const language = useAppSelector(selectLanguage);
   useLayoutEffect(() => screen.setThemeChoice(theme), [screen, theme]);
   return (
-    <Surface theme={theme} language={language}>
+    <RootProviders theme={theme} language={language}>
       <Navigation />
-    </Surface>
+    </RootProviders>
   );
 }
 
@@ -48,9 +48,9 @@ export function App({device}: {device: Device}) {
           <Running />
         </Provider>
       ) : (
-        <Surface theme="system" language={languageOf(device.system.languages())}>
+        <RootProviders theme="system" language={languageOf(device.system.languages())}>
           <LoadFailurePage error={outcome.error} onRetry={retry} />
-        </Surface>
+        </RootProviders>
       )}
     </DeviceContext>
   );

@@ -2,7 +2,7 @@ import {loadBarcodeDrawing} from '../entities/voucher';
 import {sweepPhotos} from '../features/delete-voucher';
 import {clearOldSharedCopies} from '../features/send-gift';
 import type {Device} from '../shared/device';
-import {inBackground} from '../shared/lib';
+import {fireAndForget} from '../shared/lib';
 import {appResumed, observeEnvironment} from '../shared/store';
 import {hasRejectedData} from './storage/load';
 import {openStore} from './store/openStore';
@@ -18,12 +18,12 @@ export async function startApp(device: Device, abandonDamaged = false) {
   function resume() {
     store.dispatch(observeEnvironment());
     store.dispatch(appResumed());
-    inBackground(store.dispatch(clearOldSharedCopies()));
+    fireAndForget(store.dispatch(clearOldSharedCopies()));
   }
   resume();
-  if (maySweep) inBackground(store.dispatch(sweepPhotos()));
+  if (maySweep) fireAndForget(store.dispatch(sweepPhotos()));
 
-  const preload = setTimeout(() => inBackground(loadBarcodeDrawing()), AFTER_FIRST_SCREEN_MS);
+  const preload = setTimeout(() => fireAndForget(loadBarcodeDrawing()), AFTER_FIRST_SCREEN_MS);
   const subscriptions = [
     device.clock.onTick(() => store.dispatch(observeEnvironment())),
     // Timers stop in the background, and with them redux-persist.

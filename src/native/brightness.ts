@@ -1,12 +1,12 @@
 import {getBrightnessLevel, setBrightnessLevel} from '@adrianso/react-native-device-brightness';
 import {Platform} from 'react-native';
-import {createTurns} from '../shared/lib';
+import {createTaskQueue} from '../shared/lib';
 
 const FULL = 1;
 const ANDROID_FOLLOW_SYSTEM = -1;
 
 let levelToRestore: number | null = null;
-const inTurn = createTurns();
+const inTurn = createTaskQueue();
 
 async function change(full: boolean): Promise<void> {
   if (full) {

@@ -17,7 +17,7 @@ import type {
   ScheduledReminder,
 } from '../shared/device';
 import {dictionaryFor, languageOf} from '../shared/i18n';
-import {createMailbox} from './mailbox';
+import {createEventBuffer} from './eventBuffer';
 import {system} from './system';
 
 const CHANNEL = 'reminders';
@@ -94,7 +94,7 @@ async function restoreAlarms(): Promise<void> {
 }
 
 function collectTaps() {
-  const taps = createMailbox<ReminderTap>();
+  const taps = createEventBuffer<ReminderTap>();
   const report = (notification?: Notification) => {
     const reminder = reminderIn(notification);
     if (reminder) taps.post({id: reminder.id, voucherId: reminder.voucherId});

@@ -61,9 +61,9 @@ export function createNotifications(os: OS, emit: Emit, androidVersion: number) 
       shown.set(id, notification);
       return notification;
     },
-    async report(type: number, notification: object, {inBackground = false} = {}) {
+    async report(type: number, notification: object, {fireAndForget = false} = {}) {
       const event = {type, detail: {notification, pressAction: {id: 'default'}}};
-      if (!inBackground) emit(EVENT, event);
+      if (!fireAndForget) emit(EVENT, event);
       else if (os === 'ios') emit(`${EVENT}-background`, event);
       else await headlessTasks.get(EVENT)()({...event, headless: true});
     },

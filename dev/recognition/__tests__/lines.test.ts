@@ -8,8 +8,8 @@ const colourless = {width, height, data: new Uint8ClampedArray(width * height)};
 
 /** A row of hollow squares, which are as good as letters to the line finder. */
 const row = ({left, top, size, count, tone = 0, slope = 0}) =>
-  Array.from({length: count}, (_, at) => {
-    const x = at * (size + 4);
+  Array.from({length: count}, (_, index) => {
+    const x = index * (size + 4);
     return {left: left + x, top: Math.round(top + x * slope), size, tone};
   });
 

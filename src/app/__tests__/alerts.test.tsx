@@ -13,7 +13,7 @@ import {
 import {startHeadless} from '../../../test/headless';
 import {deviceWith, picture, voucher} from '../../../test/vouchers';
 
-const at = (device, time) => happen(() => device.phone.setClock(`2027-${time}+09:00`));
+const setClock = (device, time) => happen(() => device.phone.setClock(`2027-${time}+09:00`));
 
 async function alerts() {
   await tap('Notifications');
@@ -40,7 +40,7 @@ test('missed alerts appear on start with the time they were due, even without pe
 
 test('opening an alert or its notification reads it, and so does "Mark all read"', async () => {
   const device = await launchWith([voucher(), voucher({name: 'Latte'}), voucher({name: 'Mocha'})]);
-  await at(device, '01-10T09:00');
+  await setClock(device, '01-10T09:00');
   await happen(() => device.reminders.tap(device.reminders.delivered[0]));
   await tap('Back');
   await tap('Notifications');
@@ -62,17 +62,17 @@ test('there is none from before a voucher was added, or from while it was used',
   device.phone.now = Date.parse('2027-01-14T09:00:30+09:00');
   await tap('Undo used');
   await tap('Back');
-  await at(device, '01-16T09:00');
+  await setClock(device, '01-16T09:00');
   expect(await alerts()).toEqual(['Americano, Expires in 1 day, Jan 16 09:00, Unread']);
 });
 
 test('a clock set back repeats no alert, and revives no deleted one', async () => {
   const device = await launchWith([voucher()]);
-  await at(device, '01-14T10:00');
+  await setClock(device, '01-14T10:00');
   await tap('Notifications');
   await swipe(/7 days/);
-  await at(device, '01-08T10:00');
-  await at(device, '01-14T10:00');
+  await setClock(device, '01-08T10:00');
+  await setClock(device, '01-14T10:00');
   expect(listedRows()).toEqual(['Americano, Expires in 3 days, Jan 14 09:00, Unread']);
 });
 
@@ -98,12 +98,12 @@ test('flying east past a reminder time loses no alert', async () => {
 
 test('an extended voucher is alerted afresh, and its alerts outlive it', async () => {
   const device = await launchWith([voucher()]);
-  await at(device, '01-10T10:00');
+  await setClock(device, '01-10T10:00');
   await tap(/Americano/);
   await tap('Edit');
   await type('Expiry date', '2027.1.18');
   await tap('Save');
-  await at(device, '01-11T10:00');
+  await setClock(device, '01-11T10:00');
   await tap('Delete');
   await tap('Delete');
   await tap('Notifications');

@@ -18,7 +18,7 @@ const local = (instant, timeZone) =>
 async function yearOfVouchers(count, timeZone, seed) {
   const vouchers = fc
     .sample(fc.noBias(fc.integer({min: 1, max: 365})), {seed, numRuns: count})
-    .map((days, at) => voucher({name: `v${at}`, expiryDate: addDays('2027-01-07', days)}));
+    .map((days, index) => voucher({name: `v${index}`, expiryDate: addDays('2027-01-07', days)}));
   const device = await deviceWith(vouchers, {timeZone});
   return {vouchers, device, app: await startHeadless(device)};
 }

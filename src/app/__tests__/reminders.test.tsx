@@ -31,7 +31,7 @@ test('a voucher gets five reminders that name it, never its code, and the last i
 });
 
 test('past 50, reminders at one moment share a notification that opens the centre', async () => {
-  const others = Array.from({length: 11}, (_, at) => voucher({name: `Later ${at}`}));
+  const others = Array.from({length: 11}, (_, index) => voucher({name: `Later ${index}`}));
   const device = await launchWith([...others, voucher({name: 'Urgent', expiryDate: '2027-01-11'})]);
   const shared = device.reminders.pending.find(({voucherId}) => voucherId === null);
   expect(shared).toMatchObject({

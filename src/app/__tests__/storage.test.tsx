@@ -252,12 +252,12 @@ describe.each([
 });
 
 test('5,000 vouchers with the longest fields fit in rows under 1 MB, and the next is refused', async () => {
-  const longest = Array.from({length: 4999}, (_, at) =>
+  const longest = Array.from({length: 4999}, (_, index) =>
     voucher({
-      id: `id-${at}`,
+      id: `id-${index}`,
       name: '🎁'.repeat(60),
       brand: '뷁'.repeat(40),
-      barcodeValue: String(at).padStart(64, '0'),
+      barcodeValue: String(index).padStart(64, '0'),
       memo: '🍰뷁'.repeat(100),
     }),
   );

@@ -1,16 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {Covered, ScreenPresence, useJustChanged} from '../../shared/ui';
-import {CrashGuard} from '../CrashGuard';
+import {Inert, ScreenPresence, useJustChanged} from '../../shared/ui';
+import {ScreenErrorBoundary} from '../ScreenErrorBoundary';
 
 export function ScreenFrame({onBack, children}: {onBack?(): void; children: ReactNode}) {
   const focused = useIsFocused();
   const shown = useJustChanged(focused, false) ? 'justShown' : 'shown';
   return (
-    <Covered covered={!focused}>
+    <Inert covered={!focused}>
       <ScreenPresence value={focused ? shown : 'covered'}>
-        <CrashGuard onBack={onBack}>{children}</CrashGuard>
+        <ScreenErrorBoundary onBack={onBack}>{children}</ScreenErrorBoundary>
       </ScreenPresence>
-    </Covered>
+    </Inert>
   );
 }

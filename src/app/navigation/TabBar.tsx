@@ -2,14 +2,14 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {Pressable, View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
-import {CORNER, themedStyles} from '../../shared/theme';
-import {AppText, Glyph, type GlyphName} from '../../shared/ui';
+import {CORNER_RADIUS, themedStyles} from '../../shared/theme';
+import {AppText, Icon, type IconName} from '../../shared/ui';
 
-const TABS: {name: keyof TabRoutes; glyph: GlyphName}[] = [
-  {name: 'Home', glyph: 'home'},
-  {name: 'Vouchers', glyph: 'coupon'},
-  {name: 'Calendar', glyph: 'calendar'},
-  {name: 'Settings', glyph: 'cog'},
+const TABS: {name: keyof TabRoutes; icon: IconName}[] = [
+  {name: 'Home', icon: 'home'},
+  {name: 'Vouchers', icon: 'coupon'},
+  {name: 'Calendar', icon: 'calendar'},
+  {name: 'Settings', icon: 'cog'},
 ];
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -17,7 +17,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {tabs} = useStrings();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {TABS.map(({name, glyph}) => {
+      {TABS.map(({name, icon}) => {
         const current = state.routes[state.index]?.name === name;
         const tone = current ? 'foreground' : 'secondary';
         return (
@@ -31,7 +31,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             {({pressed}) => (
               <>
                 <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
-                  <Glyph name={glyph} size={26} tone={tone} />
+                  <Icon name={icon} size={26} tone={tone} />
                 </View>
                 <AppText
                   kind={current ? 'tinyStrong' : 'tiny'}
@@ -54,7 +54,7 @@ const useStyles = themedStyles(palette => ({
   pill: {
     paddingHorizontal: 15,
     paddingVertical: 3,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     backgroundColor: palette.background,
   },
   pressed: {backgroundColor: palette.field},

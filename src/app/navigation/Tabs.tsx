@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {AddSheet} from '../../features/register-voucher';
-import {NotifyPrompt} from '../../features/remind';
+import {PermissionDialog} from '../../features/remind';
 import {CalendarPage} from '../../pages/calendar';
 import {HomePage} from '../../pages/home';
 import {SettingsPage} from '../../pages/settings';
@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 /** Shown only while no screen is on top, so the question waits for the end of a review. */
 function Overlays({route, navigation}: RouteProps<'Tabs'>) {
   if (!useIsFocused()) return null;
-  if (!route.params?.adding) return <NotifyPrompt />;
+  if (!route.params?.adding) return <PermissionDialog />;
   return <AddSheet onClose={() => navigation.setParams({adding: false})} />;
 }
 

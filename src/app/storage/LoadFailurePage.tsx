@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
-import {Page, Placard, Prompt} from '../../shared/ui';
+import {Page, EmptyState, Dialog} from '../../shared/ui';
 import {Unreadable} from './format';
 
 interface Props {
@@ -23,14 +23,14 @@ export function LoadFailurePage({error, onRetry}: Props) {
 
   return (
     <Page title={appName}>
-      <Placard
-        glyph="brokenFile"
+      <EmptyState
+        icon="brokenFile"
         title={storage.failedTitle}
         hint={`${cause}\n\n${storage.untouched}`}
         actions={actions}
       />
       {confirming && (
-        <Prompt
+        <Dialog
           title={storage.continueWithout}
           lines={[storage.continueHint]}
           onDismiss={cancel}

@@ -55,7 +55,10 @@ export function decode(part: StoredPart, text: string | null, defaults: object) 
   const salvaged = Object.entries(defaults).map(([key, fallback]) => {
     const value = stored[key];
     if (!Array.isArray(fallback)) return [key, hasFault(bad, key) ? fallback : value];
-    return [key, Array.isArray(value) ? value.filter((_, at) => !bad.has(`${key}.${at}`)) : value];
+    return [
+      key,
+      Array.isArray(value) ? value.filter((_, index) => !bad.has(`${key}.${index}`)) : value,
+    ];
   });
   const retried = SCHEMAS[part].safeParse(Object.fromEntries(salvaged));
   return retried.data ? {data: retried.data, rejected: bad.size} : null;

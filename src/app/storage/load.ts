@@ -56,8 +56,8 @@ async function readPart(
 export async function loadParts(storage: KeyValueStorage, options: LoadOptions) {
   const parts = await Promise.all(STORED_PARTS.map(name => readPart(storage, name, options)));
   for (const {name, doubtful} of parts) {
-    for (const [at, text] of doubtful.entries()) {
-      if (text) await writeChunks(storage, `${REJECTED}/${name}/${options.now}-${at}`, text);
+    for (const [index, text] of doubtful.entries()) {
+      if (text) await writeChunks(storage, `${REJECTED}/${name}/${options.now}-${index}`, text);
     }
   }
   return parts;

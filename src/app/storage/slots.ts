@@ -25,12 +25,13 @@ export const keysUnder = async (storage: KeyValueStorage, prefix: string): Promi
 export async function writeChunks(storage: KeyValueStorage, prefix: string, text: string) {
   // Cleared first, so that a write cut short can't pass for whole by ending in old chunks.
   await storage.remove(await keysUnder(storage, prefix));
-  for (const [at, chunk] of chunksOf(text).entries()) await storage.set(`${prefix}/${at}`, chunk);
+  for (const [index, chunk] of chunksOf(text).entries())
+    await storage.set(`${prefix}/${index}`, chunk);
 }
 
 async function readChunks(storage: KeyValueStorage, prefix: string): Promise<string | null> {
   const keys = await keysUnder(storage, prefix);
-  const chunks = await Promise.all(keys.map((_, at) => storage.get(`${prefix}/${at}`)));
+  const chunks = await Promise.all(keys.map((_, index) => storage.get(`${prefix}/${index}`)));
   return keys.length === 0 ? null : chunks.join('');
 }
 

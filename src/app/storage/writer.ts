@@ -1,5 +1,5 @@
 import type {KeyValueStorage} from '../../shared/device';
-import {createTurns} from '../../shared/lib';
+import {createTaskQueue} from '../../shared/lib';
 import {encode, type StoredPart} from './format';
 import type {LoadedPart} from './load';
 
@@ -9,7 +9,7 @@ export function createWriter(
   parts: LoadedPart[],
   latest: (name: StoredPart) => object,
 ) {
-  const inTurn = createTurns();
+  const inTurn = createTaskQueue();
   const slots = new Map(parts.map(part => [part.name, part.slots]));
   const stored = new Map(parts.filter(part => part.intact).map(part => [part.name, part.data]));
 

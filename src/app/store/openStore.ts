@@ -1,6 +1,6 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
-import {keepReminders} from '../../features/remind';
+import {syncReminders} from '../../features/remind';
 import type {Device} from '../../shared/device';
 import {afterPaint, failureOf} from '../../shared/lib';
 import type {AppDispatch, Services} from '../../shared/store';
@@ -70,7 +70,7 @@ export async function openStore(device: Device, abandonDamaged = false): Promise
         thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(recordAlerts, keepReminders),
+      }).concat(recordAlerts, syncReminders),
   });
   await new Promise<void>(resolve => persistStore(store, null, resolve));
 

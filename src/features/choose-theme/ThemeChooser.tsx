@@ -4,15 +4,15 @@ import type {ColorScheme} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../shared/store';
 import {
-  CORNER,
-  OUTLINE,
+  CORNER_RADIUS,
+  BORDER_WIDTH,
   PALETTES,
   raised,
-  SUNK,
+  PRESSED,
   themedStyles,
   usePalette,
 } from '../../shared/theme';
-import {AppText, Glyph, layout} from '../../shared/ui';
+import {AppText, Icon, layout} from '../../shared/ui';
 
 /** A tiny voucher list in that scheme's colours. */
 function Miniature({scheme}: {scheme: ColorScheme}) {
@@ -48,7 +48,7 @@ export function ThemeChooser() {
             aria-label={settings.themes[theme]}
             aria-checked={theme === chosen}
             onPress={() => dispatch(settingsChanged({theme}))}
-            style={({pressed}) => [layout.fill, layout.stack, pressed && styles.sunk]}>
+            style={({pressed}) => [layout.fill, layout.stack, pressed && styles.pressed]}>
             <View style={[styles.frame, theme === chosen && styles.chosen]}>
               <View style={styles.halves}>
                 {theme !== 'dark' && <Miniature scheme="light" />}
@@ -56,7 +56,7 @@ export function ThemeChooser() {
               </View>
             </View>
             <View style={[styles.line, layout.centered]}>
-              {theme === chosen && <Glyph name="check" size={20} />}
+              {theme === chosen && <Icon name="check" size={20} />}
               <AppText kind={theme === chosen ? 'smallStrong' : 'small'}>
                 {settings.themes[theme]}
               </AppText>
@@ -75,10 +75,10 @@ export function ThemeChooser() {
 
 const useStyles = themedStyles(palette => ({
   choices: {flexDirection: 'row', gap: 12},
-  frame: {borderWidth: OUTLINE, borderColor: palette.secondary, borderRadius: CORNER},
+  frame: {borderWidth: BORDER_WIDTH, borderColor: palette.secondary, borderRadius: CORNER_RADIUS},
   chosen: raised(palette.foreground, palette.softShadow),
-  sunk: SUNK,
-  halves: {flexDirection: 'row', borderRadius: CORNER - OUTLINE, overflow: 'hidden'},
+  pressed: PRESSED,
+  halves: {flexDirection: 'row', borderRadius: CORNER_RADIUS - BORDER_WIDTH, overflow: 'hidden'},
   miniature: {flex: 1, gap: 8, paddingHorizontal: 8, paddingVertical: 12},
   title: {width: '60%', height: 8},
   line: {flexDirection: 'row', alignItems: 'center', gap: 4},

@@ -1,1 +1,1 @@
-export {DeleteAllPrompt} from './DeleteAllPrompt';
+export {DeleteAllDialog} from './DeleteAllDialog';

@@ -3,7 +3,7 @@ import type {Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {useAppDispatch} from '../../shared/store';
-import {GlyphButton, Prompt, useOnePress, useToast} from '../../shared/ui';
+import {IconOnlyButton, Dialog, useAsyncPress, useToast} from '../../shared/ui';
 import {deleteVoucher} from './deleteVoucher';
 
 export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete(): void}) {
@@ -13,7 +13,7 @@ export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete():
   const [asking, setAsking] = useState(false);
   const cancel = () => setAsking(false);
 
-  const [confirm] = useOnePress(async () => {
+  const [confirm] = useAsyncPress(async () => {
     onDelete();
     await dispatch(deleteVoucher(voucher)).then(
       () => toast(detail.deletedToast),
@@ -23,9 +23,9 @@ export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete():
 
   return (
     <>
-      <GlyphButton glyph="bin" label={common.delete} onPress={() => setAsking(true)} />
+      <IconOnlyButton icon="bin" label={common.delete} onPress={() => setAsking(true)} />
       {asking && (
-        <Prompt
+        <Dialog
           title={detail.deleteTitle}
           lines={[detail.deleteHint]}
           onDismiss={cancel}

@@ -1,6 +1,6 @@
 import {draftDropped} from '../../entities/gift';
 import {removeVoucher, selectVouchers, type Voucher} from '../../entities/voucher';
-import {inBackground} from '../../shared/lib';
+import {fireAndForget} from '../../shared/lib';
 import type {AppThunk} from '../../shared/store';
 
 /** The record goes first: cut short, this leaves a spare photo, never a voucher without one. */
@@ -9,7 +9,7 @@ export const deleteVoucher =
   async (dispatch, _, {device}) => {
     await dispatch(removeVoucher(id));
     dispatch(draftDropped(id));
-    if (photo) inBackground(device.photos.remove(photo.name));
+    if (photo) fireAndForget(device.photos.remove(photo.name));
   };
 
 /** Removes photos that no voucher has. Only for start-up, when none is waiting in Review. */

@@ -13,8 +13,8 @@ const selectBrandRanks = createSelector([selectSavedBrands], brands => {
   const {compare} = new Intl.Collator('ko', {sensitivity: 'base'});
   const ranks = new Map<string, number>();
   let rank = 0;
-  [...brands].sort(compare).forEach((brand, at, sorted) => {
-    if (compare(brand, sorted[at - 1] ?? brand) !== 0) rank++;
+  [...brands].sort(compare).forEach((brand, index, sorted) => {
+    if (compare(brand, sorted[index - 1] ?? brand) !== 0) rank++;
     ranks.set(brand, rank);
   });
   return ranks;

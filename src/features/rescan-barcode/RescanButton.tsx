@@ -3,7 +3,7 @@ import {readBarcode} from '../../entities/reading';
 import type {BarcodeFormat, Photo} from '../../entities/voucher';
 import {recognizeInTime, useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {Captioned, Chip, useOnePress, Working, type FieldNote} from '../../shared/ui';
+import {LabelledField, Chip, useAsyncPress, Spinner, type FieldNote} from '../../shared/ui';
 
 interface Props {
   photo: Photo;
@@ -15,17 +15,17 @@ export function RescanButton({photo, onFound}: Props) {
   const {photos, recognizer} = useDevice();
   const [outcome, setOutcome] = useState<FieldNote>();
 
-  const [rescan, busy] = useOnePress(async () => {
+  const [rescan, busy] = useAsyncPress(async () => {
     const found = readBarcode(await recognizeInTime(recognizer, photos.uriOf(photo.name)));
     if (!found.value) return setOutcome({text: edit.rescanNone, problem: true});
     onFound(found.value, found.format);
     setOutcome({text: found.unsure ? form.pleaseCheck : edit.rescanFound});
   });
 
-  if (busy) return <Working label={review.reading} />;
+  if (busy) return <Spinner label={review.reading} />;
   return (
-    <Captioned note={outcome}>
+    <LabelledField note={outcome}>
       <Chip label={edit.rescan} onPress={rescan} />
-    </Captioned>
+    </LabelledField>
   );
 }

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useDevice} from '../../shared/device';
-import {inBackground} from '../../shared/lib';
+import {fireAndForget} from '../../shared/lib';
 
 // One screen can hand over to the next in either order, so the last to let go restores.
 const holders = new Set<object>();
@@ -13,7 +13,7 @@ export function useFullBrightness(wanted: boolean) {
 
   useEffect(() => {
     if (!active) return;
-    const setFull = (full: boolean) => inBackground(screen.setFullBrightness(full));
+    const setFull = (full: boolean) => fireAndForget(screen.setFullBrightness(full));
     const unsubscribe = system.onForegroundChange(setFull);
     holders.add(setFull);
     setFull(true);

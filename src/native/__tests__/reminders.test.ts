@@ -72,13 +72,13 @@ describe.each(PLATFORMS)('reminders on %s', os => {
   describe('a tap', () => {
     const tap = {id: 'latte:3', voucherId: 'latte'};
 
-    it.each([false, true])('is reported (in the background: %s)', async inBackground => {
+    it.each([false, true])('is reported (in the background: %s)', async fireAndForget => {
       const {device, notifications} = await phoneWith(os, reminder());
       const listener = jest.fn();
       device.reminders.onTap(listener);
       const delivered = notifications.deliver(tap.id);
       for (const type of Object.values(EVENT_TYPE)) {
-        await notifications.report(type, delivered, {inBackground});
+        await notifications.report(type, delivered, {fireAndForget});
       }
       expect(listener.mock.calls).toEqual([[tap]]);
     });
@@ -88,7 +88,7 @@ describe.each(PLATFORMS)('reminders on %s', os => {
       const [gone, next, later] = [jest.fn(), jest.fn(), jest.fn()];
       device.reminders.onTap(gone)();
       await notifications.report(EVENT_TYPE.press, notifications.deliver(tap.id), {
-        inBackground: true,
+        fireAndForget: true,
       });
       device.reminders.onTap(next)();
       device.reminders.onTap(later);

@@ -3,19 +3,19 @@ import {View} from 'react-native';
 import {alertDeleted, alertRead, type Alert} from '../../entities/alert';
 import {useDates, useStrings} from '../../shared/i18n';
 import {wallClock} from '../../shared/lib';
-import {useRoutes} from '../../shared/routes';
+import {useAppNavigation} from '../../shared/routes';
 import {selectTimeZone, selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
 import {themedStyles} from '../../shared/theme';
-import {AppText, Glyph, layout, SwipeRow} from '../../shared/ui';
+import {AppText, Icon, layout, SwipeRow} from '../../shared/ui';
 
-const GLYPHS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
+const ICONS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
 
 export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
   const styles = useStyles();
   const {alerts, common, reminders} = useStrings();
   const dates = useDates();
   const dispatch = useAppDispatch();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const {day, time} = wallClock(Date.parse(alert.firedAt), useAppSelector(selectTimeZone));
 
@@ -25,7 +25,7 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
 
   function open() {
     dispatch(alertRead(alert.id));
-    routes.navigate('Voucher', {id: alert.voucherId});
+    navigation.navigate('Voucher', {id: alert.voucherId});
   }
 
   return (
@@ -35,7 +35,7 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
       label={spoken.filter(Boolean).join(', ')}
       action={{label: common.delete, onPress: () => dispatch(alertDeleted(alert.id))}}
       onPress={open}>
-      <Glyph name={GLYPHS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
+      <Icon name={ICONS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
       <View style={layout.fill}>
         <AppText kind={alert.read ? 'plain' : 'strong'} numberOfLines={1}>
           {alert.voucherName}

@@ -2,7 +2,7 @@ import {allAlertsRead, selectAlerts, selectUnreadCount, type Alert} from '../../
 import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
 import {useAppDispatch, useAppSelector} from '../../shared/store';
-import {ActionButton, ButtonRow, Page, Placard, RowList} from '../../shared/ui';
+import {ActionButton, ButtonRow, Page, EmptyState, RowList} from '../../shared/ui';
 import {AlertRow} from './AlertRow';
 
 const renderAlert = ({item}: {item: Alert}) => <AlertRow alert={item} />;
@@ -27,7 +27,7 @@ export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
       {alerts.length > 0 ? (
         <RowList data={alerts} renderItem={renderAlert} />
       ) : (
-        <Placard glyph="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
+        <EmptyState icon="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
       )}
     </Page>
   );

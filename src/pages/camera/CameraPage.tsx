@@ -5,8 +5,8 @@ import {useDevice, type ScannedBarcode, type Shutter} from '../../shared/device'
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
-import {CORNER, GUTTER, OUTLINE, PRINT, themedStyles} from '../../shared/theme';
-import {ActionButton, ButtonRow, LiveText, Page, Placard, useOnePress} from '../../shared/ui';
+import {CORNER_RADIUS, GUTTER, BORDER_WIDTH, PRINT, themedStyles} from '../../shared/theme';
+import {ActionButton, ButtonRow, LiveText, Page, EmptyState, useAsyncPress} from '../../shared/ui';
 
 // A code last seen longer ago than this may belong to another voucher.
 const SIGHTING_MS = 1500;
@@ -31,7 +31,7 @@ export function CameraPage({navigation}: RouteProps<'Camera'>) {
     return () => clearTimeout(timer);
   }, [inSight]);
 
-  const [capture, capturing] = useOnePress(async () => {
+  const [capture, capturing] = useAsyncPress(async () => {
     const image = await shutter.current?.capture().catch(fail);
     if (image && navigation.isFocused()) {
       navigation.replace('Review', {images: [image], liveBarcodes: inSight});
@@ -45,7 +45,7 @@ export function CameraPage({navigation}: RouteProps<'Camera'>) {
     ];
     return (
       <Page title={camera.title} onBack={navigation.goBack}>
-        <Placard glyph="camera" title={camera.failed} hint={failure} actions={actions} />
+        <EmptyState icon="camera" title={camera.failed} hint={failure} actions={actions} />
       </Page>
     );
   }
@@ -86,9 +86,9 @@ const useStyles = themedStyles(palette => ({
     flex: 1,
     marginHorizontal: GUTTER,
     marginBottom: 4,
-    borderWidth: OUTLINE,
+    borderWidth: BORDER_WIDTH,
     borderColor: palette.foreground,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     overflow: 'hidden',
     backgroundColor: PRINT.black,
   },

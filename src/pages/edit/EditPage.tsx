@@ -3,23 +3,23 @@ import type {ScrollView} from 'react-native';
 import {changeVoucher, codeFields, type Voucher} from '../../entities/voucher';
 import {RescanButton} from '../../features/rescan-barcode';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes, type RouteProps} from '../../shared/routes';
+import {useAppNavigation, type RouteProps} from '../../shared/routes';
 import {useAppDispatch} from '../../shared/store';
-import {Page, Scroller} from '../../shared/ui';
-import {DatePrompt} from '../../widgets/month-grid';
+import {Page, PageScrollView} from '../../shared/ui';
+import {DatePickerDialog} from '../../widgets/month-grid';
 import {
-  LeaveGuard,
+  UnsavedChangesGuard,
   SaveBar,
   useVoucherForm,
   VoucherField,
   VoucherFields,
 } from '../../widgets/voucher-form';
-import {VoucherGate} from '../../widgets/voucher-gate';
+import {RequireVoucher} from '../../widgets/require-voucher';
 
 function EditForm({voucher}: {voucher: Voucher}) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const finished = useRef(false);
   const scroller = useRef<ScrollView>(null);
   const inMemo = useRef(false);
@@ -31,14 +31,14 @@ function EditForm({voucher}: {voucher: Voucher}) {
     async onSave(details) {
       await dispatch(changeVoucher(voucher.id, details));
       finished.current = true;
-      if (routes.isFocused()) routes.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
 
   return (
-    <Page title={strings.edit.title} onBack={routes.goBack} footer={<SaveBar form={form} />}>
-      <Scroller ref={scroller} onLayout={followMemo}>
-        <VoucherFields form={form} DatePicker={DatePrompt} />
+    <Page title={strings.edit.title} onBack={navigation.goBack} footer={<SaveBar form={form} />}>
+      <PageScrollView ref={scroller} onLayout={followMemo}>
+        <VoucherFields form={form} DatePicker={DatePickerDialog} />
         {voucher.photo && (
           <RescanButton
             photo={voucher.photo}
@@ -59,14 +59,19 @@ function EditForm({voucher}: {voucher: Voucher}) {
             form.leave('memo');
           }}
         />
-      </Scroller>
-      <LeaveGuard losses={form.changed ? [strings.form.discardChanges] : []} finished={finished} />
+      </PageScrollView>
+      <UnsavedChangesGuard
+        losses={form.changed ? [strings.form.discardChanges] : []}
+        finished={finished}
+      />
     </Page>
   );
 }
 
 export function EditPage({route}: RouteProps<'Edit'>) {
   return (
-    <VoucherGate id={route.params.id}>{voucher => <EditForm voucher={voucher} />}</VoucherGate>
+    <RequireVoucher id={route.params.id}>
+      {voucher => <EditForm voucher={voucher} />}
+    </RequireVoucher>
   );
 }

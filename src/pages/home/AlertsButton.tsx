@@ -2,27 +2,27 @@ import {StyleSheet} from 'react-native';
 import {Badge} from 'react-native-paper';
 import {selectUnreadCount} from '../../entities/alert';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes} from '../../shared/routes';
+import {useAppNavigation} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
-import {FACES} from '../../shared/theme';
-import {GlyphButton} from '../../shared/ui';
+import {FONT_FAMILIES} from '../../shared/theme';
+import {IconOnlyButton} from '../../shared/ui';
 
 export function AlertsButton() {
   const {alerts} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const unread = useAppSelector(selectUnreadCount);
   return (
-    <GlyphButton
-      glyph="bell"
+    <IconOnlyButton
+      icon="bell"
       label={alerts.title}
       hint={unread > 0 ? alerts.unreadCount(unread) : undefined}
-      onPress={() => routes.navigate('Alerts')}>
+      onPress={() => navigation.navigate('Alerts')}>
       {unread > 0 && (
         <Badge maxFontSizeMultiplier={1} style={styles.badge}>
           {unread > 99 ? '99+' : unread}
         </Badge>
       )}
-    </GlyphButton>
+    </IconOnlyButton>
   );
 }
 
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: -2,
-    fontFamily: FACES.pixel,
+    fontFamily: FONT_FAMILIES.pixel,
     fontSize: 12,
     lineHeight: 20,
   },

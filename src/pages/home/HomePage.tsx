@@ -4,9 +4,17 @@ import {selectExpiringSoon, selectHasVouchers, selectUnused} from '../../entitie
 import {AddButton, CLEAR_OF_ADD_BUTTON} from '../../features/register-voucher';
 import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes} from '../../shared/routes';
+import {useAppNavigation} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
-import {Chip, AppText, layout, Page, Placard, Scroller, SectionTitle} from '../../shared/ui';
+import {
+  Chip,
+  AppText,
+  layout,
+  Page,
+  EmptyState,
+  PageScrollView,
+  SectionTitle,
+} from '../../shared/ui';
 import {VoucherRow} from '../../widgets/voucher-row';
 import {AlertsButton} from './AlertsButton';
 import {SoonStrip} from './SoonStrip';
@@ -15,14 +23,14 @@ const LATER_ROWS = 5;
 
 function Overview() {
   const {home} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const unused = useAppSelector(selectUnused);
   const soon = useAppSelector(selectExpiringSoon);
   const later = unused.slice(soon.length, soon.length + LATER_ROWS);
   const showsAll = unused.length > 0 && unused.length === soon.length + later.length;
 
   return (
-    <Scroller bleed contentContainerStyle={CLEAR_OF_ADD_BUTTON}>
+    <PageScrollView bleed contentContainerStyle={CLEAR_OF_ADD_BUTTON}>
       <ReminderBanner onHome />
       <View accessible style={[layout.gutters, styles.count]}>
         <AppText kind="hero">{unused.length}</AppText>
@@ -45,19 +53,22 @@ function Overview() {
         <View style={[layout.gutters, styles.more]}>
           <Chip
             label={home.seeAll}
-            onPress={() => routes.navigate('Vouchers', {visit: nanoid()})}
+            onPress={() => navigation.navigate('Vouchers', {visit: nanoid()})}
           />
         </View>
       )}
-    </Scroller>
+    </PageScrollView>
   );
 }
 
 export function HomePage() {
   const {appName, home} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const hasVouchers = useAppSelector(selectHasVouchers);
-  const addFirst = {label: home.addFirst, onPress: () => routes.navigate('Tabs', {adding: true})};
+  const addFirst = {
+    label: home.addFirst,
+    onPress: () => navigation.navigate('Tabs', {adding: true}),
+  };
 
   return (
     <Page title={appName} tools={<AlertsButton />}>
@@ -66,8 +77,8 @@ export function HomePage() {
       ) : (
         <>
           <ReminderBanner onHome />
-          <Placard
-            glyph="tickets"
+          <EmptyState
+            icon="tickets"
             title={home.emptyTitle}
             hint={home.emptyHint}
             actions={[addFirst]}

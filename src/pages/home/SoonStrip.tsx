@@ -1,21 +1,21 @@
 import {memo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Thumbnail, useSummary, type Voucher} from '../../entities/voucher';
-import {useRoutes} from '../../shared/routes';
-import {GUTTER, LIFT, OUTLINE} from '../../shared/theme';
+import {useAppNavigation} from '../../shared/routes';
+import {GUTTER, SHADOW_OFFSET, BORDER_WIDTH} from '../../shared/theme';
 import {AppText, layout, Perforation, Tag, Ticket} from '../../shared/ui';
 
 const WIDTH = 156;
 const GAP = 16;
 
 const Card = memo(function Card({voucher}: {voucher: Voucher}) {
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const {tag, label} = useSummary(voucher);
   return (
     <Ticket
       style={styles.card}
-      action={{label, onPress: () => routes.navigate('Voucher', {id: voucher.id})}}>
-      <Thumbnail photo={voucher.photo} width={WIDTH - 2 * OUTLINE} height={112} />
+      action={{label, onPress: () => navigation.navigate('Voucher', {id: voucher.id})}}>
+      <Thumbnail photo={voucher.photo} width={WIDTH - 2 * BORDER_WIDTH} height={112} />
       <Perforation />
       <View style={styles.stub}>
         <AppText kind="smallStrong" numberOfLines={1}>
@@ -57,7 +57,7 @@ export function SoonStrip({vouchers}: {vouchers: Voucher[]}) {
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0},
-  cards: {paddingLeft: GUTTER, paddingRight: LIFT, paddingBottom: LIFT},
+  cards: {paddingLeft: GUTTER, paddingRight: SHADOW_OFFSET, paddingBottom: SHADOW_OFFSET},
   card: {width: WIDTH, marginRight: GAP},
   stub: {gap: 2, padding: 10},
   facts: {flexDirection: 'row', alignItems: 'center', gap: 4},

@@ -6,7 +6,7 @@ import {useFullBrightness} from '../../features/show-at-till';
 import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
 import {themedStyles} from '../../shared/theme';
-import {GlyphButton, layout, Page, useMeasuredSize} from '../../shared/ui';
+import {IconOnlyButton, layout, Page, useMeasuredSize} from '../../shared/ui';
 import {useZoom} from './useZoom';
 
 const UNMEASURED = {width: 1, height: 1};
@@ -22,8 +22,8 @@ export function PhotoPage({route, navigation}: RouteProps<'Photo'>) {
 
   const tools = (
     <>
-      <GlyphButton glyph="zoomOut" label={detail.zoomOut} onPress={() => zoomBy(1 / 2)} />
-      <GlyphButton glyph="zoomIn" label={detail.zoomIn} onPress={() => zoomBy(2)} />
+      <IconOnlyButton icon="zoomOut" label={detail.zoomOut} onPress={() => zoomBy(1 / 2)} />
+      <IconOnlyButton icon="zoomIn" label={detail.zoomIn} onPress={() => zoomBy(2)} />
     </>
   );
   return (

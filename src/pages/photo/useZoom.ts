@@ -12,10 +12,10 @@ export function useZoom(fitted: Size, room: Size) {
   const fillsWidth = room.width / fitted.width;
   const most = 4 * fillsWidth;
 
-  const withinEdges = ({x, y}: {x: number; y: number}, at: number) => {
+  const withinEdges = ({x, y}: {x: number; y: number}, zoom: number) => {
     'worklet';
-    const spareX = Math.max(0, (fitted.width - room.width / at) / 2);
-    const spareY = Math.max(0, (fitted.height - room.height / at) / 2);
+    const spareX = Math.max(0, (fitted.width - room.width / zoom) / 2);
+    const spareY = Math.max(0, (fitted.height - room.height / zoom) / 2);
     return {x: clamp(x, -spareX, spareX), y: clamp(y, -spareY, spareY)};
   };
 
@@ -23,9 +23,9 @@ export function useZoom(fitted: Size, room: Size) {
     scale.set(clamp(scale.get() * scaleChange, 1, most));
   });
   const drag = Gesture.Pan().onChange(({changeX, changeY}) => {
-    const at = scale.get();
-    const {x, y} = withinEdges(shift.get(), at);
-    shift.set({x: x + changeX / at, y: y + changeY / at});
+    const zoom = scale.get();
+    const {x, y} = withinEdges(shift.get(), zoom);
+    shift.set({x: x + changeX / zoom, y: y + changeY / zoom});
   });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

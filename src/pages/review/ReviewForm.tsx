@@ -2,9 +2,14 @@ import type {ComponentProps, RefObject} from 'react';
 import type {VoucherDetails} from '../../entities/voucher';
 import type {QueuedPhoto} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
-import {Notice, Page, Scroller, type Action} from '../../shared/ui';
-import {DatePrompt} from '../../widgets/month-grid';
-import {LeaveGuard, SaveBar, useVoucherForm, VoucherFields} from '../../widgets/voucher-form';
+import {Notice, Page, PageScrollView, type Action} from '../../shared/ui';
+import {DatePickerDialog} from '../../widgets/month-grid';
+import {
+  UnsavedChangesGuard,
+  SaveBar,
+  useVoucherForm,
+  VoucherFields,
+} from '../../widgets/voucher-form';
 import {ReviewPhoto} from './ReviewPhoto';
 
 interface Props {
@@ -34,12 +39,12 @@ export function ReviewForm(props: Props) {
       footer={
         <SaveBar form={form} alternative={alternative} disabled={mustWait} busy={justArrived} />
       }>
-      <Scroller>
+      <PageScrollView>
         {notice !== undefined && <Notice text={notice} />}
         {queued && <ReviewPhoto photo={queued.photo} reading={stillReading} />}
-        <VoucherFields form={form} reading={queued?.reading} DatePicker={DatePrompt} />
-      </Scroller>
-      <LeaveGuard losses={losses} finished={finished} />
+        <VoucherFields form={form} reading={queued?.reading} DatePicker={DatePickerDialog} />
+      </PageScrollView>
+      <UnsavedChangesGuard losses={losses} finished={finished} />
     </Page>
   );
 }

@@ -3,8 +3,8 @@ import {MAX_PHOTO_MB, PhotoRefused, useRegistration} from '../../features/regist
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
-import {AppText, Page, Placard, useJustChanged, useToast} from '../../shared/ui';
-import {LeaveGuard} from '../../widgets/voucher-form';
+import {AppText, Page, EmptyState, useJustChanged, useToast} from '../../shared/ui';
+import {UnsavedChangesGuard} from '../../widgets/voucher-form';
 import {ReviewForm} from './ReviewForm';
 
 export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
@@ -12,14 +12,14 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
   const toast = useToast();
   const finished = useRef(false);
 
-  const {at, current, save, skip, retry} = useRegistration(route.params, ([id, ...others]) => {
+  const {index, current, save, skip, retry} = useRegistration(route.params, ([id, ...others]) => {
     finished.current = true;
     navigation.goBack();
     if (id === undefined) return;
     const open = {label: review.open, onPress: () => navigation.navigate('Voucher', {id})};
     toast(review.saved(others.length + 1), others.length === 0 ? open : undefined);
   });
-  const justArrived = useJustChanged(at);
+  const justArrived = useJustChanged(index);
 
   const {leftOut} = route.params;
   const total = route.params.images.length;
@@ -28,7 +28,7 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
     onBack: navigation.goBack,
     tools: total > 1 && (
       <AppText kind="small" tone="secondary">
-        {review.position(at + 1, total)}
+        {review.position(index + 1, total)}
       </AppText>
     ),
   };
@@ -36,7 +36,7 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
     total > 1
       ? {label: review.skip, onPress: skip}
       : {label: review.retake, onPress: () => navigation.popTo('Tabs', {adding: true})};
-  const losses = total > 1 ? [review.unsavedPhotos(total - at)] : [];
+  const losses = total > 1 ? [review.unsavedPhotos(total - index)] : [];
 
   if (current.failure) {
     const {error} = current.failure;
@@ -44,19 +44,19 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
     const refused = error instanceof PhotoRefused;
     return (
       <Page {...heading}>
-        <Placard
-          glyph="brokenFile"
+        <EmptyState
+          icon="brokenFile"
           title={review.refusedTitle}
           hint={refused ? refusals[error.reason] : common.cause(failureOf(error))}
           actions={refused ? [alternative] : [{label: common.retry, onPress: retry}, alternative]}
         />
-        <LeaveGuard losses={losses} finished={finished} />
+        <UnsavedChangesGuard losses={losses} finished={finished} />
       </Page>
     );
   }
   return (
     <ReviewForm
-      key={at}
+      key={index}
       heading={heading}
       {...(total > 0 && {queued: current, alternative})}
       notice={leftOut ? add.tooMany(total, leftOut) : undefined}

@@ -1,9 +1,9 @@
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import {WholePhoto, type Photo} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes} from '../../shared/routes';
-import {CORNER, raised, themedStyles} from '../../shared/theme';
-import {Glyph, Working} from '../../shared/ui';
+import {useAppNavigation} from '../../shared/routes';
+import {CORNER_RADIUS, raised, themedStyles} from '../../shared/theme';
+import {Icon, Spinner} from '../../shared/ui';
 
 const WIDTH = 216;
 const TALL_SCREEN = 800;
@@ -14,7 +14,7 @@ const DETAILS_AT = 0.66;
 function Excerpt({photo, room}: {photo: Photo; room: number}) {
   const styles = useStyles();
   const {voucher} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
 
   const height = WIDTH / photo.aspect;
   const spare = room - height;
@@ -23,13 +23,13 @@ function Excerpt({photo, room}: {photo: Photo; room: number}) {
     <Pressable
       role="button"
       aria-label={voucher.viewPhoto}
-      onPress={() => routes.navigate('Photo', {photo})}
+      onPress={() => navigation.navigate('Photo', {photo})}
       style={({pressed}) => [styles.excerpt, {height: room}, pressed && styles.pressed]}>
       <View style={{top}}>
         <WholePhoto photo={photo} width={WIDTH} />
       </View>
       <View style={styles.zoom}>
-        <Glyph name="zoomIn" size={21} />
+        <Icon name="zoomIn" size={21} />
       </View>
     </Pressable>
   );
@@ -45,7 +45,7 @@ export function ReviewPhoto({photo, reading}: {photo: Photo | undefined; reading
       {photo && <Excerpt photo={photo} room={height} />}
       {reading && (
         <View style={styles.spinner}>
-          <Working label={review.reading} />
+          <Spinner label={review.reading} />
         </View>
       )}
     </View>
@@ -55,7 +55,7 @@ export function ReviewPhoto({photo, reading}: {photo: Photo | undefined; reading
 const useStyles = themedStyles(palette => ({
   window: {
     justifyContent: 'center',
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     overflow: 'hidden',
     backgroundColor: palette.field,
   },

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {Platform, View} from 'react-native';
 import {ThemeChooser} from '../../features/choose-theme';
-import {DeleteAllPrompt} from '../../features/delete-all-data';
+import {DeleteAllDialog} from '../../features/delete-all-data';
 import {ReminderSettings, ReminderBanner} from '../../features/remind';
 import {useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {AppText, FlatRow, Glyph, layout, Page, Scroller, SectionTitle} from '../../shared/ui';
+import {AppText, ListRow, Icon, layout, Page, PageScrollView, SectionTitle} from '../../shared/ui';
 
 export function SettingsPage() {
   const {appName, erase, settings, tabs} = useStrings();
@@ -14,7 +14,7 @@ export function SettingsPage() {
 
   return (
     <Page title={tabs.Settings}>
-      <Scroller bleed>
+      <PageScrollView bleed>
         <ReminderBanner />
         <SectionTitle inset>{settings.reminders}</SectionTitle>
         <ReminderSettings />
@@ -23,12 +23,12 @@ export function SettingsPage() {
         <ThemeChooser />
 
         <SectionTitle inset>{settings.data}</SectionTitle>
-        <FlatRow label={erase.title} onPress={() => setErasing(true)}>
-          <Glyph name="bin" tone="danger" />
+        <ListRow label={erase.title} onPress={() => setErasing(true)}>
+          <Icon name="bin" tone="danger" />
           <AppText kind="strong" tone="danger" style={layout.fill}>
             {erase.title}
           </AppText>
-        </FlatRow>
+        </ListRow>
 
         <SectionTitle inset>{settings.about}</SectionTitle>
         <View style={[layout.gutters, layout.stack]}>
@@ -39,8 +39,8 @@ export function SettingsPage() {
             {settings.credits}
           </AppText>
         </View>
-      </Scroller>
-      {erasing && <DeleteAllPrompt onClose={() => setErasing(false)} />}
+      </PageScrollView>
+      {erasing && <DeleteAllDialog onClose={() => setErasing(false)} />}
     </Page>
   );
 }

@@ -1,22 +1,22 @@
 import {useState} from 'react';
 import type {Voucher} from '../../entities/voucher';
-import {useMoves} from '../../features/move-voucher';
+import {useStatusActions} from '../../features/change-status';
 import {useStrings} from '../../shared/i18n';
 import {Chip, Notice} from '../../shared/ui';
-import {DatePrompt} from '../../widgets/month-grid';
+import {DatePickerDialog} from '../../widgets/month-grid';
 
 export function ExtendOffer({voucher}: {voucher: Voucher}) {
   const {usage} = useStrings();
-  const moves = useMoves();
+  const statusActions = useStatusActions();
   const [picking, setPicking] = useState(false);
   return (
-    <Notice glyph="hourglass" text={usage.mayExtend}>
+    <Notice icon="hourglass" text={usage.mayExtend}>
       <Chip label={usage.newDate} onPress={() => setPicking(true)} />
       {picking && (
-        <DatePrompt
+        <DatePickerDialog
           title={usage.newDate}
           chosen={null}
-          onChoose={day => moves.extend(voucher, day)}
+          onChoose={day => statusActions.extend(voucher, day)}
           onClose={() => setPicking(false)}
         />
       )}

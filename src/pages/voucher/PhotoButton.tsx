@@ -2,8 +2,8 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {FramedPhoto, type Photo} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes} from '../../shared/routes';
-import {CORNER} from '../../shared/theme';
+import {useAppNavigation} from '../../shared/routes';
+import {CORNER_RADIUS} from '../../shared/theme';
 
 interface Props {
   photo: Photo;
@@ -13,8 +13,8 @@ interface Props {
 
 export function PhotoButton({photo, large}: Props) {
   const {voucher} = useStrings();
-  const routes = useRoutes();
-  const open = () => routes.navigate('Photo', {photo, atTill: true});
+  const navigation = useAppNavigation();
+  const open = () => navigation.navigate('Photo', {photo, atTill: true});
   return (
     <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(open)} touchAction="pan-y">
       <View collapsable={false}>
@@ -31,6 +31,6 @@ export function PhotoButton({photo, large}: Props) {
 }
 
 const styles = StyleSheet.create({
-  photo: {borderRadius: CORNER, overflow: 'hidden'},
+  photo: {borderRadius: CORNER_RADIUS, overflow: 'hidden'},
   pressed: {transform: [{scale: 0.98}]},
 });

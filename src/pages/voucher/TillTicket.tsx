@@ -20,7 +20,7 @@ export function TillTicket({voucher}: {voucher: Voucher}) {
   const format = drawnFormatOf(voucher);
   const digits = groupDigits(barcodeValue);
 
-  if (!barcodeValue && !photo) return <Notice glyph="coupon" text={detail.noBarcode} />;
+  if (!barcodeValue && !photo) return <Notice icon="coupon" text={detail.noBarcode} />;
   return (
     <View style={layout.stack}>
       {!format && photo && <PhotoButton photo={photo} large />}

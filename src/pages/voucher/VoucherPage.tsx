@@ -2,23 +2,23 @@ import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {statusOf, type Voucher} from '../../entities/voucher';
 import {DeleteButton} from '../../features/delete-voucher';
-import {useMoves} from '../../features/move-voucher';
+import {useStatusActions} from '../../features/change-status';
 import {RemindersLeft} from '../../features/remind';
 import {useFullBrightness} from '../../features/show-at-till';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes, type RouteProps} from '../../shared/routes';
+import {useAppNavigation, type RouteProps} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {
   ActionButton,
   ButtonRow,
   AppText,
-  GlyphButton,
+  IconOnlyButton,
   Page,
-  Scroller,
+  PageScrollView,
   SectionTitle,
   useJustChanged,
 } from '../../shared/ui';
-import {VoucherGate} from '../../widgets/voucher-gate';
+import {RequireVoucher} from '../../widgets/require-voucher';
 import {ExtendOffer} from './ExtendOffer';
 import {Heading} from './Heading';
 import {PhotoButton} from './PhotoButton';
@@ -26,18 +26,21 @@ import {drawnFormatOf, TillTicket} from './TillTicket';
 
 function Actions({voucher}: {voucher: Voucher}) {
   const {gift, usage} = useStrings();
-  const routes = useRoutes();
-  const moves = useMoves();
+  const navigation = useAppNavigation();
+  const statusActions = useStatusActions();
   const used = voucher.usedAt !== null;
   const justToggled = useJustChanged(used);
   return (
     <ButtonRow>
-      <ActionButton label={gift.title} onPress={() => routes.navigate('Gift', {id: voucher.id})} />
+      <ActionButton
+        label={gift.title}
+        onPress={() => navigation.navigate('Gift', {id: voucher.id})}
+      />
       <ActionButton
         kind="primary"
         label={used ? usage.undoUsed : usage.markUsed}
         busy={justToggled}
-        onPress={() => (used ? moves.undoUsed(voucher) : moves.markUsed(voucher))}
+        onPress={() => (used ? statusActions.undoUsed(voucher) : statusActions.markUsed(voucher))}
       />
     </ButtonRow>
   );
@@ -55,7 +58,7 @@ function Passage({title, text}: {title: string; text: string | null}) {
 
 function Details({voucher}: {voucher: Voucher}) {
   const {detail, form} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const status = statusOf(voucher, useAppSelector(selectToday));
   const ticketEnd = useRef(Infinity);
   const [ticketInView, setTicketInView] = useState(true);
@@ -64,21 +67,21 @@ function Details({voucher}: {voucher: Voucher}) {
 
   const tools = (
     <>
-      <GlyphButton
-        glyph="pencil"
+      <IconOnlyButton
+        icon="pencil"
         label={detail.edit}
-        onPress={() => routes.navigate('Edit', {id: voucher.id})}
+        onPress={() => navigation.navigate('Edit', {id: voucher.id})}
       />
-      <DeleteButton voucher={voucher} onDelete={routes.goBack} />
+      <DeleteButton voucher={voucher} onDelete={navigation.goBack} />
     </>
   );
   return (
     <Page
       title={detail.title}
-      onBack={routes.goBack}
+      onBack={navigation.goBack}
       tools={tools}
       footer={<Actions voucher={voucher} />}>
-      <Scroller
+      <PageScrollView
         scrollEventThrottle={16}
         onScroll={event => setTicketInView(event.nativeEvent.contentOffset.y < ticketEnd.current)}>
         <Heading voucher={voucher} />
@@ -101,15 +104,15 @@ function Details({voucher}: {voucher: Voucher}) {
             <PhotoButton photo={voucher.photo} />
           </>
         )}
-      </Scroller>
+      </PageScrollView>
     </Page>
   );
 }
 
 export function VoucherPage({route: {params}}: RouteProps<'Voucher'>) {
   return (
-    <VoucherGate id={params.id}>
+    <RequireVoucher id={params.id}>
       {voucher => <Details key={params.id} voucher={voucher} />}
-    </VoucherGate>
+    </RequireVoucher>
   );
 }

@@ -11,11 +11,11 @@ import {useAppDispatch, useAppSelector} from '../../shared/store';
 import {
   Chip,
   ChipChoices,
-  Glyph,
-  GlyphButton,
+  Icon,
+  IconOnlyButton,
   layout,
   Page,
-  Placard,
+  EmptyState,
   TextField,
 } from '../../shared/ui';
 import {VoucherList} from './VoucherList';
@@ -37,9 +37,9 @@ function Finder() {
     onPress: () => setTab(status),
   }));
   const empty = query.trim() ? (
-    <Placard title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
+    <EmptyState title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
   ) : (
-    <Placard glyph={EMPTY_GLYPHS[tab]} {...list.empty[tab]} />
+    <EmptyState icon={EMPTY_GLYPHS[tab]} {...list.empty[tab]} />
   );
 
   return (
@@ -56,10 +56,10 @@ function Finder() {
           enterKeyHint="search"
           value={query}
           onChangeText={setQuery}
-          before={<Glyph name="search" size={21} tone="secondary" />}
+          before={<Icon name="search" size={21} tone="secondary" />}
           after={
             query !== '' && (
-              <GlyphButton glyph="close" label={list.clearSearch} onPress={() => setQuery('')} />
+              <IconOnlyButton icon="close" label={list.clearSearch} onPress={() => setQuery('')} />
             )
           }
         />

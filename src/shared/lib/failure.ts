@@ -13,6 +13,6 @@ export function failureOf(error: unknown): Failure {
 }
 
 /** For housekeeping that the next start repeats, where failing costs the user nothing. */
-export function inBackground(work: Promise<unknown>): void {
+export function fireAndForget(work: Promise<unknown>): void {
   work.catch(error => console.warn(error));
 }

@@ -1,5 +1,6 @@
+export * from './afterPaint';
 export * from './day';
 export * from './failure';
+export * from './taskQueue';
 export * from './text';
 export * from './timeZone';
-export * from './turns';

@@ -25,4 +25,5 @@ export type StackRoutes = {
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export const useRoutes = () => useNavigation<NativeStackNavigationProp<StackRoutes & TabRoutes>>();
+export const useAppNavigation = () =>
+  useNavigation<NativeStackNavigationProp<StackRoutes & TabRoutes>>();

@@ -1,6 +1,6 @@
 import type {Theme} from '@react-navigation/native';
 import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
-import {CORNER, FACES} from './measures';
+import {CORNER_RADIUS, FONT_FAMILIES} from './measures';
 import type {Palette} from './palette';
 
 export function paperThemeOf(palette: Palette): MD3Theme {
@@ -8,8 +8,8 @@ export function paperThemeOf(palette: Palette): MD3Theme {
   return {
     ...MD3LightTheme,
     dark: palette.scheme === 'dark',
-    roundness: CORNER,
-    fonts: configureFonts({config: {fontFamily: FACES.plain, fontWeight: '400'}}),
+    roundness: CORNER_RADIUS,
+    fonts: configureFonts({config: {fontFamily: FONT_FAMILIES.plain, fontWeight: '400'}}),
     colors: {
       primary: foreground,
       onPrimary: background,
@@ -56,8 +56,8 @@ export function paperThemeOf(palette: Palette): MD3Theme {
 }
 
 export function navigationThemeOf(palette: Palette): Theme {
-  const plain = {fontFamily: FACES.plain, fontWeight: 'normal'} as const;
-  const bold = {...plain, fontFamily: FACES.bold};
+  const plain = {fontFamily: FONT_FAMILIES.plain, fontWeight: 'normal'} as const;
+  const bold = {...plain, fontFamily: FONT_FAMILIES.bold};
   return {
     dark: palette.scheme === 'dark',
     fonts: {regular: plain, medium: plain, bold, heavy: bold},

@@ -1,10 +1,12 @@
 import type {ColorScheme} from '../device';
 
-const channels = (hex: string) => [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16));
+const channels = (hex: string) => [1, 3, 5].map(index => parseInt(hex.slice(index, index + 2), 16));
 
 function blend(top: string, bottom: string, share: number): string {
   const under = channels(bottom);
-  const mixed = channels(top).map((value, at) => value * share + (under[at] ?? 0) * (1 - share));
+  const mixed = channels(top).map(
+    (value, index) => value * share + (under[index] ?? 0) * (1 - share),
+  );
   return `#${mixed.map(value => Math.round(value).toString(16).padStart(2, '0')).join('')}`;
 }
 

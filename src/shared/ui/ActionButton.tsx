@@ -1,6 +1,6 @@
 import {use, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
-import {raised, SUNK, themedStyles} from '../theme';
+import {raised, PRESSED, themedStyles} from '../theme';
 import {AppText} from './AppText';
 import {ScreenPresence} from './presence';
 
@@ -33,7 +33,7 @@ export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: A
       aria-label={label}
       disabled={disabled || busy || justShown}
       onPress={() => onPress()}
-      style={({pressed}) => [styles.button, styles[look], pressed && styles.sunk]}>
+      style={({pressed}) => [styles.button, styles[look], pressed && styles.pressed]}>
       <AppText kind="strong" tone={LABEL_TONES[look]} centered>
         {label}
       </AppText>
@@ -53,5 +53,5 @@ const useStyles = themedStyles(palette => ({
   plain: {...raised(palette.foreground), backgroundColor: palette.background},
   danger: {...raised(palette.danger), backgroundColor: palette.background},
   disabled: {...raised(palette.tag), backgroundColor: palette.field},
-  sunk: SUNK,
+  pressed: PRESSED,
 }));

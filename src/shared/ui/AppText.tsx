@@ -1,10 +1,10 @@
 import {Text, type TextProps} from 'react-native';
-import {LETTERING, themedStyles} from '../theme';
+import {TEXT_STYLES, themedStyles} from '../theme';
 
 export type Tone = 'foreground' | 'secondary' | 'danger' | 'background';
 
 interface Props extends TextProps {
-  kind?: keyof typeof LETTERING;
+  kind?: keyof typeof TEXT_STYLES;
   tone?: Tone;
   centered?: boolean;
 }
@@ -19,7 +19,7 @@ export function AppText({kind = 'plain', tone = 'foreground', centered, style, .
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={LARGE_KINDS.has(kind) ? 1.25 : 2}
-      style={[LETTERING[kind], styles[tone], centered && styles.centered, style]}
+      style={[TEXT_STYLES[kind], styles[tone], centered && styles.centered, style]}
       {...rest}
     />
   );

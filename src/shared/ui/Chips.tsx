@@ -1,5 +1,5 @@
 import {Pressable, View} from 'react-native';
-import {CORNER, TARGET, themedStyles} from '../theme';
+import {CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {AppText} from './AppText';
 import {layout} from './layout';
@@ -59,13 +59,13 @@ export function ChipChoices<Option extends string>(props: ChoicesProps<Option>) 
 
 const useStyles = themedStyles(palette => ({
   chip: {
-    minHeight: TARGET,
-    minWidth: TARGET,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: 4,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     backgroundColor: palette.field,
   },
   pressed: {backgroundColor: palette.tag},

@@ -1,21 +1,21 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {CORNER, GUTTER, OUTLINE, themedStyles} from '../theme';
+import {CORNER_RADIUS, GUTTER, BORDER_WIDTH, themedStyles} from '../theme';
 import {AppText} from './AppText';
-import {Glyph, type GlyphName} from './glyphs/Glyph';
+import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
 
 interface Props {
   title?: string;
   text: string;
-  glyph?: GlyphName;
+  icon?: IconName;
   problem?: boolean;
   /** Keeps the gutters itself, among rows that reach the screen's edges. */
   inset?: boolean;
   children?: ReactNode;
 }
 
-export function Notice({title, text, glyph = 'warning', problem, inset, children}: Props) {
+export function Notice({title, text, icon = 'warning', problem, inset, children}: Props) {
   const styles = useStyles();
   const tone = problem ? 'danger' : 'secondary';
   return (
@@ -23,7 +23,7 @@ export function Notice({title, text, glyph = 'warning', problem, inset, children
       role={problem ? 'alert' : undefined}
       style={[styles.notice, problem && styles.problem, inset && styles.inset]}>
       <View style={layout.row}>
-        <Glyph name={glyph} tone={tone} />
+        <Icon name={icon} tone={tone} />
         <View style={layout.fill}>
           {title !== undefined && <AppText kind="strong">{title}</AppText>}
           <AppText kind="small" tone={tone}>
@@ -40,9 +40,9 @@ const useStyles = themedStyles(palette => ({
   notice: {
     gap: 12,
     padding: 12,
-    borderWidth: OUTLINE,
+    borderWidth: BORDER_WIDTH,
     borderColor: palette.tag,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
   },
   inset: {marginHorizontal: GUTTER, marginTop: 4, marginBottom: 8},
   problem: {borderColor: palette.danger},

@@ -3,9 +3,9 @@ import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n';
 import {GUTTER, themedStyles} from '../theme';
-import {AboveKeyboard} from './AboveKeyboard';
+import {KeyboardAvoider} from './KeyboardAvoider';
 import {AppText} from './AppText';
-import {GlyphButton} from './GlyphButton';
+import {IconOnlyButton} from './IconOnlyButton';
 import {layout} from './layout';
 
 interface Props {
@@ -23,7 +23,7 @@ export function Page({title, onBack, tools, footer, children}: Props) {
   const {common} = useStrings();
   const {top, bottom, left, right} = useSafeAreaInsets();
   return (
-    <AboveKeyboard style={styles.page}>
+    <KeyboardAvoider style={styles.page}>
       <View
         style={[
           layout.fill,
@@ -32,7 +32,7 @@ export function Page({title, onBack, tools, footer, children}: Props) {
         <View style={styles.titleBar}>
           {onBack && (
             <View style={styles.back}>
-              <GlyphButton glyph="left" label={common.back} onPress={onBack} />
+              <IconOnlyButton icon="left" label={common.back} onPress={onBack} />
             </View>
           )}
           <AppText kind="title" role="heading" numberOfLines={1} style={layout.fill}>
@@ -43,17 +43,17 @@ export function Page({title, onBack, tools, footer, children}: Props) {
         <View style={layout.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </AboveKeyboard>
+    </KeyboardAvoider>
   );
 }
 
-interface ScrollerProps extends ScrollViewProps {
+interface PageScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   /** For content with rows, which reach the screen's edges. */
   bleed?: boolean;
 }
 
-export function Scroller({bleed, contentContainerStyle, ...rest}: ScrollerProps) {
+export function PageScrollView({bleed, contentContainerStyle, ...rest}: PageScrollViewProps) {
   const styles = useStyles();
   return (
     <ScrollView

@@ -4,10 +4,10 @@ import {View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n';
-import {CORNER, GUTTER, OUTLINE, themedStyles} from '../theme';
+import {CORNER_RADIUS, GUTTER, BORDER_WIDTH, themedStyles} from '../theme';
 import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
-import {GlyphButton} from './GlyphButton';
+import {IconOnlyButton} from './IconOnlyButton';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
 
@@ -50,7 +50,7 @@ export function Sheet({title, onDismiss, children}: Props) {
               <AppText kind="title" role="heading" style={layout.fill}>
                 {title}
               </AppText>
-              <GlyphButton glyph="close" label={common.close} onPress={onDismiss} />
+              <IconOnlyButton icon="close" label={common.close} onPress={onDismiss} />
             </View>
             {children}
           </View>
@@ -62,11 +62,11 @@ export function Sheet({title, onDismiss, children}: Props) {
 
 const useStyles = themedStyles(palette => ({
   sheet: {
-    borderWidth: OUTLINE,
+    borderWidth: BORDER_WIDTH,
     borderBottomWidth: 0,
     borderColor: palette.foreground,
-    borderTopLeftRadius: CORNER,
-    borderTopRightRadius: CORNER,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
     backgroundColor: palette.background,
   },
   titleBar: {paddingLeft: GUTTER, padding: 12},

@@ -12,7 +12,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {AppText} from './AppText';
-import {FlatRow} from './FlatRow';
+import {ListRow} from './ListRow';
 import {layout} from './layout';
 
 // One gesture and one animated value a row. The library's Swipeable has several of each, and
@@ -85,7 +85,7 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
   const content = (
     <>
       {/* With a mouse, the end of a swipe also counts as a press. */}
-      <FlatRow {...row} shortcut={action} onPress={() => open || onPress()} />
+      <ListRow {...row} shortcut={action} onPress={() => open || onPress()} />
       {open && (
         <Pressable
           accessible={false}

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {CORNER, themedStyles} from '../theme';
+import {CORNER_RADIUS, themedStyles} from '../theme';
 import {AppText} from './AppText';
 
 export function Tag({label, urgent}: {label: string; urgent?: boolean}) {
@@ -17,7 +17,7 @@ const useStyles = themedStyles(palette => ({
   tag: {
     paddingHorizontal: 8,
     paddingVertical: 4,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     backgroundColor: palette.tag,
   },
   urgent: {backgroundColor: palette.danger},

@@ -1,6 +1,13 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {Platform, TextInput, View, type TextInputProps} from 'react-native';
-import {CORNER, FACES, OUTLINE, TARGET, themedStyles, usePalette} from '../theme';
+import {
+  CORNER_RADIUS,
+  FONT_FAMILIES,
+  BORDER_WIDTH,
+  TOUCH_TARGET,
+  themedStyles,
+  usePalette,
+} from '../theme';
 import {AppText} from './AppText';
 import {layout} from './layout';
 import {LiveText} from './LiveText';
@@ -11,16 +18,16 @@ export interface FieldNote {
   problem?: boolean;
 }
 
-interface CaptionedProps {
+interface LabelledFieldProps {
   label?: string;
   note?: FieldNote;
   counter?: string;
   children: ReactNode;
 }
 
-export function Captioned({label, note, counter, children}: CaptionedProps) {
+export function LabelledField({label, note, counter, children}: LabelledFieldProps) {
   return (
-    <View style={useStyles().captioned}>
+    <View style={useStyles().labelled}>
       {label !== undefined && (
         <AppText kind="small" tone="secondary" aria-hidden>
           {label}
@@ -62,7 +69,7 @@ export function TextField(props: TextFieldProps) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Captioned label={labelHidden ? undefined : label} note={note} counter={counter}>
+    <LabelledField label={labelHidden ? undefined : label} note={note} counter={counter}>
       <View style={[styles.box, (focused || note) && styles.marked, note?.problem && styles.wrong]}>
         {before && <View style={styles.before}>{before}</View>}
         <TextInput
@@ -89,18 +96,18 @@ export function TextField(props: TextFieldProps) {
         />
         {after}
       </View>
-    </Captioned>
+    </LabelledField>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  captioned: {gap: 4},
+  labelled: {gap: 4},
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: OUTLINE,
+    borderWidth: BORDER_WIDTH,
     borderColor: palette.field,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     backgroundColor: palette.field,
   },
   marked: {borderColor: palette.foreground},
@@ -109,10 +116,10 @@ const useStyles = themedStyles(palette => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TARGET,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,
     paddingVertical: 8,
-    fontFamily: FACES.plain,
+    fontFamily: FONT_FAMILIES.plain,
     fontSize: 16,
     color: palette.foreground,
   },

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Pressable, View, type StyleProp, type ViewStyle} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
-import {CORNER, OUTLINE, raised, SUNK, themedStyles, usePalette} from '../theme';
+import {CORNER_RADIUS, BORDER_WIDTH, raised, PRESSED, themedStyles, usePalette} from '../theme';
 import type {Action} from './ActionButton';
 
 interface Props {
@@ -20,7 +20,7 @@ export function Ticket({action, style, children}: Props) {
       role="button"
       aria-label={action.label}
       onPress={() => action.onPress()}
-      style={({pressed}) => [styles.ticket, style, pressed && styles.sunk]}>
+      style={({pressed}) => [styles.ticket, style, pressed && styles.pressed]}>
       {face}
     </Pressable>
   );
@@ -30,13 +30,13 @@ export function Ticket({action, style, children}: Props) {
 export function Perforation() {
   const {foreground} = usePalette();
   return (
-    <Svg width="100%" height={OUTLINE} aria-hidden>
+    <Svg width="100%" height={BORDER_WIDTH} aria-hidden>
       <Line
         x2="100%"
         y1={1}
         y2={1}
         stroke={foreground}
-        strokeWidth={OUTLINE}
+        strokeWidth={BORDER_WIDTH}
         strokeDasharray="6 4"
       />
     </Svg>
@@ -45,6 +45,6 @@ export function Perforation() {
 
 const useStyles = themedStyles(palette => ({
   ticket: {...raised(palette.foreground), backgroundColor: palette.background},
-  face: {borderRadius: CORNER - OUTLINE, overflow: 'hidden'},
-  sunk: SUNK,
+  face: {borderRadius: CORNER_RADIUS - BORDER_WIDTH, overflow: 'hidden'},
+  pressed: PRESSED,
 }));

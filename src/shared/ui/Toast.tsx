@@ -10,7 +10,7 @@ import {
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
-import {GUTTER, TARGET} from '../theme';
+import {GUTTER, TOUCH_TARGET} from '../theme';
 import type {Action} from './ActionButton';
 import {AppText} from './AppText';
 import {layout} from './layout';
@@ -92,6 +92,6 @@ export function ToastHost({ref, clearance, children}: Props) {
 const styles = StyleSheet.create({
   bar: {marginHorizontal: GUTTER},
   content: {justifyContent: 'center', marginVertical: 4},
-  action: {minWidth: TARGET, minHeight: TARGET},
+  action: {minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET},
   pressed: {opacity: 0.6},
 });

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {CORNER, OUTLINE, themedStyles} from '../theme';
+import {CORNER_RADIUS, BORDER_WIDTH, themedStyles} from '../theme';
 import {AppText} from './AppText';
-import {FlatRow} from './FlatRow';
-import {Glyph} from './glyphs/Glyph';
+import {ListRow} from './ListRow';
+import {Icon} from './icons/Icon';
 import {layout} from './layout';
 
 interface Props {
@@ -14,14 +14,14 @@ interface Props {
 export function ToggleRow({label, on, onChange}: Props) {
   const styles = useStyles();
   return (
-    <FlatRow role="switch" aria-checked={on} label={label} onPress={() => onChange(!on)}>
+    <ListRow role="switch" aria-checked={on} label={label} onPress={() => onChange(!on)}>
       <AppText style={layout.fill}>{label}</AppText>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={[layout.centered, styles.knob, on && styles.knobOn]}>
-          {on && <Glyph name="check" size={18} />}
+          {on && <Icon name="check" size={18} />}
         </View>
       </View>
-    </FlatRow>
+    </ListRow>
   );
 }
 
@@ -29,9 +29,9 @@ const useStyles = themedStyles(palette => ({
   track: {
     width: 52,
     padding: 2,
-    borderWidth: OUTLINE,
+    borderWidth: BORDER_WIDTH,
     borderColor: palette.foreground,
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
   },
   trackOn: {alignItems: 'flex-end', backgroundColor: palette.foreground},
   knob: {width: 22, height: 22, borderRadius: 4, backgroundColor: palette.secondary},

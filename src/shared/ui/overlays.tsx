@@ -1,7 +1,7 @@
 import {createContext, use, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useDevice} from '../device';
-import {Covered} from './Covered';
+import {Inert} from './Inert';
 
 const CountOverlays = createContext<(count: (open: number) => number) => void>(() => {});
 
@@ -9,7 +9,7 @@ export function OverlayHost({children}: {children: ReactNode}) {
   const [open, setOpen] = useState(0);
   return (
     <CountOverlays value={setOpen}>
-      <Covered covered={open > 0}>{children}</Covered>
+      <Inert covered={open > 0}>{children}</Inert>
     </CountOverlays>
   );
 }

@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
-import {CORNER, OUTLINE, themedStyles} from '../../shared/theme';
+import {CORNER_RADIUS, BORDER_WIDTH, themedStyles} from '../../shared/theme';
 import {AppText} from '../../shared/ui';
 
 export interface DayMark {
@@ -69,18 +69,24 @@ export function DayCell({date}: {date?: DateData}) {
 }
 
 const useStyles = themedStyles(palette => ({
-  cell: {alignSelf: 'stretch', alignItems: 'center', minHeight: 48, gap: 2, borderRadius: CORNER},
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minHeight: 48,
+    gap: 2,
+    borderRadius: CORNER_RADIUS,
+  },
   pressed: {backgroundColor: palette.field},
   number: {
     width: 36,
     paddingVertical: 4,
-    borderWidth: OUTLINE,
+    borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     overflow: 'hidden',
   },
   today: {borderColor: palette.foreground},
   chosen: {borderColor: palette.foreground, backgroundColor: palette.foreground},
-  dot: {width: 7, height: 7, borderWidth: OUTLINE, borderColor: palette.secondary},
+  dot: {width: 7, height: 7, borderWidth: BORDER_WIDTH, borderColor: palette.secondary},
   liveDot: {borderColor: palette.danger, backgroundColor: palette.danger},
 }));

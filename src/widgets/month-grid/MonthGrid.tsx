@@ -5,7 +5,7 @@ import {Calendar} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {AppText, GlyphButton, layout, LiveText} from '../../shared/ui';
+import {AppText, IconOnlyButton, layout, LiveText} from '../../shared/ui';
 import {DayCell, GridContext, type DayMark} from './DayCell';
 
 const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
@@ -45,11 +45,11 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
   return (
     <View>
       <View style={layout.row}>
-        <GlyphButton glyph="left" label={calendar.previousMonth} onPress={() => step(-1)} />
+        <IconOnlyButton icon="left" label={calendar.previousMonth} onPress={() => step(-1)} />
         <LiveText kind="strong" centered style={layout.fill}>
           {dates.format(month, 'month')}
         </LiveText>
-        <GlyphButton glyph="right" label={calendar.nextMonth} onPress={() => step(1)} />
+        <IconOnlyButton icon="right" label={calendar.nextMonth} onPress={() => step(1)} />
       </View>
       <View style={styles.weekdays} aria-hidden>
         {dates.weekdays.map(weekday => (

@@ -1,2 +1,2 @@
-export {DatePrompt} from './DatePrompt';
+export {DatePickerDialog} from './DatePickerDialog';
 export {MonthGrid} from './MonthGrid';

@@ -1,5 +1,5 @@
 import {useStrings} from '../../shared/i18n';
-import {ActionButton, ButtonRow, Notice, Prompt, type Action} from '../../shared/ui';
+import {ActionButton, ButtonRow, Notice, Dialog, type Action} from '../../shared/ui';
 import type {VoucherForm} from './useVoucherForm';
 
 interface Props {
@@ -27,8 +27,8 @@ export function SaveBar({form, alternative, disabled, busy}: Props) {
         />
       </ButtonRow>
       {warning && (
-        <Prompt
-          insists
+        <Dialog
+          closesOnBackdrop={false}
           title={warning.title}
           lines={warning.lines}
           onDismiss={warning.cancel}

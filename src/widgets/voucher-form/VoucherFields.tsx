@@ -6,10 +6,10 @@ import {useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {
-  Captioned,
+  LabelledField,
   Chip,
   ChipChoices,
-  GlyphButton,
+  IconOnlyButton,
   layout,
   TextField,
   type FieldNote,
@@ -102,17 +102,21 @@ export function VoucherFields({form, reading, DatePicker}: Props) {
           day && day !== values.expiryDate ? form.edit({expiryDate: day}) : form.leave('expiryDate')
         }
         after={
-          <GlyphButton glyph="calendar" label={strings.pickDate} onPress={() => setPicking(true)} />
+          <IconOnlyButton
+            icon="calendar"
+            label={strings.pickDate}
+            onPress={() => setPicking(true)}
+          />
         }
       />
       {otherDates.length > 0 && (
-        <Captioned label={strings.otherDates}>
+        <LabelledField label={strings.otherDates}>
           <View role="group" aria-label={strings.otherDates} style={layout.wrap}>
             {otherDates.map(expiryDate => (
               <Chip key={expiryDate} label={expiryDate} onPress={() => form.edit({expiryDate})} />
             ))}
           </View>
-        </Captioned>
+        </LabelledField>
       )}
       <VoucherField
         {...shared}
@@ -121,7 +125,7 @@ export function VoucherFields({form, reading, DatePicker}: Props) {
         keyboardType="numbers-and-punctuation"
         onChangeText={typeCode}
       />
-      <Captioned label={strings.barcodeFormat}>
+      <LabelledField label={strings.barcodeFormat}>
         <ChipChoices
           label={strings.barcodeFormat}
           options={BARCODE_FORMATS}
@@ -129,7 +133,7 @@ export function VoucherFields({form, reading, DatePicker}: Props) {
           labelOf={format => (format === 'NONE' ? strings.noFormat : format)}
           onChoose={barcodeFormat => form.edit({barcodeFormat})}
         />
-      </Captioned>
+      </LabelledField>
       {picking && (
         <DatePicker
           title={strings.pickDate}

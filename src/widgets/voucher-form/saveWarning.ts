@@ -1,4 +1,4 @@
-import {selectDuplicate, standingOf, type VoucherDetails} from '../../entities/voucher';
+import {selectDuplicate, detailedStatusOf, type VoucherDetails} from '../../entities/voucher';
 import {datesFor, dictionaryFor} from '../../shared/i18n';
 import {selectLanguage, selectToday, type AppThunk} from '../../shared/store';
 
@@ -20,7 +20,7 @@ export const warningFor =
     const {form} = dictionaryFor(language);
 
     const twin = barcodeValue !== stored?.barcodeValue && selectDuplicate(state, barcodeValue);
-    const lines = twin ? [form.duplicate[standingOf(twin, today)](twin.name)] : [];
+    const lines = twin ? [form.duplicate[detailedStatusOf(twin, today)](twin.name)] : [];
     if (expiryDate !== stored?.expiryDate && expiryDate < today) {
       lines.push(form.pastDate(datesFor(language).format(expiryDate, 'withYear')));
     }

@@ -11,7 +11,7 @@ import {
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
-import {useOnePress} from '../../shared/ui';
+import {useAsyncPress} from '../../shared/ui';
 import {warningFor, type SaveWarning} from './saveWarning';
 
 interface Options {
@@ -30,7 +30,7 @@ export function useVoucherForm({base, stored, onSave}: Options) {
   const [failure, setFailure] = useState<string>();
   const untouched = formValuesOf(base);
 
-  const [save, saving] = useOnePress(async (details: VoucherDetails) => {
+  const [save, saving] = useAsyncPress(async (details: VoucherDetails) => {
     setWarning(undefined);
     setFailure(undefined);
     await onSave(details).catch(error => {

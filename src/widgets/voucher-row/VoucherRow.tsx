@@ -1,29 +1,29 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Thumbnail, useSummary, type Voucher} from '../../entities/voucher';
-import {useMoves} from '../../features/move-voucher';
+import {useStatusActions} from '../../features/change-status';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes} from '../../shared/routes';
-import {CORNER} from '../../shared/theme';
+import {useAppNavigation} from '../../shared/routes';
+import {CORNER_RADIUS} from '../../shared/theme';
 import {AppText, layout, SwipeRow, Tag} from '../../shared/ui';
 
 export const VoucherRow = memo(function VoucherRow({voucher}: {voucher: Voucher}) {
   const {common, usage} = useStrings();
-  const routes = useRoutes();
-  const moves = useMoves();
+  const navigation = useAppNavigation();
+  const statusActions = useStatusActions();
   const {status, tag, when, label} = useSummary(voucher);
   const action =
     status === 'used'
-      ? {label: common.undo, onPress: () => moves.undoUsed(voucher)}
-      : {label: usage.markUsed, onPress: () => moves.markUsed(voucher)};
+      ? {label: common.undo, onPress: () => statusActions.undoUsed(voucher)}
+      : {label: usage.markUsed, onPress: () => statusActions.markUsed(voucher)};
 
   return (
     <SwipeRow
       identity={`${voucher.id} ${status}`}
       label={label}
       action={action}
-      onPress={() => routes.navigate('Voucher', {id: voucher.id})}>
-      <Thumbnail photo={voucher.photo} width={48} height={48} corner={CORNER} />
+      onPress={() => navigation.navigate('Voucher', {id: voucher.id})}>
+      <Thumbnail photo={voucher.photo} width={48} height={48} corner={CORNER_RADIUS} />
       <View style={layout.fill}>
         <AppText kind="strong" numberOfLines={1}>
           {voucher.name}

@@ -4,10 +4,10 @@ import {parse as parseProject} from '@bacons/xcode/json';
 import {parse as parsePlist} from 'plist';
 import {name as appName} from '../../../app.json';
 import {version} from '../../../package.json';
-import {FACES, PALETTES} from '../../../src/shared/theme';
+import {FONT_FAMILIES, PALETTES} from '../../../src/shared/theme';
 import {inProject, readText} from '../projectFiles';
 
-const FONT_FILES = Object.values(FACES)
+const FONT_FILES = Object.values(FONT_FAMILIES)
   .map(face => `${face}.ttf`)
   .sort();
 

@@ -1,7 +1,7 @@
 import {instantOf} from '../../../shared/lib';
 import {selectTimeZone, selectToday, type AppThunk} from '../../../shared/store';
 import {remindersDue, selectSettings, type DueReminder} from '../../settings';
-import {selectUnspentByDay, type ExpiryGroup} from '../../voucher';
+import {selectNotUsedByDay, type ExpiryGroup} from '../../voucher';
 import {alertsCaughtUp, type Alert} from './slice';
 
 const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
@@ -11,10 +11,15 @@ function typeOf(daysLeft: number): Alert['type'] {
   return daysLeft === 0 ? 'today' : 'soon';
 }
 
-function alertsOf({at, daysLeft, group}: DueReminder<ExpiryGroup>, alertedUpTo: number): Alert[] {
-  const firedAt = new Date(at).toISOString();
+function alertsOf(
+  {dueAt, daysLeft, group}: DueReminder<ExpiryGroup>,
+  alertedUpTo: number,
+): Alert[] {
+  const firedAt = new Date(dueAt).toISOString();
   // Time already passed over counts only for vouchers known to have been the same then.
-  const vouchers = group.vouchers.filter(({updatedAt}) => at > alertedUpTo || updatedAt <= firedAt);
+  const vouchers = group.vouchers.filter(
+    ({updatedAt}) => dueAt > alertedUpTo || updatedAt <= firedAt,
+  );
   return vouchers.map(voucher => ({
     id: `${voucher.id}.${group.day}.${daysLeft}`,
     voucherId: voucher.id,
@@ -41,7 +46,7 @@ export const catchUpAlerts =
     // In a new zone, a reminder time that was still to come may lie before `alertedUpTo`.
     const overlap = (state.alerts.timeZone ?? timeZone) === timeZone ? 0 : WIDEST_ZONE_GAP_MS;
     const midnight = allOfToday ? instantOf(selectToday(state), '00:00', timeZone) - 1 : now;
-    const due = remindersDue(selectUnspentByDay(state), selectSettings(state), {
+    const due = remindersDue(selectNotUsedByDay(state), selectSettings(state), {
       timeZone,
       after: Math.min(alertedUpTo - overlap, midnight),
       until: now,

@@ -19,7 +19,7 @@ const handOffSchema = z.object({
   voucherId: z.string(),
   message: z.string(),
   copied: z.boolean(),
-  at: z.iso.datetime(),
+  startedAt: z.iso.datetime(),
 });
 
 export const giftsSchema = z.object({

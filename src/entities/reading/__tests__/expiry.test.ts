@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {addDays} from '../../../shared/lib';
-import {at, read, TODAY} from './read';
+import {lineAt, read, TODAY} from './read';
 
 test.each(
   [
@@ -96,10 +96,10 @@ test('counts a period from the issue date, with the safer end first', () => {
 
 test('pairs a label with the date on its row, whatever order they come in', () => {
   const lines = [
-    at(80, 100, 30, '유효기간'),
-    at(80, 180, 30, '행사기간'),
-    at(700, 180, 30, '2027.09.30'),
-    at(700, 100, 30, '2027.03.15'),
+    lineAt(80, 100, 30, '유효기간'),
+    lineAt(80, 180, 30, '행사기간'),
+    lineAt(700, 180, 30, '2027.09.30'),
+    lineAt(700, 100, 30, '2027.03.15'),
   ];
   expect(read(lines)).toMatchObject({expiryDate: '2027-03-15', otherDates: [], unsure: []});
 });
@@ -108,7 +108,11 @@ test.each([
   ['a range that lost its tilde', '2027.02.01', '2027.03.15'],
   ['a date', '2027년 03월', '15일'],
 ])('joins %s that came as two pieces of one row', (_, first, second) => {
-  const lines = [at(80, 100, 30, '유효기간'), at(400, 100, 30, first), at(640, 100, 30, second)];
+  const lines = [
+    lineAt(80, 100, 30, '유효기간'),
+    lineAt(400, 100, 30, first),
+    lineAt(640, 100, 30, second),
+  ];
   expect(read(lines)).toMatchObject({expiryDate: '2027-03-15', otherDates: []});
 });
 

@@ -1,5 +1,5 @@
 import {KNOWN_BRANDS} from '../brand/knownBrands';
-import {at, read, tableCard} from './read';
+import {lineAt, read, tableCard} from './read';
 
 describe('the brand', () => {
   test.each([
@@ -79,9 +79,9 @@ describe('the name', () => {
 
   test('goes on under its label, but not into the notice after it', () => {
     const lines = [
-      at(40, 100, 30, '▶상품명: 딸기가 가득 올라간 생크'),
-      at(40, 140, 30, '림 케이크와 홍차 두 잔'),
-      at(40, 180, 30, '매장에 보여 주세요.'),
+      lineAt(40, 100, 30, '▶상품명: 딸기가 가득 올라간 생크'),
+      lineAt(40, 140, 30, '림 케이크와 홍차 두 잔'),
+      lineAt(40, 180, 30, '매장에 보여 주세요.'),
     ];
     expect(read(lines).name).toBe('딸기가 가득 올라간 생크림 케이크와 홍차 두 잔');
   });

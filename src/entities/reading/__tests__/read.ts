@@ -3,7 +3,7 @@ import {readVoucher} from '..';
 export const TODAY = '2027-01-07';
 
 /** A line set at `size` pixels, about as wide as print would be. */
-export function at(left, top, size, text) {
+export function lineAt(left, top, size, text) {
   const ems = [...text].reduce(
     (sum, one) => sum + (/[가-힣]/.test(one) ? 1 : one === ' ' ? 0.3 : 0.6),
     0,
@@ -19,16 +19,16 @@ export const read = (lines, {barcodes = [], savedBrands = []} = {}) =>
 
 /** The commonest layout: picture, brand, name beside a logo, number, then a table. */
 export const tableCard = ({heading, name, shop = heading}) => [
-  at(200, 300, 70, '진하고 고소한 우유'),
-  at(80, 740, 30, heading),
-  at(640, 770, 24, 'FRESH'),
-  ...name.map((text, row) => at(80, 790 + 50 * row, 38, text)),
-  at(240, 1100, 36, '4410 8827 3051'),
-  at(100, 1200, 27, '교환처'),
-  at(100, 1285, 27, '유효기간'),
-  at(100, 1370, 27, '주문번호'),
-  at(500, 1200, 27, shop),
-  at(500, 1285, 27, '2027.03.15'),
-  at(500, 1370, 27, '2027061512'),
-  at(220, 1470, 38, 'kakaotalk 선물하기'),
+  lineAt(200, 300, 70, '진하고 고소한 우유'),
+  lineAt(80, 740, 30, heading),
+  lineAt(640, 770, 24, 'FRESH'),
+  ...name.map((text, row) => lineAt(80, 790 + 50 * row, 38, text)),
+  lineAt(240, 1100, 36, '4410 8827 3051'),
+  lineAt(100, 1200, 27, '교환처'),
+  lineAt(100, 1285, 27, '유효기간'),
+  lineAt(100, 1370, 27, '주문번호'),
+  lineAt(500, 1200, 27, shop),
+  lineAt(500, 1285, 27, '2027.03.15'),
+  lineAt(500, 1370, 27, '2027061512'),
+  lineAt(220, 1470, 38, 'kakaotalk 선물하기'),
 ];

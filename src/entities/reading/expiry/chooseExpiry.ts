@@ -28,7 +28,7 @@ function countedFromIssue({fields}: Page, today: string): string[] {
 
 /** Two such dates are likely one date read twice, and nothing says which reading is right. */
 const isOneDigitOff = (a: string, b: string) =>
-  [...a].filter((digit, at) => digit !== b[at]).length === 1;
+  [...a].filter((digit, index) => digit !== b[index]).length === 1;
 
 export function chooseExpiry(page: Page, today: string): Finding & {others: string[]} {
   const weight = ({evidence, day}: Mention) =>

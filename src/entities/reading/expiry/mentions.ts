@@ -34,16 +34,16 @@ function isAboutSomethingElse(before: string, after: string, labelled: boolean):
   return OTHER_SUBJECT.test(before) || OTHER_SUBJECT.test(after.replace(TIME_OR_REMARK, ''));
 }
 
-function mentionIn(text: string, dates: FoundDate[], at: number, labelled: boolean): Mention[] {
-  const {day, start, end, guessed} = dates[at]!;
-  const previous = dates[at - 1];
-  const next = dates[at + 1];
+function mentionIn(text: string, dates: FoundDate[], index: number, labelled: boolean): Mention[] {
+  const {day, start, end, guessed} = dates[index]!;
+  const previous = dates[index - 1];
+  const next = dates[index + 1];
   const after = text.slice(end, next?.start);
   const between = text.slice(previous?.end ?? 0, start);
   const joins = (gap: string) => STARTS_RANGE.test(gap) || /^[일\W]*(to )?$/.test(gap);
   const endsRange = previous !== undefined && joins(between);
-  const before = endsRange ? text.slice(dates[at - 2]?.end ?? 0, start) : between;
-  const hasLabel = labelled && at <= Number(endsRange);
+  const before = endsRange ? text.slice(dates[index - 2]?.end ?? 0, start) : between;
+  const hasLabel = labelled && index <= Number(endsRange);
   if (!day || (next ? joins(after) : STARTS_RANGE.test(after))) return [];
   if (isAboutSomethingElse(before, next ? '' : after, hasLabel)) return [];
 
@@ -78,6 +78,6 @@ export function mentionsOn(page: Page, today: string): Mention[] {
     const {text, rest} = withItsRest(opening, line, page, today);
     if (rest) read.add(rest);
     const dates = findDates(text, today);
-    return dates.flatMap((_, at) => mentionIn(text, dates, at, field?.kind === 'expiry'));
+    return dates.flatMap((_, index) => mentionIn(text, dates, index, field?.kind === 'expiry'));
   });
 }

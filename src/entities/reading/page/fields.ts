@@ -76,14 +76,14 @@ function pairByOrder(labels: OpenLabel[], lines: Line[]): Map<Line, OpenLabel> {
       following(label).filter(line => label.kind === 'code' || !isUnderBars(line)),
     );
   }
-  labels.forEach((label, at) => {
+  labels.forEach((label, index) => {
     if (!holdsWords(label.kind)) return;
     const next = following(label)[0];
     const choices = [
       ...[next, ...lines].filter(line => line?.text.startsWith(':')),
       next,
-      lines[(valueAt.get(labels[at + 1]) ?? NaN) - 1],
-      lines[(valueAt.get(labels[at - 1]) ?? NaN) + 1],
+      lines[(valueAt.get(labels[index + 1]) ?? NaN) - 1],
+      lines[(valueAt.get(labels[index - 1]) ?? NaN) + 1],
     ];
     take(
       label,

@@ -19,8 +19,8 @@ function splitAtLabels({text, frame}: TextLine): TextLine[] {
   if (starts.length === 1) return [{text, frame}];
   const span = (part: string) =>
     ((frame?.width ?? 0) * widthInSyllables(part)) / widthInSyllables(text);
-  return starts.map((start, at) => {
-    const part = text.slice(start, starts[at + 1]).trim();
+  return starts.map((start, index) => {
+    const part = text.slice(start, starts[index + 1]).trim();
     return {
       text: part,
       frame: frame && {...frame, left: frame.left + span(text.slice(0, start)), width: span(part)},
@@ -39,8 +39,8 @@ function tiltOf(lines: PlacedLine[]): number {
   if (labels.length < 3) return 0;
   const lean = medianOf(
     labels
-      .flatMap((a, at) =>
-        labels.slice(at + 1).map(b => (a.left - b.left) / (middleOf(b) - middleOf(a))),
+      .flatMap((a, index) =>
+        labels.slice(index + 1).map(b => (a.left - b.left) / (middleOf(b) - middleOf(a))),
       )
       .filter(slope => Math.abs(slope) < MOST_TILT),
   );

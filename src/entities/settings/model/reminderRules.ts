@@ -19,7 +19,7 @@ function rulesOf(settings: Settings) {
 }
 
 export interface DueReminder<Group> {
-  at: number;
+  dueAt: number;
   /** -1 for the morning after the last day. */
   daysLeft: number;
   group: Group;
@@ -45,11 +45,11 @@ export function remindersDue<Group extends {day: Day}>(
     const found: DueReminder<Group>[] = [];
     for (const group of groups) {
       if (group.day < firstExpiry) continue;
-      const at = instantOf(addDays(group.day, -daysLeft), time, timeZone);
-      if (at > until || found.length === soonest) break;
-      if (at > after) found.push({at, daysLeft, group});
+      const dueAt = instantOf(addDays(group.day, -daysLeft), time, timeZone);
+      if (dueAt > until || found.length === soonest) break;
+      if (dueAt > after) found.push({dueAt, daysLeft, group});
     }
     return found;
   });
-  return due.sort((a, b) => a.at - b.at);
+  return due.sort((a, b) => a.dueAt - b.dueAt);
 }

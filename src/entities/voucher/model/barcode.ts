@@ -3,7 +3,7 @@ import type {BarcodeFormat} from './voucher';
 type BarcodeProblem = 'ean13Length' | 'ean13CheckDigit' | 'code128Characters';
 
 const weightedSum = (digits: string) =>
-  [...digits].reduce((sum, digit, at) => sum + Number(digit) * (at % 2 ? 3 : 1), 0);
+  [...digits].reduce((sum, digit, index) => sum + Number(digit) * (index % 2 ? 3 : 1), 0);
 
 /** Why `format` can't draw `value`, or null when it can. */
 export function barcodeProblem(value: string, format: BarcodeFormat): BarcodeProblem | null {

@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import type {Dictionary} from '../../../shared/i18n';
-import {tidyLine, withoutSeparators, type Day} from '../../../shared/lib';
+import {normalizeLine, withoutSeparators, type Day} from '../../../shared/lib';
 import {barcodeProblem, groupDigits} from './barcode';
 import {parseTypedDate} from './typedDate';
 import {BARCODE_FORMATS, LIMITS, type VoucherDetails} from './voucher';
@@ -58,8 +58,8 @@ interface FormCheck {
 export function checkForm(values: VoucherFormValues, strings: Dictionary, today: Day): FormCheck {
   const barcodeValue = codeOf(values);
   const {data, error} = detailsSchema(strings.form, today).safeParse({
-    name: tidyLine(values.name),
-    brand: tidyLine(values.brand),
+    name: normalizeLine(values.name),
+    brand: normalizeLine(values.brand),
     expiryDate: values.expiryDate,
     barcodeValue,
     barcodeFormat: barcodeValue ? values.barcodeFormat : 'NONE',

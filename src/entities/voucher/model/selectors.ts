@@ -66,6 +66,6 @@ export const selectVouchersByDay = createSelector(
 );
 
 /** The vouchers that reminders and alerts are about, soonest day first. */
-export const selectUnspentByDay = createSelector([selectByExpiry], sorted =>
+export const selectNotUsedByDay = createSelector([selectByExpiry], sorted =>
   groupByExpiry(sorted.filter(voucher => !voucher.usedAt)),
 );

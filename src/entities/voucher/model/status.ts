@@ -11,7 +11,7 @@ export function statusOf(voucher: Pick<Voucher, 'usedAt' | 'expiryDate'>, today:
 }
 
 /** The status, with gifts told apart from what the holder spent. */
-export const standingOf = (voucher: Voucher, today: Day): Status | 'gifted' =>
+export const detailedStatusOf = (voucher: Voucher, today: Day): Status | 'gifted' =>
   voucher.usedReason === 'gifted' ? 'gifted' : statusOf(voucher, today);
 
 export function groupByStatus(vouchers: Voucher[], today: Day): Record<Status, Voucher[]> {

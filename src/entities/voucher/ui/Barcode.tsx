@@ -2,7 +2,7 @@ import {memo, useEffect, useMemo, useState} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 import {useStrings} from '../../../shared/i18n';
-import {inBackground} from '../../../shared/lib';
+import {fireAndForget} from '../../../shared/lib';
 import {layout, useMeasuredSize} from '../../../shared/ui';
 import type * as Drawing from './drawBarcode';
 
@@ -39,7 +39,7 @@ export const Barcode = memo(function Barcode({value, format}: Props) {
   const code = useMemo(() => drawing?.drawBarcode(value, format), [drawing, value, format]);
 
   useEffect(() => {
-    if (!drawing) inBackground(loadBarcodeDrawing().then(setDrawing));
+    if (!drawing) fireAndForget(loadBarcodeDrawing().then(setDrawing));
   }, [drawing]);
 
   let picture;

@@ -3,7 +3,7 @@ import {Image, View} from 'react-native';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {PRINT, themedStyles} from '../../../shared/theme';
-import {AppText, Glyph, layout} from '../../../shared/ui';
+import {AppText, Icon, layout} from '../../../shared/ui';
 import type {Photo} from '../model/voucher';
 
 function useSource(photo: Photo | null) {
@@ -28,7 +28,7 @@ export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}:
   if (!photo || !source) {
     return (
       <View style={[frame, layout.centered]}>
-        <Glyph name="tickets" size={height * 0.55} tone="secondary" />
+        <Icon name="tickets" size={height * 0.55} tone="secondary" />
       </View>
     );
   }
@@ -53,7 +53,7 @@ export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
   if (!source) {
     return (
       <View style={[layout.centered, layout.stack]}>
-        <Glyph name="brokenFile" size={42} tone="secondary" />
+        <Icon name="brokenFile" size={42} tone="secondary" />
         <AppText kind="small" tone="secondary">
           {voucher.photoMissing}
         </AppText>

@@ -1,7 +1,7 @@
 import {useDates, useStrings} from '../../../shared/i18n';
 import {daysBetween, wallClock} from '../../../shared/lib';
 import {selectTimeZone, selectToday, useAppSelector} from '../../../shared/store';
-import {dDayLabel, standingOf, statusOf} from '../model/status';
+import {dDayLabel, detailedStatusOf, statusOf} from '../model/status';
 import type {Voucher} from '../model/voucher';
 
 const URGENT_DAYS = 3;
@@ -14,7 +14,7 @@ export function useSummary(voucher: Voucher) {
   const timeZone = useAppSelector(selectTimeZone);
 
   const status = statusOf(voucher, today);
-  const gifted = standingOf(voucher, today) === 'gifted';
+  const gifted = detailedStatusOf(voucher, today) === 'gifted';
   const daysLeft = daysBetween(today, voucher.expiryDate);
 
   let when = dates.brief(voucher.expiryDate, today);

@@ -16,8 +16,8 @@ test('for any instant and zone, each voucher is in exactly one tab, the right on
   );
 
   const holds = fc.property(instants, zones, shapes, (now, timeZone, specs) => {
-    const items = specs.map(([days, usedReason], at) =>
-      voucher({id: `v${at}`, usedReason, expiryDate: addDays(now.toISOString(), days)}),
+    const items = specs.map(([days, usedReason], index) =>
+      voucher({id: `v${index}`, usedReason, expiryDate: addDays(now.toISOString(), days)}),
     );
     const environment = {today: wallClock(now.getTime(), timeZone).day};
     const tabs = selectFound({vouchers: {items}, settings: DEFAULT_SETTINGS, environment}, '');

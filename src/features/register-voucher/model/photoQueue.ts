@@ -1,7 +1,7 @@
 import {readVoucher, type Reading} from '../../../entities/reading';
 import {selectSavedBrands, type Photo} from '../../../entities/voucher';
 import {recognizeInTime, type PickedImage, type ScannedBarcode} from '../../../shared/device';
-import {createTurns, inBackground} from '../../../shared/lib';
+import {createTaskQueue, fireAndForget} from '../../../shared/lib';
 import {selectToday, type AppThunk} from '../../../shared/store';
 import {importPhoto} from './importPhoto';
 
@@ -14,9 +14,9 @@ export interface QueuedPhoto {
 
 export interface PhotoQueue {
   /** The photo now belongs to a voucher, for as long as `saving` doesn't fail. */
-  keep<Result>(at: number, saving: Promise<Result>): Promise<Result>;
-  skip(at: number): void;
-  retry(at: number): void;
+  keep<Result>(index: number, saving: Promise<Result>): Promise<Result>;
+  skip(index: number): void;
+  retry(index: number): void;
   /** Removes every photo that no voucher kept. */
   close(): void;
 }
@@ -26,32 +26,32 @@ export const openPhotoQueue =
   (
     images: PickedImage[],
     liveBarcodes: ScannedBarcode[],
-    report: (at: number, progress: QueuedPhoto) => void,
+    report: (index: number, progress: QueuedPhoto) => void,
   ): AppThunk<PhotoQueue> =>
   (_, getState, {device: {photos, recognizer}}) => {
     const unclaimed = new Map<number, Photo>();
     const skipped = new Set<number>();
 
-    function skip(at: number) {
-      const photo = unclaimed.get(at);
-      skipped.add(at);
-      unclaimed.delete(at);
-      if (photo) inBackground(photos.remove(photo.name));
+    function skip(index: number) {
+      const photo = unclaimed.get(index);
+      skipped.add(index);
+      unclaimed.delete(index);
+      if (photo) fireAndForget(photos.remove(photo.name));
     }
 
-    function hold(at: number, photo: Photo) {
-      unclaimed.set(at, photo);
-      if (skipped.has(at)) skip(at);
+    function hold(index: number, photo: Photo) {
+      unclaimed.set(index, photo);
+      if (skipped.has(index)) skip(index);
     }
 
-    async function prepare(at: number) {
-      const image = images[at];
-      if (!image || skipped.has(at)) return;
+    async function prepare(index: number) {
+      const image = images[index];
+      if (!image || skipped.has(index)) return;
       try {
         const photo = await importPhoto(photos, image);
-        hold(at, photo);
-        if (skipped.has(at)) return;
-        report(at, {photo});
+        hold(index, photo);
+        if (skipped.has(index)) return;
+        report(index, {photo});
 
         const {lines, barcodes} = await recognizeInTime(recognizer, photos.uriOf(photo.name));
         const context = {
@@ -60,35 +60,35 @@ export const openPhotoQueue =
         };
         const live = barcodes.length === 0 && liveBarcodes.length > 0;
         const reading = readVoucher({lines, barcodes: live ? liveBarcodes : barcodes}, context);
-        report(at, {photo, reading});
+        report(index, {photo, reading});
       } catch (error) {
-        report(at, {failure: {error}});
+        report(index, {failure: {error}});
       }
     }
 
-    const inTurn = createTurns();
-    const enqueue = (at: number) => inBackground(inTurn(() => prepare(at)));
-    images.forEach((_image, at) => enqueue(at));
+    const inTurn = createTaskQueue();
+    const enqueue = (index: number) => fireAndForget(inTurn(() => prepare(index)));
+    images.forEach((_image, index) => enqueue(index));
 
     return {
       skip,
-      async keep(at, saving) {
-        const photo = unclaimed.get(at);
-        unclaimed.delete(at);
+      async keep(index, saving) {
+        const photo = unclaimed.get(index);
+        unclaimed.delete(index);
         try {
           return await saving;
         } catch (error) {
-          if (photo) hold(at, photo);
+          if (photo) hold(index, photo);
           throw error;
         }
       },
-      retry(at) {
-        report(at, {});
-        enqueue(at);
+      retry(index) {
+        report(index, {});
+        enqueue(index);
       },
       close() {
-        images.forEach((_image, at) => skip(at));
-        inBackground(inTurn(() => Promise.all(images.map(image => photos.release(image)))));
+        images.forEach((_image, index) => skip(index));
+        fireAndForget(inTurn(() => Promise.all(images.map(image => photos.release(image)))));
       },
     };
   };

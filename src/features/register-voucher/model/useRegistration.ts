@@ -12,7 +12,7 @@ export function useRegistration(
   const dispatch = useAppDispatch();
   const queue = useRef<PhotoQueue>(null);
   const [progress, setProgress] = useState<Record<number, QueuedPhoto>>({});
-  const [{at, savedIds}, setStep] = useState({at: 0, savedIds: [] as string[]});
+  const [{index, savedIds}, setStep] = useState({index: 0, savedIds: [] as string[]});
 
   useEffect(() => {
     const opened = dispatch(
@@ -29,23 +29,23 @@ export function useRegistration(
 
   function advance(saved: string[]) {
     if (!queue.current) return;
-    if (at + 1 < images.length) setStep({at: at + 1, savedIds: saved});
+    if (index + 1 < images.length) setStep({index: index + 1, savedIds: saved});
     else onFinish(saved);
   }
 
-  const current: QueuedPhoto = progress[at] ?? {};
+  const current: QueuedPhoto = progress[index] ?? {};
   return {
-    at,
+    index,
     current,
     async save(details: VoucherDetails) {
       const saving = dispatch(addVoucher(details, current.photo ?? null));
-      await queue.current?.keep(at, saving);
+      await queue.current?.keep(index, saving);
       advance([...savedIds, (await saving).id]);
     },
     skip() {
-      queue.current?.skip(at);
+      queue.current?.skip(index);
       advance(savedIds);
     },
-    retry: () => queue.current?.retry(at),
+    retry: () => queue.current?.retry(index),
   };
 }

@@ -1,8 +1,8 @@
 import {Pressable} from 'react-native';
 import {useStrings} from '../../../shared/i18n';
-import {useRoutes} from '../../../shared/routes';
+import {useAppNavigation} from '../../../shared/routes';
 import {GUTTER, themedStyles} from '../../../shared/theme';
-import {Glyph, layout} from '../../../shared/ui';
+import {Icon, layout} from '../../../shared/ui';
 
 const SIZE = 56;
 
@@ -12,14 +12,14 @@ export const CLEAR_OF_ADD_BUTTON = {paddingBottom: SIZE + 20};
 export function AddButton() {
   const styles = useStyles();
   const {add} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   return (
     <Pressable
       role="button"
       aria-label={add.title}
-      onPress={() => routes.navigate('Tabs', {adding: true})}
+      onPress={() => navigation.navigate('Tabs', {adding: true})}
       style={({pressed}) => [layout.centered, styles.button, pressed && styles.pressed]}>
-      <Glyph name="plus" size={32} tone="background" />
+      <Icon name="plus" size={32} tone="background" />
     </Pressable>
   );
 }

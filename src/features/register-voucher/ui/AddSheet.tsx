@@ -2,26 +2,26 @@ import {StyleSheet, View} from 'react-native';
 import {LIMITS, selectIsFull} from '../../../entities/voucher';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
-import {inBackground} from '../../../shared/lib';
+import {fireAndForget} from '../../../shared/lib';
 import {useAppSelector} from '../../../shared/store';
 import {
   Chip,
   AppText,
-  FlatRow,
-  Glyph,
+  ListRow,
+  Icon,
   layout,
   Notice,
   Sheet,
   type Action,
-  type GlyphName,
+  type IconName,
 } from '../../../shared/ui';
-import {MAX_PHOTOS_AT_ONCE, useSources} from '../model/useSources';
+import {MAX_PHOTOS_AT_ONCE, useAddSources} from '../model/useAddSources';
 
-function Source({glyph, hint, ...action}: Action & {glyph: GlyphName; hint?: string}) {
+function Source({icon, hint, ...action}: Action & {icon: IconName; hint?: string}) {
   return (
-    <FlatRow {...action} accessibilityHint={hint}>
-      <View style={[layout.centered, styles.glyph]}>
-        <Glyph name={glyph} size={32} />
+    <ListRow {...action} accessibilityHint={hint}>
+      <View style={[layout.centered, styles.icon]}>
+        <Icon name={icon} size={32} />
       </View>
       <View style={layout.fill}>
         <AppText kind="strong">{action.label}</AppText>
@@ -31,7 +31,7 @@ function Source({glyph, hint, ...action}: Action & {glyph: GlyphName; hint?: str
           </AppText>
         )}
       </View>
-    </FlatRow>
+    </ListRow>
   );
 }
 
@@ -39,7 +39,7 @@ export function AddSheet({onClose}: {onClose(): void}) {
   const {add, common} = useStrings();
   const {system} = useDevice();
   const full = useAppSelector(selectIsFull);
-  const sources = useSources(onClose);
+  const sources = useAddSources(onClose);
   const obstacle = full ? {text: add.full(LIMITS.vouchers)} : sources.obstacle;
 
   return (
@@ -50,7 +50,7 @@ export function AddSheet({onClose}: {onClose(): void}) {
             {obstacle.denied && (
               <Chip
                 label={common.openSettings}
-                onPress={() => inBackground(system.openSettings())}
+                onPress={() => fireAndForget(system.openSettings())}
               />
             )}
           </Notice>
@@ -59,13 +59,13 @@ export function AddSheet({onClose}: {onClose(): void}) {
       {!full && (
         <>
           <Source
-            glyph="gallery"
+            icon="gallery"
             label={add.gallery}
             hint={add.galleryHint(MAX_PHOTOS_AT_ONCE)}
             onPress={sources.choosePhotos}
           />
-          <Source glyph="camera" label={add.camera} onPress={sources.takePhoto} />
-          <Source glyph="keyboard" label={add.manual} onPress={sources.enterManually} />
+          <Source icon="camera" label={add.camera} onPress={sources.takePhoto} />
+          <Source icon="keyboard" label={add.manual} onPress={sources.enterManually} />
         </>
       )}
     </Sheet>
@@ -73,6 +73,6 @@ export function AddSheet({onClose}: {onClose(): void}) {
 }
 
 const styles = StyleSheet.create({
-  glyph: {width: 44, height: 44},
+  icon: {width: 44, height: 44},
   obstacle: {paddingBottom: 8},
 });

@@ -1,5 +1,5 @@
 import {selectSettings} from '../../../entities/settings';
-import {selectUnspentByDay, selectVoucher} from '../../../entities/voucher';
+import {selectNotUsedByDay, selectVoucher} from '../../../entities/voucher';
 import type {ScheduledReminder} from '../../../shared/device';
 import {DAY_MS} from '../../../shared/lib';
 import {selectLanguage, selectTimeZone, type AppThunk, type RootState} from '../../../shared/store';
@@ -10,7 +10,7 @@ import {namedVoucherId} from './wording';
 export const planFor = (state: RootState, now: number, places?: number): ScheduledReminder[] =>
   planReminders(
     {
-      groups: selectUnspentByDay(state),
+      groups: selectNotUsedByDay(state),
       settings: selectSettings(state),
       timeZone: selectTimeZone(state),
       language: selectLanguage(state),

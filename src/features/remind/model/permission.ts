@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {settingsChanged} from '../../../entities/settings';
 import type {NotificationPermission} from '../../../shared/device';
-import {inBackground} from '../../../shared/lib';
+import {fireAndForget} from '../../../shared/lib';
 import type {AppThunk, RootState} from '../../../shared/store';
 
 const slice = createSlice({
@@ -25,7 +25,7 @@ export const askToNotify =
   (): AppThunk =>
   (dispatch, _, {device}) => {
     dispatch(settingsChanged({askedToNotify: true}));
-    inBackground(
+    fireAndForget(
       device.reminders.requestPermission().then(answer => dispatch(permissionAnswered(answer))),
     );
   };
@@ -35,5 +35,5 @@ export const changePermission =
   (): AppThunk =>
   (dispatch, getState, {device}) => {
     if (selectPermission(getState()) === 'undetermined') dispatch(askToNotify());
-    else inBackground(device.system.openSettings());
+    else fireAndForget(device.system.openSettings());
   };

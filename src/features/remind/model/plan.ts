@@ -28,18 +28,18 @@ const urgency = ({daysLeft}: Due) => (daysLeft < 0 ? Number.MAX_VALUE : daysLeft
 
 function momentsOf(due: Due[]): Moment[] {
   const moments: Moment[] = [];
-  for (const reminder of [...due].sort((a, b) => a.at - b.at || urgency(a) - urgency(b))) {
+  for (const reminder of [...due].sort((a, b) => a.dueAt - b.dueAt || urgency(a) - urgency(b))) {
     const last = moments.at(-1);
-    if (last?.[0].at === reminder.at) last.push(reminder);
+    if (last?.[0].dueAt === reminder.dueAt) last.push(reminder);
     else moments.push([reminder]);
   }
   return moments;
 }
 
 function sharedOccasion(moment: Moment): Occasion {
-  const [{at, daysLeft, group}] = moment;
+  const [{dueAt, daysLeft, group}] = moment;
   const count = countVouchers(moment.map(reminder => reminder.group));
-  return {at, daysLeft, voucher: group.vouchers[0], count};
+  return {dueAt, daysLeft, voucher: group.vouchers[0], count};
 }
 
 interface Stretch {
@@ -71,7 +71,7 @@ function rationPlaces(moments: Moment[], {groups, now, timeZone}: PlanInput, pla
   const {day: today, time} = wallClock(now, timeZone);
   const exactUntil = instantOf(addDays(today, EXACT_DAYS), time, timeZone);
   const laterDay = (day: Day, {group}: Due) => (group.day > day ? group.day : day);
-  const shortest = moments.filter(([{at}]) => at <= exactUntil).length;
+  const shortest = moments.filter(([{dueAt}]) => dueAt <= exactUntil).length;
 
   for (let length = places; ;) {
     const exact = moments.slice(0, length);
@@ -89,8 +89,8 @@ export function planReminders(input: PlanInput, places = MAX_PENDING): Scheduled
   const due = remindersDue(groups, settings, {timeZone, after: now, soonest: places + 1});
 
   if (countVouchers(due.map(reminder => reminder.group)) <= places) {
-    return due.flatMap(({at, daysLeft, group}) =>
-      group.vouchers.map(voucher => exactReminder({at, daysLeft, voucher, count: 1}, language)),
+    return due.flatMap(({dueAt, daysLeft, group}) =>
+      group.vouchers.map(voucher => exactReminder({dueAt, daysLeft, voucher, count: 1}, language)),
     );
   }
 
@@ -101,9 +101,9 @@ export function planReminders(input: PlanInput, places = MAX_PENDING): Scheduled
       : rationPlaces(moments, input, places);
   const notices = stretches.map(({first, groups: covered, lastDay}) => {
     const daysLeft = LOOK_AHEAD.from;
-    const at = instantOf(addDays(first.day, -daysLeft), settings.remindTime, timeZone);
+    const dueAt = instantOf(addDays(first.day, -daysLeft), settings.remindTime, timeZone);
     const count = countVouchers(covered);
-    return lookAheadNotice({at, daysLeft, voucher: first.vouchers[0], count, lastDay}, language);
+    return lookAheadNotice({dueAt, daysLeft, voucher: first.vouchers[0], count, lastDay}, language);
   });
   return [...exact.map(moment => exactReminder(sharedOccasion(moment), language)), ...notices].sort(
     (a, b) => a.fireAt - b.fireAt,

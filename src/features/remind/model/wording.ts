@@ -4,13 +4,13 @@ import {datesFor, dictionaryFor, type Language} from '../../../shared/i18n';
 
 /** What one notification is about: the voucher it names, and how many it stands for. */
 export interface Occasion {
-  at: number;
+  dueAt: number;
   voucher: Voucher;
   daysLeft: number;
   count: number;
 }
 
-const idOf = (kind: string, {at, voucher}: Occasion) => `${kind}.${at}.${voucher.id}`;
+const idOf = (kind: string, {dueAt, voucher}: Occasion) => `${kind}.${dueAt}.${voucher.id}`;
 
 export const namedVoucherId = ({id}: ScheduledReminder): string => id.replace(/^\w+\.\d+\./, '');
 
@@ -18,13 +18,13 @@ export const countVouchers = (groups: ExpiryGroup[]): number =>
   groups.reduce((sum, group) => sum + group.vouchers.length, 0);
 
 export function exactReminder(occasion: Occasion, language: Language): ScheduledReminder {
-  const {at, voucher, daysLeft, count} = occasion;
+  const {dueAt, voucher, daysLeft, count} = occasion;
   const {reminders} = dictionaryFor(language);
   const rest = count > 1 ? ` · ${reminders.andMore(count - 1)}` : '';
   return {
     id: idOf('due', occasion),
     voucherId: count > 1 ? null : voucher.id,
-    fireAt: at,
+    fireAt: dueAt,
     title: titleOf(voucher),
     body: reminders.daysLeft(daysLeft) + rest,
     silent: daysLeft < 0,

@@ -4,7 +4,7 @@ import {selectSettings, settingsChanged} from '../../../entities/settings';
 import {selectUnused} from '../../../entities/voucher';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
-import {addDays, inBackground} from '../../../shared/lib';
+import {addDays, fireAndForget} from '../../../shared/lib';
 import {selectToday, useAppDispatch, useAppSelector, type RootState} from '../../../shared/store';
 import {Chip, layout, Notice} from '../../../shared/ui';
 
@@ -24,7 +24,7 @@ export function HibernationBanner({dismissible}: {dismissible?: boolean}) {
   const [hibernates, setHibernates] = useState(false);
 
   useEffect(() => {
-    const check = () => inBackground(system.hibernatesWhenUnused().then(setHibernates));
+    const check = () => fireAndForget(system.hibernatesWhenUnused().then(setHibernates));
     check();
     return system.onForegroundChange(check);
   }, [system]);
@@ -32,11 +32,11 @@ export function HibernationBanner({dismissible}: {dismissible?: boolean}) {
   if (!hibernates || !atRisk || (dismissible && dismissed)) return null;
   const dismiss = () => dispatch(settingsChanged({hibernationDismissed: true}));
   return (
-    <Notice inset glyph="bellAsleep" title={reminders.hibernation} text={reminders.hibernationHint}>
+    <Notice inset icon="bellAsleep" title={reminders.hibernation} text={reminders.hibernationHint}>
       <View style={layout.row}>
         {dismissible && <Chip label={reminders.notNow} onPress={dismiss} />}
         <View style={layout.fill}>
-          <Chip label={common.openSettings} onPress={() => inBackground(system.openSettings())} />
+          <Chip label={common.openSettings} onPress={() => fireAndForget(system.openSettings())} />
         </View>
       </View>
     </Notice>

@@ -16,7 +16,7 @@ export function ReminderBanner({onHome}: {onHome?: boolean}) {
   const putOff = permission === 'undetermined' && asked;
   if (permission !== 'denied' && !putOff) return null;
   return (
-    <Notice inset glyph="bellOff" title={reminders.off} text={reminders.offHint}>
+    <Notice inset icon="bellOff" title={reminders.off} text={reminders.offHint}>
       <Chip
         label={putOff ? reminders.allow : common.openSettings}
         onPress={() => dispatch(changePermission())}

@@ -2,17 +2,17 @@ import {useState} from 'react';
 import {REMINDER_TOGGLES, selectSettings, settingsChanged} from '../../../entities/settings';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
-import {AppText, FlatRow, Glyph, layout, ToggleRow, type Action} from '../../../shared/ui';
+import {AppText, ListRow, Icon, layout, ToggleRow, type Action} from '../../../shared/ui';
 import {changePermission, selectPermission} from '../model/permission';
-import {TimePrompt} from './TimePrompt';
+import {TimePickerDialog} from './TimePickerDialog';
 
 function ValueRow({label, value, onPress}: Action & {value: string}) {
   return (
-    <FlatRow label={`${label}, ${value}`} onPress={onPress}>
+    <ListRow label={`${label}, ${value}`} onPress={onPress}>
       <AppText style={layout.fill}>{label}</AppText>
       <AppText kind="strong">{value}</AppText>
-      <Glyph name="right" size={20} tone="secondary" />
-    </FlatRow>
+      <Icon name="right" size={20} tone="secondary" />
+    </ListRow>
   );
 }
 
@@ -44,7 +44,7 @@ export function ReminderSettings() {
         onPress={() => dispatch(changePermission())}
       />
       {choosingTime && (
-        <TimePrompt
+        <TimePickerDialog
           time={settings.remindTime}
           onChoose={remindTime => dispatch(settingsChanged({remindTime}))}
           onClose={() => setChoosingTime(false)}

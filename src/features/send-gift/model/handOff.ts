@@ -45,8 +45,10 @@ export const handOffGift =
   async (dispatch, getState, {device, vault}) => {
     if (selectHandOff(getState())?.voucherId === voucher.id) return;
     const text = giftTextOf(message, voucher, selectLanguage(getState()));
-    const at = timestampOf(device.clock);
-    dispatch(handOffBegan({voucherId: voucher.id, message: message.trim(), copied: false, at}));
+    const startedAt = timestampOf(device.clock);
+    dispatch(
+      handOffBegan({voucherId: voucher.id, message: message.trim(), copied: false, startedAt}),
+    );
 
     // Messengers often drop the text that comes with an image.
     if (channel === 'kakaoTalk' && (await succeeds(device.clipboard.copy(text)))) {

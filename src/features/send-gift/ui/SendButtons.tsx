@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {lengthOfMessage, MESSAGE_LIMIT} from '../../../entities/gift';
-import {standingOf, type Voucher} from '../../../entities/voucher';
+import {detailedStatusOf, type Voucher} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
 import {failureOf} from '../../../shared/lib';
 import {selectToday, useAppDispatch, useAppSelector} from '../../../shared/store';
-import {ActionButton, ButtonRow, Notice, Prompt} from '../../../shared/ui';
+import {ActionButton, ButtonRow, Notice, Dialog} from '../../../shared/ui';
 import {handOffGift, type Channel} from '../model/handOff';
 
 export function SendButtons({voucher, message}: {voucher: Voucher; message: string}) {
   const {gift, common} = useStrings();
   const dispatch = useAppDispatch();
-  const standing = standingOf(voucher, useAppSelector(selectToday));
+  const status = detailedStatusOf(voucher, useAppSelector(selectToday));
   const [warningFor, setWarningFor] = useState<Channel>();
   const [failure, setFailure] = useState<string>();
   const cancel = () => setWarningFor(undefined);
@@ -26,7 +26,7 @@ export function SendButtons({voucher, message}: {voucher: Voucher; message: stri
   const buttonFor = (channel: Channel) => ({
     label: gift.channels[channel],
     disabled: tooLong,
-    onPress: () => (standing === 'unused' ? send(channel) : setWarningFor(channel)),
+    onPress: () => (status === 'unused' ? send(channel) : setWarningFor(channel)),
   });
 
   return (
@@ -36,10 +36,10 @@ export function SendButtons({voucher, message}: {voucher: Voucher; message: stri
         <ActionButton {...buttonFor('sms')} />
         <ActionButton kind="primary" {...buttonFor('kakaoTalk')} />
       </ButtonRow>
-      {warningFor && standing !== 'unused' && (
-        <Prompt
+      {warningFor && status !== 'unused' && (
+        <Dialog
           title={gift.warningTitle}
-          lines={[gift.warnings[standing]]}
+          lines={[gift.warnings[status]]}
           onDismiss={cancel}
           actions={[
             {label: common.cancel, onPress: cancel},

@@ -8,7 +8,7 @@ import {
 import {selectVoucher, type Voucher} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
-import {Prompt} from '../../../shared/ui';
+import {Dialog} from '../../../shared/ui';
 
 /** Only the user knows whether a gift went out, so every hand-off ends in this question. */
 export function SentQuestion({onSent}: {onSent(voucher: Voucher, handOff: HandOff): void}) {
@@ -26,8 +26,8 @@ export function SentQuestion({onSent}: {onSent(voucher: Voucher, handOff: HandOf
     close();
   };
   return (
-    <Prompt
-      insists
+    <Dialog
+      closesOnBackdrop={false}
       title={gift.question}
       lines={[gift.questionHint(voucher.name), ...(handOff.copied ? [gift.copied] : [])]}
       onDismiss={close}

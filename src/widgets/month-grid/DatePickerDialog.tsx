@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {Prompt} from '../../shared/ui';
+import {Dialog} from '../../shared/ui';
 import {MonthGrid} from './MonthGrid';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
   onClose(): void;
 }
 
-export function DatePrompt({title, chosen, onChoose, onClose}: Props) {
+export function DatePickerDialog({title, chosen, onChoose, onClose}: Props) {
   const {common} = useStrings();
   const today = useAppSelector(selectToday);
   const [month, setMonth] = useState(chosen ?? today);
@@ -24,7 +24,7 @@ export function DatePrompt({title, chosen, onChoose, onClose}: Props) {
   }
 
   return (
-    <Prompt
+    <Dialog
       wide
       title={title}
       onDismiss={onClose}
@@ -32,7 +32,7 @@ export function DatePrompt({title, chosen, onChoose, onClose}: Props) {
       <View style={styles.sixWeeks}>
         <MonthGrid month={month} onMonthChange={setMonth} chosen={chosen} onChoose={choose} />
       </View>
-    </Prompt>
+    </Dialog>
   );
 }
 

@@ -11,7 +11,7 @@ function onKeyboardChange(listener: () => void) {
 // Edge to edge, Android reports a hidden keyboard as tall as the system bars, and a gap would stay.
 const mayPad = () => Platform.OS !== 'android' || Keyboard.isVisible();
 
-export function AboveKeyboard(props: ViewProps) {
+export function KeyboardAvoider(props: ViewProps) {
   const enabled = useSyncExternalStore(onKeyboardChange, mayPad);
   return <KeyboardAvoidingView behavior="padding" enabled={enabled} {...props} />;
 }

@@ -1,31 +1,31 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useMoves} from '../../features/move-voucher';
+import {useStatusActions} from '../../features/change-status';
 import {followReminderTaps} from '../../features/remind';
 import {SentQuestion} from '../../features/send-gift';
 import type {StackRoutes} from '../../shared/routes';
 import {useAppDispatch} from '../../shared/store';
 
 /** Meets a user who comes in from outside the app: from a notification, or back from a messenger. */
-export function Arrivals({routes}: {routes: NavigationContainerRef<StackRoutes>}) {
+export function ExternalEvents({navigation}: {navigation: NavigationContainerRef<StackRoutes>}) {
   const dispatch = useAppDispatch();
-  const moves = useMoves();
+  const statusActions = useStatusActions();
 
   useEffect(
     () =>
       dispatch(
         followReminderTaps(id =>
-          id ? routes.navigate('Voucher', {id}) : routes.navigate('Alerts'),
+          id ? navigation.navigate('Voucher', {id}) : navigation.navigate('Alerts'),
         ),
       ),
-    [dispatch, routes],
+    [dispatch, navigation],
   );
 
   return (
     <SentQuestion
-      onSent={(voucher, {at, message}) => {
-        moves.markGifted(voucher, at, message);
-        if (routes.getCurrentRoute()?.name === 'Gift') routes.goBack();
+      onSent={(voucher, {startedAt, message}) => {
+        statusActions.markGifted(voucher, startedAt, message);
+        if (navigation.getCurrentRoute()?.name === 'Gift') navigation.goBack();
       }}
     />
   );

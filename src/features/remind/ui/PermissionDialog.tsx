@@ -2,7 +2,7 @@ import {selectSettings, settingsChanged} from '../../../entities/settings';
 import {selectHasVouchers} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector, type RootState} from '../../../shared/store';
-import {Prompt} from '../../../shared/ui';
+import {Dialog} from '../../../shared/ui';
 import {askToNotify, selectPermission} from '../model/permission';
 
 const selectTimeToAsk = (state: RootState) =>
@@ -11,15 +11,15 @@ const selectTimeToAsk = (state: RootState) =>
   (selectPermission(state) ?? 'granted') !== 'granted';
 
 /** Asks once, after the first voucher has given the user a reason to say yes. */
-export function NotifyPrompt() {
+export function PermissionDialog() {
   const {reminders} = useStrings();
   const dispatch = useAppDispatch();
   if (!useAppSelector(selectTimeToAsk)) return null;
 
   const decline = () => dispatch(settingsChanged({askedToNotify: true}));
   return (
-    <Prompt
-      insists
+    <Dialog
+      closesOnBackdrop={false}
       title={reminders.askTitle}
       lines={[reminders.askHint]}
       onDismiss={decline}

@@ -2,16 +2,16 @@ import {useState} from 'react';
 import {useStrings} from '../../shared/i18n';
 import {failureOf, withoutSeparators} from '../../shared/lib';
 import {useAppDispatch} from '../../shared/store';
-import {Prompt, TextField, useOnePress, useToast} from '../../shared/ui';
+import {Dialog, TextField, useAsyncPress, useToast} from '../../shared/ui';
 import {deleteAllData} from './deleteAllData';
 
-export function DeleteAllPrompt({onClose}: {onClose(): void}) {
+export function DeleteAllDialog({onClose}: {onClose(): void}) {
   const {common, erase} = useStrings();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [confirmed, setConfirmed] = useState(false);
 
-  const [confirm, busy] = useOnePress(async () => {
+  const [confirm, busy] = useAsyncPress(async () => {
     await dispatch(deleteAllData()).then(
       () => toast(erase.done),
       error => toast(erase.failed(common.cause(failureOf(error)))),
@@ -20,7 +20,7 @@ export function DeleteAllPrompt({onClose}: {onClose(): void}) {
   });
 
   return (
-    <Prompt
+    <Dialog
       title={erase.title}
       lines={[erase.hint]}
       onDismiss={onClose}
@@ -34,6 +34,6 @@ export function DeleteAllPrompt({onClose}: {onClose(): void}) {
         autoCorrect={false}
         onChangeText={typed => setConfirmed(withoutSeparators(typed).toUpperCase() === erase.word)}
       />
-    </Prompt>
+    </Dialog>
   );
 }

@@ -3,30 +3,38 @@ import {ScrollView, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {LIFT, raised, themedStyles} from '../theme';
-import {AboveKeyboard} from './AboveKeyboard';
+import {SHADOW_OFFSET, raised, themedStyles} from '../theme';
+import {KeyboardAvoider} from './KeyboardAvoider';
 import {ActionButton, ButtonRow, type ActionButtonProps} from './ActionButton';
 import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
 import {ScreenPresence} from './presence';
-import {useJustChanged} from './usePresses';
+import {useJustChanged} from './useAsyncPress';
 
 interface Props {
   title: string;
   lines?: string[];
   actions: ActionButtonProps[];
-  /** For Back, and for a tap outside unless the prompt `insists`. */
+  /** For Back, and for a tap outside. */
   onDismiss(): void;
-  insists?: boolean;
+  closesOnBackdrop?: boolean;
   /** Gives up the gutters on a narrow screen. */
   wide?: boolean;
   /** Drawn in a portal: it reaches the store and theme, but no screen's own context. */
   children?: ReactNode;
 }
 
-function Card({title, lines = [], actions, onDismiss, insists, wide, children}: Props) {
+function Card({
+  title,
+  lines = [],
+  actions,
+  onDismiss,
+  closesOnBackdrop = true,
+  wide,
+  children,
+}: Props) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const justShown = useJustChanged(true, false);
@@ -37,8 +45,8 @@ function Card({title, lines = [], actions, onDismiss, insists, wide, children}: 
 
   return (
     <Portal>
-      <AboveKeyboard style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
-        <Backdrop onPress={insists || justShown ? undefined : onDismiss} />
+      <KeyboardAvoider style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
+        <Backdrop onPress={!closesOnBackdrop || justShown ? undefined : onDismiss} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -64,18 +72,18 @@ function Card({title, lines = [], actions, onDismiss, insists, wide, children}: 
             </ButtonRow>
           </View>
         </Animated.View>
-      </AboveKeyboard>
+      </KeyboardAvoider>
     </Portal>
   );
 }
 
 /** A dialog, shown while it is mounted. It waits while a notification opens a screen over its own. */
-export function Prompt(props: Props) {
+export function Dialog(props: Props) {
   return use(ScreenPresence) === 'covered' ? null : <Card {...props} />;
 }
 
 const useStyles = themedStyles(palette => ({
-  wide: {paddingHorizontal: LIFT},
+  wide: {paddingHorizontal: SHADOW_OFFSET},
   card: {
     ...raised(palette.foreground),
     flexShrink: 1,

@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
 import {useStrings} from '../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../shared/store';
-import {Prompt, useToast} from '../../shared/ui';
+import {Dialog, useToast} from '../../shared/ui';
 import {repairsAcknowledged} from './status';
 
 /** Tells the user what loading mended, and when a change in the background could not be stored. */
-export function StorageNews() {
+export function RepairNotice() {
   const {common, storage} = useStrings();
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -21,8 +21,8 @@ export function StorageNews() {
   const lines = repairs.restored ? [storage.restored] : [];
   if (repairs.rejected > 0) lines.push(storage.rejected(repairs.rejected));
   return (
-    <Prompt
-      insists
+    <Dialog
+      closesOnBackdrop={false}
       title={storage.repairedTitle}
       lines={lines}
       onDismiss={acknowledge}

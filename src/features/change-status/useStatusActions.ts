@@ -7,7 +7,7 @@ import {timestampOf, useDevice} from '../../shared/device';
 import {useToast} from '../../shared/ui';
 
 /** Moves a voucher between Unused, Used and Expired, says where it went, and offers the way back. */
-export function useMoves() {
+export function useStatusActions() {
   const dispatch = useAppDispatch();
   const {clock} = useDevice();
   const strings = useStrings();

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {ActionButton, ButtonRow, type Action} from './ActionButton';
 import {AppText} from './AppText';
-import {Glyph, type GlyphName} from './glyphs/Glyph';
+import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
-import {Scroller} from './Page';
+import {PageScrollView} from './Page';
 
 interface Props {
   /** Left out where the keyboard leaves no room for it. */
-  glyph?: GlyphName;
+  icon?: IconName;
   title: string;
   hint?: string;
   /** The first is the main one. */
@@ -15,11 +15,11 @@ interface Props {
 }
 
 /** Fills a screen that has nothing else to show, and says what to do next. */
-export function Placard({glyph, title, hint, actions = []}: Props) {
+export function EmptyState({icon, title, hint, actions = []}: Props) {
   return (
-    <Scroller contentContainerStyle={layout.centered}>
-      <View style={styles.placard}>
-        {glyph && <Glyph name={glyph} size={126} />}
+    <PageScrollView contentContainerStyle={layout.centered}>
+      <View style={styles.content}>
+        {icon && <Icon name={icon} size={126} />}
         <AppText kind="title" role="heading" aria-level={2} centered style={styles.title}>
           {title}
         </AppText>
@@ -28,18 +28,18 @@ export function Placard({glyph, title, hint, actions = []}: Props) {
             {hint}
           </AppText>
         )}
-        {actions.map((action, at) => (
+        {actions.map((action, index) => (
           <ButtonRow key={action.label}>
-            <ActionButton kind={at === 0 ? 'primary' : 'plain'} {...action} />
+            <ActionButton kind={index === 0 ? 'primary' : 'plain'} {...action} />
           </ButtonRow>
         ))}
       </View>
-    </Scroller>
+    </PageScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  placard: {
+  content: {
     alignItems: 'center',
     gap: 12,
     width: '100%',

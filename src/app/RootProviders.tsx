@@ -6,7 +6,7 @@ import {useDevice, type ThemeChoice} from '../shared/device';
 import {LanguageContext, type Language} from '../shared/i18n';
 import {PaletteContext, PALETTES, paperThemeOf} from '../shared/theme';
 import {layout, OverlayHost} from '../shared/ui';
-import {CrashGuard} from './CrashGuard';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 interface Props {
   theme: ThemeChoice;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** What every screen stands on: language, theme, safe areas, gestures and a place for dialogs. */
-export function Surface({theme, language, children}: Props) {
+export function RootProviders({theme, language, children}: Props) {
   const {screen} = useDevice();
   const systemScheme = useSyncExternalStore(screen.onSystemSchemeChange, screen.systemScheme);
   const palette = PALETTES[theme === 'system' ? systemScheme : theme];
@@ -27,11 +27,11 @@ export function Surface({theme, language, children}: Props) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <LanguageContext value={language}>
           <PaletteContext value={palette}>
-            <CrashGuard>
+            <ScreenErrorBoundary>
               <PaperProvider theme={paperTheme}>
                 <OverlayHost>{children}</OverlayHost>
               </PaperProvider>
-            </CrashGuard>
+            </ScreenErrorBoundary>
           </PaletteContext>
         </LanguageContext>
       </SafeAreaProvider>

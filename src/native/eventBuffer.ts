@@ -1,7 +1,7 @@
 import type {Unsubscribe} from '../shared/device';
 
 /** Passes messages on, and keeps those that arrive while nobody listens for the next listener. */
-export function createMailbox<Message>() {
+export function createEventBuffer<Message>() {
   const listeners = new Set<(message: Message) => void>();
   const unread: Message[] = [];
   return {

@@ -1,17 +1,17 @@
 import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
-import {CORNER, TARGET, themedStyles} from '../theme';
+import {CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
-import {Glyph, type GlyphName} from './glyphs/Glyph';
+import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
 
 interface Props extends Action {
-  glyph: GlyphName;
+  icon: IconName;
   hint?: string;
   children?: ReactNode;
 }
 
-export function GlyphButton({glyph, label, hint, onPress, children}: Props) {
+export function IconOnlyButton({icon, label, hint, onPress, children}: Props) {
   const styles = useStyles();
   return (
     <Pressable
@@ -20,13 +20,13 @@ export function GlyphButton({glyph, label, hint, onPress, children}: Props) {
       accessibilityHint={hint}
       onPress={() => onPress()}
       style={({pressed}) => [layout.centered, styles.button, pressed && styles.pressed]}>
-      <Glyph name={glyph} size={26} />
+      <Icon name={icon} size={26} />
       {children}
     </Pressable>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  button: {width: TARGET, height: TARGET, borderRadius: CORNER},
+  button: {width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: CORNER_RADIUS},
   pressed: {backgroundColor: palette.tag},
 }));

@@ -1,6 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {useStrings} from '../shared/i18n';
-import {Page, Placard} from '../shared/ui';
+import {Page, EmptyState} from '../shared/ui';
 
 interface Props {
   onBack?(): void;
@@ -11,12 +11,12 @@ function CrashPage({onBack, onRetry}: Pick<Props, 'onBack'> & {onRetry(): void})
   const {appName, common, crash} = useStrings();
   return (
     <Page title={appName} onBack={onBack}>
-      <Placard glyph="warning" {...crash} actions={[{label: common.retry, onPress: onRetry}]} />
+      <EmptyState icon="warning" {...crash} actions={[{label: common.retry, onPress: onRetry}]} />
     </Page>
   );
 }
 
-export class CrashGuard extends Component<Props, {crashed: boolean}> {
+export class ScreenErrorBoundary extends Component<Props, {crashed: boolean}> {
   override state = {crashed: false};
 
   static getDerivedStateFromError() {

@@ -3,7 +3,7 @@ import {ActivityIndicator} from 'react-native-paper';
 import {AppText} from './AppText';
 import {layout} from './layout';
 
-export function Working({label}: {label: string}) {
+export function Spinner({label}: {label: string}) {
   return (
     <View style={[layout.row, layout.centered]} aria-live="polite">
       <ActivityIndicator size={20} aria-label={label} />

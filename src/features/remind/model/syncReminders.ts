@@ -13,7 +13,7 @@ const PLAN_INPUTS = ['vouchers', 'settings', 'environment'] as const;
 const deviceMayDiffer = isAnyOf(appResumed, permissionAnswered);
 
 /** The one caller of the scheduler: no screen schedules or cancels, so none can forget to. */
-export const keepReminders: Middleware<object, RootState, AppDispatch> = ({dispatch, getState}) => {
+export const syncReminders: Middleware<object, RootState, AppDispatch> = ({dispatch, getState}) => {
   let running = false;
   let outdated = false;
   let settled = true;

@@ -5,22 +5,22 @@ import type {Tone} from '../AppText';
 import {DRAWN} from './drawn';
 import streamline from './streamline.json';
 
-const GLYPHS = {...streamline, ...DRAWN};
+const ICONS = {...streamline, ...DRAWN};
 
-export type GlyphName = keyof typeof GLYPHS;
+export type IconName = keyof typeof ICONS;
 
 interface Props {
-  name: GlyphName;
+  name: IconName;
   size?: number;
   tone?: Tone;
 }
 
-export const Glyph = memo(function Glyph({name, size = 24, tone = 'foreground'}: Props) {
+export const Icon = memo(function Icon({name, size = 24, tone = 'foreground'}: Props) {
   const fill = usePalette()[tone];
   return (
     <Svg width={size} height={size} viewBox="0 0 32 32" aria-hidden>
-      {GLYPHS[name].map((path, at) => (
-        <Path key={at} d={path} fill={fill} />
+      {ICONS[name].map((path, index) => (
+        <Path key={index} d={path} fill={fill} />
       ))}
     </Svg>
   );

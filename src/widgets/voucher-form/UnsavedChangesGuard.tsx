@@ -1,8 +1,8 @@
 import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useState, type RefObject} from 'react';
 import {useStrings} from '../../shared/i18n';
-import {useRoutes} from '../../shared/routes';
-import {Prompt} from '../../shared/ui';
+import {useAppNavigation} from '../../shared/routes';
+import {Dialog} from '../../shared/ui';
 
 interface Props {
   /** What leaving would lose. With nothing, the screen closes freely. */
@@ -11,26 +11,26 @@ interface Props {
   finished: RefObject<boolean>;
 }
 
-export function LeaveGuard({losses, finished}: Props) {
+export function UnsavedChangesGuard({losses, finished}: Props) {
   const {form} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   const stay = () => setHeldBack(undefined);
 
   usePreventRemove(losses.length > 0, ({data: {action}}) => {
-    if (finished.current) routes.dispatch(action);
+    if (finished.current) navigation.dispatch(action);
     else setHeldBack(action);
   });
 
   if (!heldBack) return null;
   return (
-    <Prompt
+    <Dialog
       title={form.discardTitle}
       lines={losses}
       onDismiss={stay}
       actions={[
         {label: form.keepEditing, onPress: stay},
-        {label: form.discard, kind: 'danger', onPress: () => routes.dispatch(heldBack)},
+        {label: form.discard, kind: 'danger', onPress: () => navigation.dispatch(heldBack)},
       ]}
     />
   );

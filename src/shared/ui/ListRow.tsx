@@ -10,7 +10,7 @@ interface Props
   children: ReactNode;
 }
 
-export function FlatRow({label, onPress, shortcut, ...rest}: Props) {
+export function ListRow({label, onPress, shortcut, ...rest}: Props) {
   const styles = useStyles();
   return (
     <Pressable

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../../shared/i18n';
-import {layout, Prompt, TextField} from '../../../shared/ui';
+import {layout, Dialog, TextField} from '../../../shared/ui';
 
 const MOST = {hour: 23, minute: 59};
 const UNITS = ['hour', 'minute'] as const;
@@ -17,7 +17,7 @@ interface Props {
   onClose(): void;
 }
 
-export function TimePrompt({time, onChoose, onClose}: Props) {
+export function TimePickerDialog({time, onChoose, onClose}: Props) {
   const {settings, common} = useStrings();
   const initial = {hour: time.slice(0, 2), minute: time.slice(3)};
   const [typed, setTyped] = useState<Record<keyof typeof MOST, string | null>>(initial);
@@ -28,7 +28,7 @@ export function TimePrompt({time, onChoose, onClose}: Props) {
   }
 
   return (
-    <Prompt
+    <Dialog
       title={settings.time}
       onDismiss={onClose}
       actions={[
@@ -56,7 +56,7 @@ export function TimePrompt({time, onChoose, onClose}: Props) {
           </View>
         ))}
       </View>
-    </Prompt>
+    </Dialog>
   );
 }
 

@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 const DOUBLE_TAP_MS = 350;
 
 /** Ignores presses while the last one's work is still running. */
-export function useOnePress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
+export function useAsyncPress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const press = async (...args: Args) => {

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {layout} from './layout';
 
 /** Keeps what lies under a dialog or another screen from focus and screen readers. */
-export function Covered({covered, children}: {covered: boolean; children: ReactNode}) {
+export function Inert({covered, children}: {covered: boolean; children: ReactNode}) {
   return (
     <View style={layout.fill} collapsable={false} aria-hidden={covered} {...{inert: covered}}>
       {children}

@@ -2,34 +2,34 @@ import {useState} from 'react';
 import {useDevice, type PickedImage} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {failureOf} from '../../../shared/lib';
-import {useRoutes} from '../../../shared/routes';
-import {useOnePress} from '../../../shared/ui';
+import {useAppNavigation} from '../../../shared/routes';
+import {useAsyncPress} from '../../../shared/ui';
 
 export const MAX_PHOTOS_AT_ONCE = 30;
 
 /** The three ways to begin a voucher. `onLeave` is called as one of them opens its screen. */
-export function useSources(onLeave: () => void) {
+export function useAddSources(onLeave: () => void) {
   const {camera, gallery} = useDevice();
   const {add, common} = useStrings();
-  const routes = useRoutes();
+  const navigation = useAppNavigation();
   const [obstacle, setObstacle] = useState<{text: string; denied?: boolean}>();
 
   function review(picked: PickedImage[]) {
     onLeave();
     // Older Android pickers ignore the limit.
     const images = picked.slice(0, MAX_PHOTOS_AT_ONCE);
-    routes.navigate('Review', {images, leftOut: picked.length - images.length});
+    navigation.navigate('Review', {images, leftOut: picked.length - images.length});
   }
 
-  const [takePhoto] = useOnePress(async () => {
+  const [takePhoto] = useAsyncPress(async () => {
     if ((await camera.requestPermission()) === 'denied') {
       return setObstacle({text: add.denied.camera, denied: true});
     }
     onLeave();
-    routes.navigate('Camera');
+    navigation.navigate('Camera');
   });
 
-  const [choosePhotos] = useOnePress(async () => {
+  const [choosePhotos] = useAsyncPress(async () => {
     try {
       const picked = await gallery.pick(MAX_PHOTOS_AT_ONCE);
       if (picked === 'denied') return setObstacle({text: add.denied.gallery, denied: true});

@@ -1,0 +1,1 @@
+export {useStatusActions} from './useStatusActions';

@@ -1,1 +1,0 @@
-export {useMoves} from './useMoves';

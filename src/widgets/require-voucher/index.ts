@@ -1,0 +1,1 @@
+export {RequireVoucher} from './RequireVoucher';

@@ -1,1 +1,0 @@
-export {VoucherGate} from './VoucherGate';

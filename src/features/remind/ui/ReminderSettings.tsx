@@ -17,7 +17,7 @@ function ValueRow({label, value, onPress}: Action & {value: string}) {
 }
 
 export function ReminderSettings() {
-  const strings = useStrings().settings;
+  const strings = useStrings().reminderSettings;
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const permission = useAppSelector(selectPermission);

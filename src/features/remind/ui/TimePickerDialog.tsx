@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function TimePickerDialog({time, onChoose, onClose}: Props) {
-  const {settings, common} = useStrings();
+  const {reminderSettings: settings, common} = useStrings();
   const initial = {hour: time.slice(0, 2), minute: time.slice(3)};
   const [typed, setTyped] = useState<Record<keyof typeof MOST, string | null>>(initial);
 

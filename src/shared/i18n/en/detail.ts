@@ -1,0 +1,27 @@
+export const detail = {
+  detail: {
+    title: 'Voucher',
+    until: (date: string) => `until ${date}`,
+    barcode: 'Barcode',
+    noBarcode: 'No barcode. Add one with Edit.',
+    reminders: 'Reminders',
+    remindersAt: (offsets: string, time: string) => `${offsets} at ${time}`,
+    noReminders: 'No reminders left for this voucher.',
+    photo: 'Photo',
+    giftMessage: 'Your message',
+    edit: 'Edit',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    deleteTitle: 'Delete this voucher?',
+    deleteHint: 'Its photo and reminders go too.',
+    deletedToast: 'Voucher deleted',
+    notDeleted: (cause: string) => `Not deleted. ${cause}`,
+  },
+  usage: {
+    markUsed: 'Mark used',
+    undoUsed: 'Undo used',
+    movedTo: (tab: string) => `Moved to ${tab}`,
+    mayExtend: 'The issuer may extend or refund it.',
+    newDate: 'Set new date',
+  },
+};

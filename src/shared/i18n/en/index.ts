@@ -1,0 +1,21 @@
+import {adding} from './adding';
+import {detail} from './detail';
+import {form} from './form';
+import {general} from './general';
+import {gift} from './gift';
+import {lists} from './lists';
+import {reminders} from './reminders';
+import {settings} from './settings';
+
+export const en = {
+  ...adding,
+  ...detail,
+  ...form,
+  ...general,
+  ...gift,
+  ...lists,
+  ...reminders,
+  ...settings,
+};
+
+export type Dictionary = typeof en;

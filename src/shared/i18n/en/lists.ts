@@ -1,0 +1,49 @@
+import {counted} from './counted';
+
+export const lists = {
+  voucher: {
+    status: {unused: 'Unused', used: 'Used', expired: 'Expired'},
+    gifted: 'Gifted',
+    usedOn: (date: string) => `Used ${date}`,
+    giftedOn: (date: string) => `Gifted ${date}`,
+    expiredAgo: (days: number) => `Expired ${days === 1 ? 'yesterday' : `${days} days ago`}`,
+    photo: 'Voucher photo',
+    viewPhoto: 'View photo',
+    photoMissing: 'The photo file is missing',
+    deleted: 'This voucher was deleted',
+  },
+  home: {
+    unusedCount: (count: number): string => (count === 1 ? 'unused voucher' : 'unused vouchers'),
+    expiringSoon: 'Expiring soon',
+    nothingSoon: 'Nothing expires in the next 7 days.',
+    later: 'Later',
+    seeAll: 'See all vouchers',
+    emptyTitle: 'No vouchers yet',
+    emptyHint: "Add a screenshot and we'll remind you before it expires.",
+    addFirst: 'Add your first voucher',
+  },
+  list: {
+    search: 'Search',
+    searchHint: 'Name, brand or number',
+    clearSearch: 'Clear',
+    sort: {expiry: 'By expiry', brand: 'By brand'},
+    sortHint: 'Changes the order',
+    noResults: 'No results',
+    noResultsHint: 'Try part of the name, brand or number.',
+    matchesElsewhere: (tab: string, count: number) => `Show ${count} in ${tab}`,
+    empty: {
+      unused: {title: 'Nothing to use', hint: 'Tap + to add a voucher from a photo.'},
+      used: {title: 'Nothing used yet', hint: "Swipe a voucher to the left once you've spent it."},
+      expired: {title: 'Nothing expired', hint: 'Vouchers move here after their last day.'},
+    },
+  },
+  calendar: {
+    today: 'Today',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    expiring: (count: number) =>
+      `${counted(count, 'voucher')} ${count === 1 ? 'expires' : 'expire'}`,
+    nothing: 'Nothing expires this day',
+    next: 'Coming up',
+  },
+};

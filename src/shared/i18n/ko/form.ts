@@ -1,0 +1,48 @@
+import type {form as en} from '../en/form';
+
+export const form: typeof en = {
+  form: {
+    name: '상품명',
+    brand: '브랜드',
+    expiryDate: '유효기간',
+    barcodeValue: '바코드 번호',
+    barcodeFormat: '바코드 형식',
+    memo: '메모',
+    noFormat: '없음',
+    pickDate: '날짜 고르기',
+    otherDates: '사진 속 다른 날짜',
+    notDetected: '읽지 못했어요. 직접 입력해 주세요',
+    pleaseCheck: '맞는지 확인해 주세요',
+    problems: {
+      nameMissing: '상품명을 입력해 주세요',
+      dateMissing: '유효기간을 입력해 주세요',
+      dateUnreadable: '2027-03-15처럼 입력해 주세요',
+      dateImpossible: '달력에 없는 날짜예요',
+      dateAmbiguous: '두 가지 날짜로 읽혀요. 2027-03-15처럼 네 자리 연도부터 입력해 주세요',
+      dateOutOfRange: '2000년부터 2099년까지만 입력할 수 있어요',
+      ean13Length: 'EAN13은 숫자 13자리여야 해요',
+      ean13CheckDigit: 'EAN13 검증 숫자가 맞지 않아요. 번호를 확인하거나 CODE128을 골라 주세요',
+      code128Characters: 'CODE128에는 숫자, 영문, 기호만 쓸 수 있어요',
+    },
+    tooLong: limit => `${limit}자까지 입력할 수 있어요`,
+    warningTitle: {duplicate: '이미 등록한 쿠폰이에요', pastDate: '이미 만료된 쿠폰이에요'},
+    duplicate: {
+      unused: name => `아직 쓰지 않은 "${name}" 쿠폰과 바코드가 같아요.`,
+      used: name => `이미 쓴 "${name}" 쿠폰과 바코드가 같아요.`,
+      gifted: name => `선물로 보낸 "${name}" 쿠폰과 바코드가 같아요.`,
+      expired: name => `만료된 "${name}" 쿠폰과 바코드가 같아요.`,
+    },
+    pastDate: date => `${date}은 지난 날짜라서 바로 만료 탭으로 들어가요.`,
+    saveAnyway: '그래도 저장',
+    discardTitle: '저장하지 않고 나갈까요?',
+    discardChanges: '입력한 내용이 사라져요.',
+    keepEditing: '계속 입력',
+    discard: '버리기',
+  },
+  edit: {
+    title: '쿠폰 수정',
+    rescan: '사진에서 바코드 다시 읽기',
+    rescanFound: '사진에서 바코드를 읽었어요',
+    rescanNone: '사진에서 바코드를 찾지 못했어요',
+  },
+};

@@ -50,6 +50,7 @@ export default defineConfig(
     languageOptions: {globals: globals.node},
     rules: {
       eqeqeq: 'error',
+      'id-denylist': ['error', 'at'],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true}],
     },
@@ -88,8 +89,9 @@ export default defineConfig(
           rules: [
             ...downward,
             {from: 'entities', allow: [['entities', {slice: '(voucher|settings)'}]]},
+            // The stored format gathers the other entities' schemas, and none of them uses it.
+            {from: [['entities', {slice: 'stored-data'}]], allow: ['entities']},
             {from: ['shared', 'native'], allow: ['shared']},
-            {from: [['shared', {slice: 'store'}]], allow: ['app'], importKind: 'type'},
           ],
         },
       ],

@@ -1,9 +1,9 @@
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
-import {App} from './src/app';
+import {App, startApp} from './src/app';
 import {startDevice} from './src/native';
 
-const device = startDevice();
-const Root = () => <App device={device} />;
+const app = startApp(startDevice());
+const Root = () => <App app={app} />;
 
 AppRegistry.registerComponent(name, () => Root);

@@ -8,8 +8,6 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  // The double-tap tests need two clicks to land within 350 ms, which a busy runner can miss.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: {timeout: 40_000},

@@ -1,5 +1,5 @@
 import {createRoot} from 'react-dom/client';
-import {App} from '../src/app';
+import {App, startApp} from '../src/app';
 import {openBrowserDevice} from './device';
 import {DevicePanel} from './panel/DevicePanel';
 
@@ -12,7 +12,7 @@ async function main() {
     history.replaceState(null, '', location.pathname);
   }
   const device = await openBrowserDevice();
-  createRoot(document.getElementById('phone')!).render(<App device={device} />);
+  createRoot(document.getElementById('phone')!).render(<App app={startApp(device)} />);
   createRoot(document.getElementById('panel')!).render(<DevicePanel photos={device.photos} />);
 }
 

@@ -36,7 +36,7 @@ function driverOf(page) {
     /** Starts the app at noon on 7 January 2027, on a phone that already holds `vouchers`. */
     async open(
       vouchers,
-      {path = '/', stored = JSON.stringify({version: 1, data: {items: vouchers}}), ...phone} = {},
+      {path = '/', stored = JSON.stringify({version: 2, data: {items: vouchers}}), ...phone} = {},
     ) {
       await page.route('**/blank', route =>
         route.fulfill({contentType: 'text/html', body: '<link rel="icon" href="data:,">'}),
@@ -44,7 +44,11 @@ function driverOf(page) {
       await page.goto('/blank');
       await page.evaluate(prepareDevice, {
         rows: vouchers
-          ? {'vouchers/current': 'a', 'vouchers/a/0': stored, 'vouchers/b/0': stored}
+          ? {
+              current: JSON.stringify({slots: {vouchers: 'a'}, staleSpares: false}),
+              'vouchers/a/0': stored,
+              'vouchers/b/0': stored,
+            }
           : {},
         phone: {
           clockOffset: NOW - Date.now(),

@@ -39,30 +39,6 @@ test('a swiped row shuts on a tap, and when another voucher takes its place', as
   await expect(app.control('Latte', 'heading')).toBeVisible();
 });
 
-test("a double tap does not press the next screen's button", async ({app}) => {
-  await app.open([voucher()]);
-  await app.rows().click();
-  await app.tap('Edit');
-  await app.field('Memo').fill('Half spent');
-  await app.control('Save').dblclick({delay: 100});
-  await app.control('Send as gift').dblclick({delay: 100});
-  await app.tap('Back');
-  await expect(app.text('Half spent')).toBeVisible();
-  await expect(app.control('Mark used')).toBeEnabled();
-  await expect(app.panel.getByRole('region', {name: 'Last hand-off'})).toContainText('Nothing yet');
-});
-
-test('a double tap does not answer the next dialog', async ({app}) => {
-  await app.open([voucher()]);
-  await app.rows().click();
-  await app.tap('Mark used');
-  await app.tap('Send as gift');
-  await app.tap('Text message');
-  await app.control('Send anyway').dblclick({delay: 100});
-  await app.tap('No');
-  await expect(app.field('Message')).toBeVisible();
-});
-
 test('Korean composition runs on across the 300th character', async ({app, page}) => {
   await app.open([voucher()]);
   await app.rows().click();

@@ -47,7 +47,7 @@ export async function tour({app, page}, t, inspect) {
   await see('notification question', t.reminders.askTitle);
   await tap(t.reminders.notNow);
   await visit('settings', t.tabs.Settings, 'tab');
-  await visit('time picker', starting(t.settings.time));
+  await visit('time picker', starting(t.reminderSettings.time));
   await cancel();
   await visit('delete all', t.erase.title);
   await visit('about', t.common.cancel);

@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {App} from '../src/app';
+import {App, startApp} from '../src/app';
 import {settle} from './headless';
 import {deviceWith} from './vouchers';
 
@@ -12,8 +12,13 @@ export async function happen(event = () => {}) {
   await act(settle);
 }
 
+let running;
+
+/** Starts a new process on this phone, and ends the last one. */
 export async function launch(device) {
-  render(<App device={device} />);
+  running?.stop();
+  running = startApp(device);
+  render(<App app={running} />);
   await happen();
   return device;
 }

@@ -5,7 +5,7 @@ export const settle = () => jest.advanceTimersByTimeAsync(400);
 
 /** The app without its screens, for simulations too long to play through them. */
 export async function startHeadless(device) {
-  const {store, stop} = await startApp(device);
+  const {store, stop} = startApp(device);
   await settle();
   return {...store, stop};
 }

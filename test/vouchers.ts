@@ -1,5 +1,5 @@
-import {encode} from '../src/app/storage/format';
-import {openSlots} from '../src/app/storage/slots';
+import {loadData} from '../src/app/storage/load';
+import {createWriter} from '../src/app/storage/writer';
 import {fakeDevice} from './fakes/device';
 import {picture} from './records';
 
@@ -7,13 +7,14 @@ export * from './records';
 
 export async function deviceWith(vouchers, options) {
   const device = fakeDevice(options);
-  await (await openSlots(device.storage, 'vouchers')).write(encode({items: vouchers}));
+  const loaded = await loadData(device, false);
+  await createWriter(device.storage, loaded).write({...loaded.data, vouchers: {items: vouchers}});
   for (const {photo} of vouchers) if (photo) device.phone.disk.photos.set(photo.name, picture());
   device.storage.set.mockClear();
   return device;
 }
 
-export async function storedVouchers(device) {
-  const text = await (await openSlots(device.storage, 'vouchers')).readCurrent();
-  return text ? JSON.parse(text).data.items : [];
-}
+/** What the next start would find. */
+export const storedData = async device => (await loadData(device, false)).data;
+
+export const storedVouchers = async device => (await storedData(device)).vouchers.items;

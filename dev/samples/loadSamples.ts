@@ -1,7 +1,7 @@
-import {setMany} from 'idb-keyval';
-import {decode, encode} from '../../src/app/storage/format';
-import {openSlots} from '../../src/app/storage/slots';
-import {LIMITS, type VouchersState} from '../../src/entities/voucher';
+import {keys, setMany} from 'idb-keyval';
+import {loadData} from '../../src/app/storage/load';
+import {createWriter} from '../../src/app/storage/writer';
+import {LIMITS} from '../../src/entities/voucher';
 import {wallClock} from '../../src/shared/lib';
 import {clock} from '../device/clock';
 import {photoDatabase} from '../device/photos';
@@ -16,10 +16,8 @@ const DRAWN = 2 * PRODUCTS.length;
 
 /** Puts made-up vouchers into storage, in place of earlier samples and beside anything else. */
 export async function loadSamples(count: number) {
-  const slots = await openSlots(storage, 'vouchers');
-  const stored = decode('vouchers', await slots.readCurrent(), {items: []})?.data as
-    VouchersState | undefined;
-  const own = stored?.items.filter(({id}) => !id.startsWith('sample-')) ?? [];
+  const loaded = await loadData({storage, photos: {list: () => keys(photoDatabase)}}, false);
+  const own = loaded.data.vouchers.items.filter(({id}) => !id.startsWith('sample-'));
 
   const today = wallClock(clock.now(), clock.timeZone()).day;
   const samples = sampleVouchers(
@@ -36,6 +34,9 @@ export async function loadSamples(count: number) {
     samples.map(({photo}, index) => [photo!.name, pictures[index % DRAWN]]),
     photoDatabase,
   );
-  await slots.write(encode({items: [...own, ...samples]}));
+  await createWriter(storage, loaded).write({
+    ...loaded.data,
+    vouchers: {items: [...own, ...samples]},
+  });
   await reminders.requestPermission();
 }

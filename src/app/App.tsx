@@ -1,15 +1,15 @@
-import {useEffect, useLayoutEffect, useState} from 'react';
+import {useLayoutEffect} from 'react';
 import {Provider} from 'react-redux';
 import {selectSettings} from '../entities/settings';
-import {DeviceContext, useDevice, type Device} from '../shared/device';
+import {DeviceContext, useDevice} from '../shared/device';
 import {languageOf} from '../shared/i18n';
 import {selectLanguage, useAppSelector} from '../shared/store';
 import {Navigation} from './navigation/Navigation';
-import {startApp, type RunningApp} from './startApp';
-import {LoadFailurePage} from './storage/LoadFailurePage';
 import {RootProviders} from './RootProviders';
+import type {RunningApp} from './startApp';
+import {LoadFailurePage} from './storage/LoadFailurePage';
 
-function Running() {
+function LoadedApp() {
   const {screen} = useDevice();
   const theme = useAppSelector(state => selectSettings(state).theme);
   const language = useAppSelector(selectLanguage);
@@ -22,36 +22,25 @@ function Running() {
 }
 
 /** Draws nothing until the data is loaded, so that its first frame has the stored theme. */
-export function App({device}: {device: Device}) {
-  const [attempt, setAttempt] = useState({abandonDamaged: false});
-  const [outcome, setOutcome] = useState<{app?: RunningApp; error?: unknown}>();
-
-  useEffect(() => {
-    const starting = startApp(device, attempt.abandonDamaged).then(
-      app => ({app}),
-      (error: unknown) => ({app: undefined, error}),
-    );
-    void starting.then(setOutcome);
-    return () => void starting.then(({app}) => app?.stop());
-  }, [device, attempt]);
-
-  function retry(abandonDamaged: boolean) {
-    setOutcome(undefined);
-    setAttempt({abandonDamaged});
-  }
-
-  if (!outcome) return null;
+function LoadingApp({onRetry}: {onRetry: RunningApp['retryLoad']}) {
+  const {system} = useDevice();
+  const loaded = useAppSelector(state => state.storage.loaded);
+  const failure = useAppSelector(state => state.storage.loadFailure);
+  if (loaded) return <LoadedApp />;
+  if (!failure) return null;
   return (
-    <DeviceContext value={device}>
-      {outcome.app ? (
-        <Provider store={outcome.app.store}>
-          <Running />
-        </Provider>
-      ) : (
-        <RootProviders theme="system" language={languageOf(device.system.languages())}>
-          <LoadFailurePage error={outcome.error} onRetry={retry} />
-        </RootProviders>
-      )}
+    <RootProviders theme="system" language={languageOf(system.languages())}>
+      <LoadFailurePage failure={failure} onRetry={onRetry} />
+    </RootProviders>
+  );
+}
+
+export function App({app}: {app: RunningApp}) {
+  return (
+    <DeviceContext value={app.device}>
+      <Provider store={app.store}>
+        <LoadingApp onRetry={app.retryLoad} />
+      </Provider>
     </DeviceContext>
   );
 }

@@ -5,7 +5,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {useDevice, type ThemeChoice} from '../shared/device';
 import {LanguageContext, type Language} from '../shared/i18n';
 import {PaletteContext, PALETTES, paperThemeOf} from '../shared/theme';
-import {layout, OverlayHost} from '../shared/ui';
+import {DoubleTapGuard, layout, OverlayHost} from '../shared/ui';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 interface Props {
@@ -28,9 +28,11 @@ export function RootProviders({theme, language, children}: Props) {
         <LanguageContext value={language}>
           <PaletteContext value={palette}>
             <ScreenErrorBoundary>
-              <PaperProvider theme={paperTheme}>
-                <OverlayHost>{children}</OverlayHost>
-              </PaperProvider>
+              <DoubleTapGuard>
+                <PaperProvider theme={paperTheme}>
+                  <OverlayHost>{children}</OverlayHost>
+                </PaperProvider>
+              </DoubleTapGuard>
             </ScreenErrorBoundary>
           </PaletteContext>
         </LanguageContext>

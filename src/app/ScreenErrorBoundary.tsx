@@ -1,5 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {useStrings} from '../shared/i18n';
+import {failureOf} from '../shared/lib';
 import {Page, EmptyState} from '../shared/ui';
 
 interface Props {
@@ -7,24 +8,45 @@ interface Props {
   children: ReactNode;
 }
 
-function CrashPage({onBack, onRetry}: Pick<Props, 'onBack'> & {onRetry(): void}) {
+interface CrashPageProps extends Pick<Props, 'onBack'> {
+  errorText: string;
+  onRetry(): void;
+}
+
+function CrashPage({errorText, onBack, onRetry}: CrashPageProps) {
   const {appName, common, crash} = useStrings();
   return (
     <Page title={appName} onBack={onBack}>
-      <EmptyState icon="warning" {...crash} actions={[{label: common.retry, onPress: onRetry}]} />
+      <EmptyState
+        icon="warning"
+        title={crash.title}
+        hint={`${crash.hint}\n\n${errorText}`}
+        actions={[{label: common.retry, onPress: onRetry}]}
+      />
     </Page>
   );
 }
 
-export class ScreenErrorBoundary extends Component<Props, {crashed: boolean}> {
-  override state = {crashed: false};
+interface State {
+  errorText: string | null;
+}
 
-  static getDerivedStateFromError() {
-    return {crashed: true};
+export class ScreenErrorBoundary extends Component<Props, State> {
+  override state: State = {errorText: null};
+
+  static getDerivedStateFromError(error: unknown): State {
+    return {errorText: failureOf(error).detail};
   }
 
   override render() {
-    if (!this.state.crashed) return this.props.children;
-    return <CrashPage onBack={this.props.onBack} onRetry={() => this.setState({crashed: false})} />;
+    const {errorText} = this.state;
+    if (errorText === null) return this.props.children;
+    return (
+      <CrashPage
+        errorText={errorText}
+        onBack={this.props.onBack}
+        onRetry={() => this.setState({errorText: null})}
+      />
+    );
   }
 }

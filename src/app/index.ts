@@ -1,3 +1,2 @@
 export {App} from './App';
-export type {StoredPart} from './storage/format';
-export type {RootState} from './store/rootReducer';
+export {startApp} from './startApp';

@@ -1,7 +1,10 @@
-/** Rows and photos on one disk, which can fill up, or stop dead as when the app is killed. */
+/** Rows and photos on one disk, which can be slow, fill up, or stop dead as when the app is killed. */
 export function fakeDisk() {
-  const disk = {rows: new Map(), photos: new Map(), full: false, writesLeft: Infinity};
-  const alive = () => (disk.writesLeft-- > 0 ? Promise.resolve() : new Promise(() => {}));
+  const disk = {rows: new Map(), photos: new Map(), full: false, writesLeft: Infinity, delayMs: 0};
+  async function alive() {
+    if (disk.delayMs) await new Promise(resolve => setTimeout(resolve, disk.delayMs));
+    if (disk.writesLeft-- <= 0) await new Promise(() => {});
+  }
 
   const storage = {
     get: jest.fn(async key => disk.rows.get(key) ?? null),

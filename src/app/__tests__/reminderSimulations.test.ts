@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {settle, startHeadless} from '../../../test/headless';
 import {deviceWith, voucher} from '../../../test/vouchers';
 import {settingsChanged} from '../../entities/settings';
-import {addVoucher, changeVoucher, NOT_USED, removeVoucher} from '../../entities/voucher';
+import {changeVoucher, NOT_USED, saveVouchers, vouchersDeleted} from '../../entities/voucher';
 import {planFor} from '../../features/remind/model/applyPlan';
 import {addDays, DAY_MS, daysBetween} from '../../shared/lib';
 
@@ -119,7 +119,7 @@ test.each(ZONES.flatMap(zone => [8, 60, 1000].map(count => [count, zone])))(
           const doing = {
             add: () =>
               app.dispatch(
-                addVoucher({name, brand, barcodeValue, barcodeFormat, memo, expiryDate}, null),
+                saveVouchers({add: [{name, brand, barcodeValue, barcodeFormat, memo, expiryDate}]}),
               ),
             edit: () => app.dispatch(changeVoucher(id, {expiryDate})),
             use: () =>
@@ -127,7 +127,7 @@ test.each(ZONES.flatMap(zone => [8, 60, 1000].map(count => [count, zone])))(
                 changeVoucher(id, {usedAt: new Date(0).toISOString(), usedReason: 'used'}),
               ),
             undo: () => app.dispatch(changeVoucher(id, NOT_USED)),
-            delete: () => app.dispatch(removeVoucher(id)),
+            delete: () => app.dispatch(vouchersDeleted([voucher({id})])),
             settings: () => app.dispatch(settingsChanged(settings)),
             jump: () => device.phone.setClock(device.phone.now + minutes * 60_000),
             restart: async () => (app.stop(), (app = await startHeadless(device))),

@@ -65,6 +65,16 @@ test('"Delete all data" needs its word, and leaves nothing, also after a restart
   expect(screen.getByText('No vouchers yet')).toBeOnTheScreen();
 });
 
+test('a dialog that a notification covered still shows what was typed in it', async () => {
+  const device = await launchWith([voucher()]);
+  await tap('Settings', 'tab');
+  await tap('Delete all data');
+  await type('Type DELETE to confirm', 'DELETE');
+  await happen(() => device.reminders.tap(device.reminders.pending[0]));
+  await tap('Back');
+  expect(field('Type DELETE to confirm')).toHaveDisplayValue('DELETE');
+});
+
 test('the calendar lists a day, what comes after it, and returns to today', async () => {
   await launchWith([
     voucher(),
@@ -89,6 +99,7 @@ test('an error in a screen offers Retry', async () => {
   });
   await tap('Add voucher');
   await tap('Take photo');
+  expect(screen.getByText(/Broken/)).toBeOnTheScreen();
   device.camera.Viewfinder.mockImplementation(() => null);
   await tap('Retry');
   expect(screen.getByText('Fit the whole voucher in the frame')).toBeOnTheScreen();

@@ -68,7 +68,9 @@ test('undo past the date says Expired, and the snackbar takes that back exactly'
   await swipe(/Americano/);
   expect(screen.getByText('Moved to Expired')).toBeOnTheScreen();
   await tap('Undo');
-  expect(await storedVouchers(device)).toEqual([gifted]);
+  expect(await storedVouchers(device)).toEqual([
+    {...gifted, updatedAt: '2027-01-07T03:00:00.000Z'},
+  ]);
 });
 
 test('an expired voucher given a new date returns to Unused with fresh reminders', async () => {

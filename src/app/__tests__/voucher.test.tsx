@@ -47,8 +47,8 @@ test('a missing photo file is named, and the barcode still shows', async () => {
 test('a double tap on "Mark used" does not undo itself', async () => {
   const device = await open();
   const button = control('Mark used');
-  fireEvent.press(button);
-  fireEvent.press(button);
+  fireEvent.press(button, {nativeEvent: {pageX: 280, pageY: 790}});
+  fireEvent.press(button, {nativeEvent: {pageX: 286, pageY: 783}});
   await happen();
   expect((await storedVouchers(device))[0].usedReason).toBe('used');
 });

@@ -23,8 +23,8 @@ export function ExternalEvents({navigation}: {navigation: NavigationContainerRef
 
   return (
     <SentQuestion
-      onSent={(voucher, {startedAt, message}) => {
-        statusActions.markGifted(voucher, startedAt, message);
+      onSent={(voucher, changes) => {
+        statusActions.offerUndo(voucher, changes);
         if (navigation.getCurrentRoute()?.name === 'Gift') navigation.goBack();
       }}
     />

@@ -1,9 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
 import {CORNER_RADIUS, themedStyles} from '../../shared/theme';
-import {AppText, Icon, type IconName} from '../../shared/ui';
+import {AppPressable, AppText, Icon, type IconName} from '../../shared/ui';
 
 const TABS: {name: keyof TabRoutes; icon: IconName}[] = [
   {name: 'Home', icon: 'home'},
@@ -21,7 +21,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         const current = state.routes[state.index]?.name === name;
         const tone = current ? 'foreground' : 'secondary';
         return (
-          <Pressable
+          <AppPressable
             key={name}
             role="tab"
             aria-label={tabs[name]}
@@ -41,7 +41,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
                 </AppText>
               </>
             )}
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

@@ -1,23 +1,21 @@
 import {useState} from 'react';
 import {useStrings} from '../../shared/i18n';
-import {failureOf} from '../../shared/lib';
 import {Page, EmptyState, Dialog} from '../../shared/ui';
-import {Unreadable} from './format';
+import type {LoadFailure} from './status';
 
 interface Props {
-  error: unknown;
+  failure: LoadFailure;
   onRetry(abandonDamaged: boolean): void;
 }
 
-export function LoadFailurePage({error, onRetry}: Props) {
+export function LoadFailurePage({failure, onRetry}: Props) {
   const {appName, common, storage} = useStrings();
   const [confirming, setConfirming] = useState(false);
   const cancel = () => setConfirming(false);
 
-  const reason = error instanceof Unreadable ? error.reason : null;
-  const cause = reason ? storage[reason] : common.cause(failureOf(error));
+  const cause = typeof failure === 'string' ? storage[failure] : common.cause(failure);
   const actions = [{label: common.retry, onPress: () => onRetry(false)}];
-  if (reason === 'damaged') {
+  if (failure === 'damaged') {
     actions.push({label: storage.continueWithout, onPress: () => setConfirming(true)});
   }
 

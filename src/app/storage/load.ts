@@ -1,67 +1,83 @@
-import type {KeyValueStorage} from '../../shared/device';
-import {decode, STORED_PARTS, Unreadable, type StoredPart} from './format';
-import {keysUnder, openSlots, writeChunks, type Slots} from './slots';
+import {
+  decodePart,
+  DEFAULT_DATA,
+  STORED_PARTS,
+  UnreadableData,
+  type StoredData,
+  type StoredPart,
+} from '../../entities/stored-data';
+import type {KeyValueStorage, PhotoFiles} from '../../shared/device';
+import {parseJson} from '../../shared/lib';
+import {readRejectedVouchers, type RejectedText} from './rejected';
+import {openSlots, type Slots} from './slots';
 
-const REJECTED = 'rejected';
-
-export interface LoadedPart {
-  name: StoredPart;
-  slots: Slots;
-  data: object;
-  /** Whether storage already holds exactly `data`. */
-  intact: boolean;
+interface LoadedPart {
+  part: StoredPart;
+  data: StoredData[StoredPart];
+  /** The spare copy had to stand in for the current one. */
   restored?: boolean;
-  rejected: number;
-  /** Text that held something unreadable. */
-  doubtful: (string | null)[];
+  /** Single records or settings that could not be read. */
+  rejected: unknown[];
+  /** Whole copies that could not be read. Null for one that is missing. */
+  damaged: (string | null)[];
 }
 
-interface LoadOptions {
-  now: number;
-  defaults: Record<StoredPart, object>;
-  /** The user agreed to go on without data that has no good copy. */
-  abandonDamaged: boolean;
-}
+async function loadPart(slots: Slots, part: StoredPart, mayAbandon: boolean): Promise<LoadedPart> {
+  const empty = {part, data: DEFAULT_DATA[part], rejected: [], damaged: []};
+  if (!slots.isCommitted(part)) return empty;
 
-async function readPart(
-  storage: KeyValueStorage,
-  name: StoredPart,
-  {defaults, abandonDamaged}: LoadOptions,
-): Promise<LoadedPart> {
-  const slots = await openSlots(storage, name);
-  const empty = {name, slots, data: defaults[name], intact: false, rejected: 0, doubtful: []};
+  const currentText = await slots.readCurrent(part);
+  const current = decodePart(part, parseJson(currentText));
+  if (current) return {...empty, ...current};
 
-  const currentText = await slots.readCurrent();
-  const current = decode(name, currentText, defaults[name]);
-  if (current && slots.pointed) {
-    const intact = current.rejected === 0;
-    return {...empty, ...current, intact, doubtful: intact ? [] : [currentText]};
+  const spareText = await slots.readSpare(part);
+  const spare = decodePart(part, parseJson(spareText));
+  if (spare) {
+    slots.fallBack(part);
+    return {part, ...spare, restored: true, damaged: [currentText]};
   }
 
-  const previousText = await slots.readPrevious();
-  const neverCompleted = !slots.pointed && previousText === null;
-  if (neverCompleted && (currentText === null || current?.rejected === 0)) {
-    return {...empty, ...current};
-  }
-
-  const doubtful = [currentText, previousText];
-  if (current) return {...empty, ...current, restored: true, doubtful};
-  const previous = decode(name, previousText, defaults[name]);
-  if (!previous && !abandonDamaged) throw new Unreadable('damaged');
-  slots.fallBack();
-  return {...empty, ...previous, restored: previous !== null, doubtful};
+  // No other part is worth keeping the user from their vouchers for.
+  if (part === 'vouchers' && !mayAbandon) throw new UnreadableData('damaged');
+  slots.abandon(part);
+  return {...empty, damaged: [currentText, spareText]};
 }
 
-/** Reads every part, or rejects having written nothing. */
-export async function loadParts(storage: KeyValueStorage, options: LoadOptions) {
-  const parts = await Promise.all(STORED_PARTS.map(name => readPart(storage, name, options)));
-  for (const {name, doubtful} of parts) {
-    for (const [index, text] of doubtful.entries()) {
-      if (text) await writeChunks(storage, `${REJECTED}/${name}/${options.now}-${index}`, text);
-    }
+/** Reads and migrates every part. It writes nothing, so it works on a full disk. */
+export async function loadData(
+  {storage, photos}: {storage: KeyValueStorage; photos: Pick<PhotoFiles, 'list'>},
+  abandonDamaged: boolean,
+) {
+  const slots = await openSlots(storage);
+  const parts = await Promise.all(STORED_PARTS.map(part => loadPart(slots, part, abandonDamaged)));
+  const data = Object.fromEntries(parts.map(loaded => [loaded.part, loaded.data])) as StoredData;
+  const repaired = parts.filter(({rejected, damaged}) => rejected.length + damaged.length > 0);
+
+  const unreadable: RejectedText[] = repaired.flatMap(({part, rejected, damaged}) =>
+    [...damaged, rejected.length > 0 && JSON.stringify(rejected)].flatMap(text =>
+      text ? {part, text} : [],
+    ),
+  );
+  if (repaired.some(({part, damaged}) => part === 'vouchers' && damaged.length > 0)) {
+    // A photo may be all that is left of a lost voucher. Naming it here keeps it from the sweep.
+    const inUse = new Set(data.vouchers.items.map(({photo}) => photo?.name));
+    const orphans = (await photos.list()).filter(name => !inUse.has(name));
+    unreadable.push({part: 'vouchers', text: JSON.stringify({photos: orphans})});
   }
-  return parts;
+
+  return {
+    slots,
+    data,
+    unreadable,
+    repairedParts: repaired.map(({part}) => part),
+    repairs: {
+      restored: slots.guessed || parts.some(({restored}) => restored),
+      reset: repaired.some(({part}) => part !== 'vouchers' && !slots.isCommitted(part)),
+      rejected: parts.flatMap(({rejected}) => rejected).length,
+    },
+    /** All that is set aside and may name a photo. */
+    rejectedText: [await readRejectedVouchers(storage), ...unreadable.map(({text}) => text)].join(),
+  };
 }
 
-export const hasRejectedData = async (storage: KeyValueStorage): Promise<boolean> =>
-  (await keysUnder(storage, REJECTED)).length > 0;
+export type LoadedData = Awaited<ReturnType<typeof loadData>>;

@@ -1,64 +1,111 @@
+import {z} from 'zod';
+import {STORED_PARTS, type StoredPart} from '../../entities/stored-data';
 import type {KeyValueStorage} from '../../shared/device';
+import {parseJson} from '../../shared/lib';
+import {readChunks, removeChunks, writeChunks} from './chunks';
 
-// Android can't read back a row of about 2 MB. This many UTF-16 units are at most 900 kB.
-const CHUNK_LENGTH = 300_000;
+const POINTER_KEY = 'current';
+const versionOnePointerKey = (part: StoredPart) => `${part}/current`;
 
-type Slot = 'a' | 'b';
+const slotSchema = z.enum(['a', 'b']);
+const pointerSchema = z.object({
+  /** A part that is not named was never committed. */
+  slots: z.record(z.string(), slotSchema.optional()),
+  /** The spare slots may still hold a deleted voucher. */
+  staleSpares: z.boolean(),
+});
 
-const otherThan = (slot: Slot): Slot => (slot === 'a' ? 'b' : 'a');
+type Slot = z.infer<typeof slotSchema>;
+type Pointer = z.infer<typeof pointerSchema>;
 
-function chunksOf(text: string): string[] {
-  const chunks: string[] = [];
-  for (let start = 0; start < text.length;) {
-    let end = start + CHUNK_LENGTH;
-    // Half an emoji would not survive the trip through UTF-8.
-    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end--;
-    chunks.push(text.slice(start, end));
-    start = end;
+const otherThan = (slot: Slot | undefined): Slot => (slot === 'a' ? 'b' : 'a');
+
+/** For data from version 1, which has a pointer for each part, and for a damaged pointer. */
+async function rebuildPointer(storage: KeyValueStorage) {
+  const pointer: Pointer = {slots: {}, staleSpares: false};
+  let guessed = false;
+  const find = async (part: StoredPart) => {
+    const named = slotSchema.safeParse(await storage.get(versionOnePointerKey(part))).data;
+    if (named) return named;
+    const a = await readChunks(storage, `${part}/a`);
+    const b = await readChunks(storage, `${part}/b`);
+    // A lone copy that is cut short is a first write that never finished.
+    if (a === null || b === null) return parseJson(a ?? b) ? (a === null ? 'b' : 'a') : undefined;
+    guessed = true;
+    // The fuller copy is the one that loses least.
+    return a.length > b.length ? 'a' : 'b';
+  };
+  await Promise.all(STORED_PARTS.map(async part => (pointer.slots[part] = await find(part))));
+  return {pointer, guessed};
+}
+
+/** Each part has two slots. A commit fills the spare ones, and then flips one pointer to them all. */
+export async function openSlots(storage: KeyValueStorage) {
+  const stored = pointerSchema.safeParse(parseJson(await storage.get(POINTER_KEY))).data;
+  const found = stored ? {pointer: stored, guessed: false} : await rebuildPointer(storage);
+  let {pointer} = found;
+  let pointerIsStored = stored !== undefined;
+
+  const spareOf = (part: StoredPart) => `${part}/${otherThan(pointer.slots[part])}`;
+  const isCommitted = (part: StoredPart) => pointer.slots[part] !== undefined;
+  const readCurrent = (part: StoredPart) => readChunks(storage, `${part}/${pointer.slots[part]}`);
+
+  async function storePointer(next: Pointer) {
+    await storage.set(POINTER_KEY, JSON.stringify(next));
+    pointer = next;
+    pointerIsStored = true;
   }
-  return chunks;
-}
 
-export const keysUnder = async (storage: KeyValueStorage, prefix: string): Promise<string[]> =>
-  (await storage.keys()).filter(key => key.startsWith(`${prefix}/`));
-
-export async function writeChunks(storage: KeyValueStorage, prefix: string, text: string) {
-  // Cleared first, so that a write cut short can't pass for whole by ending in old chunks.
-  await storage.remove(await keysUnder(storage, prefix));
-  for (const [index, chunk] of chunksOf(text).entries())
-    await storage.set(`${prefix}/${index}`, chunk);
-}
-
-async function readChunks(storage: KeyValueStorage, prefix: string): Promise<string | null> {
-  const keys = await keysUnder(storage, prefix);
-  const chunks = await Promise.all(keys.map((_, index) => storage.get(`${prefix}/${index}`)));
-  return keys.length === 0 ? null : chunks.join('');
-}
-
-/** One value in two slots. A write fills the idle slot and then flips a pointer to it. */
-export async function openSlots(storage: KeyValueStorage, name: string) {
-  const pointerKey = `${name}/current`;
-  const read = (slot: Slot) => readChunks(storage, `${name}/${slot}`);
-  const lengthOf = async (slot: Slot) => (await read(slot))?.length ?? 0;
-
-  const pointer = await storage.get(pointerKey);
-  const pointed = pointer === 'a' || pointer === 'b';
-  // Without a pointer, the fuller copy is the one that loses least.
-  let current: Slot = pointed ? pointer : (await lengthOf('a')) > (await lengthOf('b')) ? 'a' : 'b';
+  function pointAt(part: StoredPart, slot: Slot | undefined) {
+    pointer.slots[part] = slot;
+    pointerIsStored = false;
+  }
 
   return {
-    pointed,
-    readCurrent: () => read(current),
-    readPrevious: () => read(otherThan(current)),
-    /** Has the next write replace the current copy, and spare the previous one. */
-    fallBack() {
-      current = otherThan(current);
+    /** The pointer was damaged, and which copy is the current one had to be guessed. */
+    guessed: found.guessed,
+    isCommitted,
+    readCurrent,
+    readSpare: (part: StoredPart) => readChunks(storage, spareOf(part)),
+    /** Has the next commit replace the damaged copy, and keep the good one. */
+    fallBack: (part: StoredPart) => pointAt(part, otherThan(pointer.slots[part])),
+    abandon: (part: StoredPart) => pointAt(part, undefined),
+
+    async commit(texts: [StoredPart, string][], {deletes}: {deletes: boolean}) {
+      if (!pointerIsStored) {
+        // Without a pointer, half a commit could be taken for data.
+        await storePointer(pointer);
+        await storage.remove(STORED_PARTS.map(versionOnePointerKey));
+      }
+      const flipped = texts.map(([part]) => [part, otherThan(pointer.slots[part])] as const);
+      try {
+        for (const [part, text] of texts) await writeChunks(storage, spareOf(part), text);
+        await storePointer({
+          slots: {...pointer.slots, ...Object.fromEntries(flipped)},
+          staleSpares: pointer.staleSpares || deletes,
+        });
+      } catch (error) {
+        // A change that was refused must not come back as the last good copy.
+        await removeChunks(storage, ...texts.map(([part]) => spareOf(part))).catch(console.warn);
+        throw error;
+      }
     },
-    async write(text: string) {
-      const idle = otherThan(current);
-      await writeChunks(storage, `${name}/${idle}`, text);
-      await storage.set(pointerKey, idle);
-      current = idle;
+
+    /** After a commit that deletes, makes each spare slot a copy of the current one. */
+    async refreshSpares() {
+      if (!pointer.staleSpares) return;
+      const unused = STORED_PARTS.map(part => (isCommitted(part) ? spareOf(part) : part));
+      await removeChunks(storage, ...unused);
+      for (const part of STORED_PARTS.filter(isCommitted)) {
+        await writeChunks(storage, spareOf(part), (await readCurrent(part)) ?? '');
+      }
+      await storePointer({...pointer, staleSpares: false});
+    },
+
+    async erase() {
+      await storage.remove(await storage.keys());
+      pointer = {slots: {}, staleSpares: false};
+      pointerIsStored = false;
     },
   };
 }

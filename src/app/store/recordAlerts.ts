@@ -1,18 +1,19 @@
 import {isAnyOf, type Middleware} from '@reduxjs/toolkit';
 import {catchUpAlerts} from '../../entities/alert';
 import {settingsChanged} from '../../entities/settings';
-import {voucherAdded, voucherRemoved, voucherReplaced} from '../../entities/voucher';
+import {vouchersDeleted, vouchersSaved} from '../../entities/voucher';
 import {environmentObserved, type AppDispatch} from '../../shared/store';
+import {rolledBack} from '../storage/status';
 
-const changesWhatIsDue = isAnyOf(voucherAdded, voucherReplaced, voucherRemoved, settingsChanged);
+const changesWhatIsDue = isAnyOf(vouchersSaved, vouchersDeleted, settingsChanged);
 
 export const recordAlerts: Middleware<object, unknown, AppDispatch> =
   ({dispatch}) =>
   next =>
   action => {
-    if (changesWhatIsDue(action)) dispatch(catchUpAlerts());
+    if (changesWhatIsDue(action)) dispatch(catchUpAlerts({beforeChange: true}));
     const result = next(action);
-    if (environmentObserved.match(action)) dispatch(catchUpAlerts());
+    if (isAnyOf(environmentObserved, rolledBack)(action)) dispatch(catchUpAlerts());
     if (settingsChanged.match(action) && action.payload.remindTime) {
       dispatch(catchUpAlerts({allOfToday: true}));
     }

@@ -1,8 +1,8 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {selectSettings, settingsChanged, THEME_CHOICES} from '../../entities/settings';
 import type {ColorScheme} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {useAppDispatch, useAppSelector} from '../../shared/store';
+import {useAppSelector} from '../../shared/store';
 import {
   CORNER_RADIUS,
   BORDER_WIDTH,
@@ -12,7 +12,7 @@ import {
   themedStyles,
   usePalette,
 } from '../../shared/theme';
-import {AppText, Icon, layout} from '../../shared/ui';
+import {AppPressable, AppText, Icon, layout, useCommit} from '../../shared/ui';
 
 /** A tiny voucher list in that scheme's colours. */
 function Miniature({scheme}: {scheme: ColorScheme}) {
@@ -35,19 +35,19 @@ export function ThemeChooser() {
   const styles = useStyles();
   const {settings} = useStrings();
   const {scheme} = usePalette();
-  const dispatch = useAppDispatch();
+  const commit = useCommit();
   const chosen = useAppSelector(state => selectSettings(state).theme);
 
   return (
     <View style={[layout.gutters, layout.stack]}>
       <View role="radiogroup" aria-label={settings.theme} style={styles.choices}>
         {THEME_CHOICES.map(theme => (
-          <Pressable
+          <AppPressable
             key={theme}
             role="radio"
             aria-label={settings.themes[theme]}
             aria-checked={theme === chosen}
-            onPress={() => dispatch(settingsChanged({theme}))}
+            onPress={() => commit(settingsChanged({theme}))}
             style={({pressed}) => [layout.fill, layout.stack, pressed && styles.pressed]}>
             <View style={[styles.frame, theme === chosen && styles.chosen]}>
               <View style={styles.halves}>
@@ -61,7 +61,7 @@ export function ThemeChooser() {
                 {settings.themes[theme]}
               </AppText>
             </View>
-          </Pressable>
+          </AppPressable>
         ))}
       </View>
       {chosen === 'system' && (

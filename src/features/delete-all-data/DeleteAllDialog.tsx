@@ -9,7 +9,8 @@ export function DeleteAllDialog({onClose}: {onClose(): void}) {
   const {common, erase} = useStrings();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const [confirmed, setConfirmed] = useState(false);
+  const [typed, setTyped] = useState('');
+  const confirmed = withoutSeparators(typed).toUpperCase() === erase.word;
 
   const [confirm, busy] = useAsyncPress(async () => {
     await dispatch(deleteAllData()).then(
@@ -32,7 +33,8 @@ export function DeleteAllDialog({onClose}: {onClose(): void}) {
         label={erase.typeWord(erase.word)}
         autoCapitalize="characters"
         autoCorrect={false}
-        onChangeText={typed => setConfirmed(withoutSeparators(typed).toUpperCase() === erase.word)}
+        value={typed}
+        onChangeText={setTyped}
       />
     </Dialog>
   );

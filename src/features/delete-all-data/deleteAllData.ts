@@ -2,12 +2,10 @@ import {allDataDeleted, type AppThunk} from '../../shared/store';
 
 export const deleteAllData =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _, {vault, device: {photos, gifts, reminders}}) => {
-    // Storage first, so that a failure leaves everything in place and in view.
-    await vault.erase();
+  async (dispatch, _, {persistence, device: {photos, gifts, reminders}}) => {
     dispatch(allDataDeleted());
-    // A write queued before the reset could have put the old state back.
-    await vault.erase();
+    // Storage first, so that a failure leaves everything in place.
+    await persistence.purge();
     await Promise.all([
       reminders.clearAll(),
       gifts.clearSharedCopies(),

@@ -4,7 +4,7 @@ import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {useAppDispatch} from '../../shared/store';
 import {IconOnlyButton, Dialog, useAsyncPress, useToast} from '../../shared/ui';
-import {deleteVoucher} from './deleteVoucher';
+import {deleteVouchers} from './deleteVoucher';
 
 export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete(): void}) {
   const {common, detail} = useStrings();
@@ -15,7 +15,7 @@ export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete():
 
   const [confirm] = useAsyncPress(async () => {
     onDelete();
-    await dispatch(deleteVoucher(voucher)).then(
+    await dispatch(deleteVouchers([voucher])).then(
       () => toast(detail.deletedToast),
       error => toast(detail.notDeleted(common.cause(failureOf(error)))),
     );

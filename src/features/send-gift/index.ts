@@ -1,4 +1,5 @@
-export {clearOldSharedCopies, messengerOpenReducer} from './model/handOff';
+export {clearOldSharedCopies} from './model/handOff';
+export {sentQuestionReducer} from './model/sentQuestion';
 export {useDraft} from './model/useDraft';
 export {GiftPreview} from './ui/GiftPreview';
 export {DraftForm} from './ui/DraftForm';

@@ -6,7 +6,7 @@ import {wallClock} from '../../shared/lib';
 import {useAppNavigation} from '../../shared/routes';
 import {selectTimeZone, selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
 import {themedStyles} from '../../shared/theme';
-import {AppText, Icon, layout, SwipeRow} from '../../shared/ui';
+import {AppText, Icon, layout, SwipeRow, useCommit} from '../../shared/ui';
 
 const ICONS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
 
@@ -15,6 +15,7 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
   const {alerts, common, reminders} = useStrings();
   const dates = useDates();
   const dispatch = useAppDispatch();
+  const commit = useCommit();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const {day, time} = wallClock(Date.parse(alert.firedAt), useAppSelector(selectTimeZone));
@@ -33,7 +34,7 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
       destructive
       identity={alert.id}
       label={spoken.filter(Boolean).join(', ')}
-      action={{label: common.delete, onPress: () => dispatch(alertDeleted(alert.id))}}
+      action={{label: common.delete, onPress: () => commit(alertDeleted(alert.id))}}
       onPress={open}>
       <Icon name={ICONS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
       <View style={layout.fill}>

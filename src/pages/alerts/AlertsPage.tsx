@@ -1,15 +1,15 @@
 import {allAlertsRead, selectAlerts, selectUnreadCount, type Alert} from '../../entities/alert';
 import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
-import {useAppDispatch, useAppSelector} from '../../shared/store';
-import {ActionButton, ButtonRow, Page, EmptyState, RowList} from '../../shared/ui';
+import {useAppSelector} from '../../shared/store';
+import {ActionButton, ButtonRow, EmptyState, Page, RowList, useCommit} from '../../shared/ui';
 import {AlertRow} from './AlertRow';
 
 const renderAlert = ({item}: {item: Alert}) => <AlertRow alert={item} />;
 
 export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
   const strings = useStrings().alerts;
-  const dispatch = useAppDispatch();
+  const commit = useCommit();
   const alerts = useAppSelector(selectAlerts);
   const allRead = useAppSelector(selectUnreadCount) === 0;
 
@@ -18,7 +18,7 @@ export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
       <ActionButton
         label={strings.markAllRead}
         disabled={allRead}
-        onPress={() => dispatch(allAlertsRead())}
+        onPress={() => commit(allAlertsRead())}
       />
     </ButtonRow>
   );

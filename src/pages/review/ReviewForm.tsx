@@ -18,14 +18,13 @@ interface Props {
   queued?: QueuedPhoto;
   alternative?: Action;
   notice?: string;
-  justArrived: boolean;
   otherLosses: string[];
   finished: RefObject<boolean>;
   onSave(details: VoucherDetails): Promise<void>;
 }
 
 export function ReviewForm(props: Props) {
-  const {heading, queued, alternative, notice, justArrived, otherLosses, finished, onSave} = props;
+  const {heading, queued, alternative, notice, otherLosses, finished, onSave} = props;
   const strings = useStrings();
   const form = useVoucherForm({base: queued?.reading, onSave});
   const stillReading = queued !== undefined && !queued.reading;
@@ -36,9 +35,7 @@ export function ReviewForm(props: Props) {
   return (
     <Page
       {...heading}
-      footer={
-        <SaveBar form={form} alternative={alternative} disabled={mustWait} busy={justArrived} />
-      }>
+      footer={<SaveBar form={form} alternative={alternative} disabled={mustWait} />}>
       <PageScrollView>
         {notice !== undefined && <Notice text={notice} />}
         {queued && <ReviewPhoto photo={queued.photo} reading={stillReading} />}

@@ -3,7 +3,7 @@ import {MAX_PHOTO_MB, PhotoRefused, useRegistration} from '../../features/regist
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
-import {AppText, Page, EmptyState, useJustChanged, useToast} from '../../shared/ui';
+import {AppText, EmptyState, Page, useToast} from '../../shared/ui';
 import {UnsavedChangesGuard} from '../../widgets/voucher-form';
 import {ReviewForm} from './ReviewForm';
 
@@ -19,7 +19,6 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
     const open = {label: review.open, onPress: () => navigation.navigate('Voucher', {id})};
     toast(review.saved(others.length + 1), others.length === 0 ? open : undefined);
   });
-  const justArrived = useJustChanged(index);
 
   const {leftOut} = route.params;
   const total = route.params.images.length;
@@ -60,7 +59,6 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
       heading={heading}
       {...(total > 0 && {queued: current, alternative})}
       notice={leftOut ? add.tooMany(total, leftOut) : undefined}
-      justArrived={justArrived}
       otherLosses={losses}
       finished={finished}
       onSave={save}

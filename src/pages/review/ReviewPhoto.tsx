@@ -1,9 +1,9 @@
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {WholePhoto, type Photo} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation} from '../../shared/routes';
 import {CORNER_RADIUS, raised, themedStyles} from '../../shared/theme';
-import {Icon, Spinner} from '../../shared/ui';
+import {AppPressable, Icon, Spinner} from '../../shared/ui';
 
 const WIDTH = 216;
 const TALL_SCREEN = 800;
@@ -20,7 +20,7 @@ function Excerpt({photo, room}: {photo: Photo; room: number}) {
   const spare = room - height;
   const top = spare > 0 ? spare / 2 : Math.max(spare, room / 2 - height * DETAILS_AT);
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={voucher.viewPhoto}
       onPress={() => navigation.navigate('Photo', {photo})}
@@ -31,7 +31,7 @@ function Excerpt({photo, room}: {photo: Photo; room: number}) {
       <View style={styles.zoom}>
         <Icon name="zoomIn" size={21} />
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,9 +1,10 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {FramedPhoto, type Photo} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation} from '../../shared/routes';
 import {CORNER_RADIUS} from '../../shared/theme';
+import {AppPressable} from '../../shared/ui';
 
 interface Props {
   photo: Photo;
@@ -18,13 +19,13 @@ export function PhotoButton({photo, large}: Props) {
   return (
     <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(open)} touchAction="pan-y">
       <View collapsable={false}>
-        <Pressable
+        <AppPressable
           role="button"
           aria-label={voucher.viewPhoto}
           onPress={open}
           style={({pressed}) => [styles.photo, pressed && styles.pressed]}>
           <FramedPhoto photo={photo} height={large ? undefined : 200} />
-        </Pressable>
+        </AppPressable>
       </View>
     </GestureDetector>
   );

@@ -10,13 +10,12 @@ import {useAppNavigation, type RouteProps} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {
   ActionButton,
-  ButtonRow,
   AppText,
+  ButtonRow,
   IconOnlyButton,
   Page,
   PageScrollView,
   SectionTitle,
-  useJustChanged,
 } from '../../shared/ui';
 import {RequireVoucher} from '../../widgets/require-voucher';
 import {ExtendOffer} from './ExtendOffer';
@@ -29,7 +28,6 @@ function Actions({voucher}: {voucher: Voucher}) {
   const navigation = useAppNavigation();
   const statusActions = useStatusActions();
   const used = voucher.usedAt !== null;
-  const justToggled = useJustChanged(used);
   return (
     <ButtonRow>
       <ActionButton
@@ -39,7 +37,6 @@ function Actions({voucher}: {voucher: Voucher}) {
       <ActionButton
         kind="primary"
         label={used ? usage.undoUsed : usage.markUsed}
-        busy={justToggled}
         onPress={() => (used ? statusActions.undoUsed(voucher) : statusActions.markUsed(voucher))}
       />
     </ButtonRow>

@@ -7,31 +7,32 @@ import {selectFound} from '../../features/find-vouchers';
 import {AddButton} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
-import {useAppDispatch, useAppSelector} from '../../shared/store';
+import {useAppSelector} from '../../shared/store';
 import {
   Chip,
   ChipChoices,
+  EmptyState,
   Icon,
   IconOnlyButton,
   layout,
   Page,
-  EmptyState,
   TextField,
+  useCommit,
 } from '../../shared/ui';
 import {VoucherList} from './VoucherList';
 
-const EMPTY_GLYPHS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as const;
+const EMPTY_ICONS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as const;
 
 function Finder() {
   const {list, tabs, voucher} = useStrings();
-  const dispatch = useAppDispatch();
+  const commit = useCommit();
   const [tab, setTab] = useState<Status>('unused');
   const [query, setQuery] = useState('');
   const sortOrder = useAppSelector(state => selectSettings(state).sortOrder);
   const found = useAppSelector(state => selectFound(state, query));
 
   const toggleSort = () =>
-    dispatch(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));
+    commit(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));
   const elsewhere = STATUSES.filter(status => found[status].length > 0).map(status => ({
     label: list.matchesElsewhere(voucher.status[status], found[status].length),
     onPress: () => setTab(status),
@@ -39,7 +40,7 @@ function Finder() {
   const empty = query.trim() ? (
     <EmptyState title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
   ) : (
-    <EmptyState icon={EMPTY_GLYPHS[tab]} {...list.empty[tab]} />
+    <EmptyState icon={EMPTY_ICONS[tab]} {...list.empty[tab]} />
   );
 
   return (

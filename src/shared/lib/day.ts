@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 /** A calendar date as YYYY-MM-DD. It belongs to no time zone, and sorts as text. */
 export type Day = string;
 
@@ -21,3 +23,9 @@ export const addDays = (day: Day, count: number): Day =>
 
 export const daysBetween = (from: Day, to: Day): number =>
   (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+
+/** Stops at the end of a shorter month: three months after 30 November is 28 February. */
+export const addMonths = (day: Day, count: number): Day =>
+  dayAtUtc(moment.utc(utcMidnight(day)).add(count, 'month').valueOf());
+
+export const ENGLISH_MONTHS = moment.localeData('en').monthsShort();

@@ -1,6 +1,7 @@
 export * from './afterPaint';
 export * from './day';
 export * from './failure';
+export * from './json';
 export * from './taskQueue';
 export * from './text';
 export * from './timeZone';

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {PickedImage, ScannedBarcode} from '../device';
+import type {Frame, PickedImage, ScannedBarcode} from '../device';
 
 export type TabRoutes = Record<'Home' | 'Calendar' | 'Settings', undefined> & {
   /** A new `visit` clears the search and returns to Unused. */
@@ -19,7 +19,10 @@ export type StackRoutes = {
   Voucher: {id: string};
   Edit: {id: string};
   Gift: {id: string};
-  Photo: {photo: {name: string; aspect: number}; atTill?: boolean};
+  Photo: {
+    photo: {name: string; aspect: number; crop: Frame | null; fingerprint: string | null};
+    atTill?: boolean;
+  };
   Alerts: undefined;
 };
 

@@ -3,7 +3,7 @@ import {languageOf, type Language} from '../i18n';
 import {wallClock, type Day} from '../lib';
 import type {AppThunk, RootState} from './types';
 
-interface Environment {
+export interface Environment {
   today: Day;
   timeZone: string;
   language: Language;

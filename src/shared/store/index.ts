@@ -1,3 +1,4 @@
+export * from './commit';
 export * from './environment';
 export * from './hooks';
 export * from './reset';

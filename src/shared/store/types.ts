@@ -1,19 +1,22 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
-import type {RootState, StoredPart} from '../../app';
 import type {Device} from '../device';
+import type {Environment} from './environment';
 
-export type {RootState};
+/** Each slice declares its own part of this, so that no layer imports from one above it. */
+export interface RootState {
+  environment: Environment;
+}
 
-export interface Vault {
-  /** Resolves once that part of the state is stored, and rejects with the cause if it can't be. */
-  save(part: StoredPart): Promise<void>;
-  /** Removes everything stored, last good copies and rejected data too. */
-  erase(): Promise<void>;
+export interface Persistence {
+  /** Resolves once the present state is stored. On a failure the state has been rolled back. */
+  flush(): Promise<void>;
+  /** Like `flush`, but first removes every row, which works on a full disk too. */
+  purge(): Promise<void>;
 }
 
 export interface Services {
   device: Device;
-  vault: Vault;
+  persistence: Persistence;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -1,8 +1,8 @@
-import {use, type ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
 import {raised, PRESSED, themedStyles} from '../theme';
+import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
-import {ScreenPresence} from './presence';
 
 const LABEL_TONES = {
   primary: 'background',
@@ -25,19 +25,19 @@ export interface ActionButtonProps extends Action {
 
 export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: ActionButtonProps) {
   const styles = useStyles();
-  const justShown = use(ScreenPresence) === 'justShown';
   const look = disabled ? 'disabled' : kind;
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
-      disabled={disabled || busy || justShown}
-      onPress={() => onPress()}
+      disabled={disabled || busy}
+      identity={label}
+      onPress={onPress}
       style={({pressed}) => [styles.button, styles[look], pressed && styles.pressed]}>
       <AppText kind="strong" tone={LABEL_TONES[look]} centered>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,6 +1,7 @@
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
+import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {layout} from './layout';
 
@@ -13,13 +14,13 @@ interface ChipProps extends Action {
 export function Chip({label, onPress, role = 'button', chosen = false, hint}: ChipProps) {
   const styles = useStyles();
   return (
-    <Pressable
+    <AppPressable
       role={role}
       aria-label={label}
       aria-checked={role === 'radio' ? chosen : undefined}
       aria-selected={role === 'tab' ? chosen : undefined}
       accessibilityHint={hint}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({pressed}) => [styles.chip, pressed && styles.pressed, chosen && styles.chosen]}>
       <AppText
         kind={chosen ? 'smallStrong' : 'small'}
@@ -27,7 +28,7 @@ export function Chip({label, onPress, role = 'button', chosen = false, hint}: Ch
         numberOfLines={2}>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -10,8 +10,7 @@ import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
-import {ScreenPresence} from './presence';
-import {useJustChanged} from './useAsyncPress';
+import {ScreenFocusContext} from './screenFocus';
 
 interface Props {
   title: string;
@@ -37,7 +36,6 @@ function Card({
 }: Props) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  const justShown = useJustChanged(true, false);
   const scale = useSharedValue(0.94);
   const popIn = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   useOverlay(onDismiss);
@@ -46,7 +44,7 @@ function Card({
   return (
     <Portal>
       <KeyboardAvoider style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
-        <Backdrop onPress={!closesOnBackdrop || justShown ? undefined : onDismiss} />
+        <Backdrop onPress={closesOnBackdrop ? onDismiss : undefined} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -67,7 +65,7 @@ function Card({
           <View style={styles.actions}>
             <ButtonRow>
               {actions.map(action => (
-                <ActionButton key={action.label} {...action} busy={action.busy || justShown} />
+                <ActionButton key={action.label} {...action} />
               ))}
             </ButtonRow>
           </View>
@@ -79,7 +77,7 @@ function Card({
 
 /** A dialog, shown while it is mounted. It waits while a notification opens a screen over its own. */
 export function Dialog(props: Props) {
-  return use(ScreenPresence) === 'covered' ? null : <Card {...props} />;
+  return use(ScreenFocusContext) && <Card {...props} />;
 }
 
 const useStyles = themedStyles(palette => ({

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {Pressable} from 'react-native';
 import {CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
+import {AppPressable} from './AppPressable';
 import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
 
@@ -14,15 +14,15 @@ interface Props extends Action {
 export function IconOnlyButton({icon, label, hint, onPress, children}: Props) {
   const styles = useStyles();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       accessibilityHint={hint}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({pressed}) => [layout.centered, styles.button, pressed && styles.pressed]}>
       <Icon name={icon} size={26} />
       {children}
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {Pressable, type PressableProps} from 'react-native';
+import {type PressableProps} from 'react-native';
 import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
+import {AppPressable} from './AppPressable';
 
 interface Props
   extends Action, Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint'> {
@@ -13,12 +14,13 @@ interface Props
 export function ListRow({label, onPress, shortcut, ...rest}: Props) {
   const styles = useStyles();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
+      identity={label}
       accessibilityActions={shortcut && [{name: 'shortcut', label: shortcut.label}]}
       onAccessibilityAction={() => shortcut?.onPress()}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({pressed}) => [styles.row, pressed && styles.pressed]}
       {...rest}
     />

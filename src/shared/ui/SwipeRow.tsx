@@ -1,5 +1,5 @@
 import {createContext, memo, use, useLayoutEffect, useState, type ReactNode} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -11,6 +11,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
+import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {ListRow} from './ListRow';
 import {layout} from './layout';
@@ -87,7 +88,7 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
       {/* With a mouse, the end of a swipe also counts as a press. */}
       <ListRow {...row} shortcut={action} onPress={() => open || onPress()} />
       {open && (
-        <Pressable
+        <AppPressable
           accessible={false}
           tabIndex={-1}
           onPress={() => comeToRest({offset, setOpen}, false)}
@@ -99,10 +100,10 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
   return (
     <View>
       {open && (
-        <Pressable
+        <AppPressable
           role="button"
           aria-label={action.label}
-          onPress={() => action.onPress()}
+          onPress={action.onPress}
           style={({pressed}) => [
             layout.centered,
             styles.action,
@@ -112,7 +113,7 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
           <AppText kind="strong" tone="background" centered>
             {action.label}
           </AppText>
-        </Pressable>
+        </AppPressable>
       )}
       <Content value={content}>
         <Slider offset={offset} setOpen={setOpen} />

@@ -53,7 +53,9 @@ export function LabelledField({label, note, counter, children}: LabelledFieldPro
   );
 }
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'defaultValue'> {
+  /** Required: a dialog's field is remounted after a screen covers it, and must show what counts. */
+  value: string;
   ref?: Ref<TextInput>;
   label: string;
   labelHidden?: boolean;

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {Pressable, View, type StyleProp, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {CORNER_RADIUS, BORDER_WIDTH, raised, PRESSED, themedStyles, usePalette} from '../theme';
 import type {Action} from './ActionButton';
+import {AppPressable} from './AppPressable';
 
 interface Props {
   action?: Action;
@@ -16,13 +17,13 @@ export function Ticket({action, style, children}: Props) {
   const face = <View style={styles.face}>{children}</View>;
   if (!action) return <View style={[styles.ticket, style]}>{face}</View>;
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={action.label}
-      onPress={() => action.onPress()}
+      onPress={action.onPress}
       style={({pressed}) => [styles.ticket, style, pressed && styles.pressed]}>
       {face}
-    </Pressable>
+    </AppPressable>
   );
 }
 

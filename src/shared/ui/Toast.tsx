@@ -7,12 +7,14 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {GUTTER, TOUCH_TARGET} from '../theme';
 import type {Action} from './ActionButton';
+import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
+import {useDoubleTapShield} from './DoubleTapGuard';
 import {layout} from './layout';
 import {LiveText} from './LiveText';
 
@@ -26,8 +28,9 @@ const ToastContext = createContext<ShowToast>(() => {});
 export const useToast = (): ShowToast => use(ToastContext);
 
 function ToastAction({label, onPress, onDone}: Action & {onDone(): void}) {
+  useDoubleTapShield();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       onPress={() => {
@@ -38,7 +41,7 @@ function ToastAction({label, onPress, onDone}: Action & {onDone(): void}) {
       <AppText kind="smallStrong" tone="background">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,6 +1,7 @@
 import {createContext, use, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useDevice} from '../device';
+import {useDoubleTapShield} from './DoubleTapGuard';
 import {Inert} from './Inert';
 
 const CountOverlays = createContext<(count: (open: number) => number) => void>(() => {});
@@ -20,6 +21,7 @@ export function useOverlay(onBack: () => void) {
   const countOverlays = use(CountOverlays);
   const back = useEffectEvent(onBack);
 
+  useDoubleTapShield();
   useEffect(() => system.onBack(() => back()), [system]);
   useEffect(() => {
     Keyboard.dismiss();

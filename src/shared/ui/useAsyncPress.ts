@@ -1,6 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
-
-const DOUBLE_TAP_MS = 350;
+import {useRef, useState} from 'react';
 
 /** Ignores presses while the last one's work is still running. */
 export function useAsyncPress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
@@ -16,16 +14,4 @@ export function useAsyncPress<Args extends unknown[]>(work: (...args: Args) => P
     });
   };
   return [press, busy] as const;
-}
-
-/** True just after `meaning` changes, when a double tap's second half would hit the new meaning. */
-export function useJustChanged(meaning: unknown, before = meaning): boolean {
-  const [settled, setSettled] = useState(before);
-  const changed = settled !== meaning;
-  useEffect(() => {
-    if (!changed) return;
-    const timer = setTimeout(() => setSettled(meaning), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [changed, meaning]);
-  return changed;
 }

@@ -1,10 +1,10 @@
 import {createContext, memo, use} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {CORNER_RADIUS, BORDER_WIDTH, themedStyles} from '../../shared/theme';
-import {AppText} from '../../shared/ui';
+import {AppPressable, AppText} from '../../shared/ui';
 
 export interface DayMark {
   count: number;
@@ -34,7 +34,7 @@ const Cell = memo(function Cell({day, isToday, isChosen, count, live, onChoose}:
   const {calendar} = useStrings();
   const spoken = useDates().format(day, 'spoken');
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={count ? `${spoken}, ${calendar.expiring(count)}` : spoken}
       accessibilityState={{selected: isChosen}}
@@ -49,7 +49,7 @@ const Cell = memo(function Cell({day, isToday, isChosen, count, live, onChoose}:
         {Number(day.slice(8))}
       </AppText>
       {Boolean(count) && <View style={[styles.dot, live && styles.liveDot]} />}
-    </Pressable>
+    </AppPressable>
   );
 });
 

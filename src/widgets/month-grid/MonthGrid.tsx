@@ -1,9 +1,8 @@
-import moment from 'moment';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
-import type {Day} from '../../shared/lib';
+import {addMonths, type Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {AppText, IconOnlyButton, layout, LiveText} from '../../shared/ui';
 import {DayCell, GridContext, type DayMark} from './DayCell';
@@ -39,8 +38,7 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
   const {calendar} = useStrings();
   const dates = useDates();
   const today = useAppSelector(selectToday);
-  const step = (months: number) =>
-    onMonthChange(moment.utc(month).locale('en').add(months, 'month').format('YYYY-MM-DD'));
+  const step = (months: number) => onMonthChange(addMonths(month, months));
 
   return (
     <View>

@@ -6,13 +6,12 @@ interface Props {
   form: VoucherForm;
   alternative?: Action;
   disabled?: boolean;
-  busy?: boolean;
 }
 
-export function SaveBar({form, alternative, disabled, busy}: Props) {
+export function SaveBar({form, alternative, disabled}: Props) {
   const strings = useStrings();
   const {warning, failure} = form;
-  const waiting = busy || form.saving;
+  const waiting = form.saving;
   return (
     <>
       {failure !== undefined && <Notice problem text={failure} />}

@@ -1,7 +1,7 @@
 import {instantOf} from '../../../shared/lib';
 import {selectTimeZone, selectToday, type AppThunk} from '../../../shared/store';
 import {remindersDue, selectSettings, type DueReminder} from '../../settings';
-import {selectNotUsedByDay, type ExpiryGroup} from '../../voucher';
+import {selectHasVouchers, selectNotUsedByDay, type ExpiryGroup} from '../../voucher';
 import {alertsCaughtUp, type Alert} from './slice';
 
 const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
@@ -37,7 +37,7 @@ function alertsOf(
  * `allOfToday` is for when today's reminder time has itself moved into the past.
  */
 export const catchUpAlerts =
-  ({allOfToday = false} = {}): AppThunk =>
+  ({beforeChange = false, allOfToday = false} = {}): AppThunk =>
   (dispatch, getState, {device}) => {
     const state = getState();
     const now = device.clock.now();
@@ -51,5 +51,8 @@ export const catchUpAlerts =
       after: Math.min(alertedUpTo - overlap, midnight),
       until: now,
     });
+    // While nothing falls due, the stored mark can stay behind, so an idle app writes nothing.
+    const markHolds = state.alerts.timeZone === timeZone && alertedUpTo <= now;
+    if (due.length === 0 && !beforeChange && (markHolds || !selectHasVouchers(state))) return;
     dispatch(alertsCaughtUp({due: due.flatMap(one => alertsOf(one, alertedUpTo)), now, timeZone}));
   };

@@ -28,11 +28,22 @@ export const alertsSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 type AlertsState = z.infer<typeof alertsSchema>;
 
-const initialState: AlertsState = {items: [], deletedIds: [], alertedUpTo: null, timeZone: null};
+declare module '../../../shared/store' {
+  interface RootState {
+    alerts: AlertsState;
+  }
+}
+
+export const NO_ALERTS: AlertsState = {
+  items: [],
+  deletedIds: [],
+  alertedUpTo: null,
+  timeZone: null,
+};
 
 const slice = createSlice({
   name: 'alerts',
-  initialState,
+  initialState: NO_ALERTS,
   reducers: {
     alertsCaughtUp(state, {payload}: PayloadAction<{due: Alert[]; now: number; timeZone: string}>) {
       state.alertedUpTo = payload.now;
@@ -58,7 +69,7 @@ const slice = createSlice({
       state.deletedIds = [id, ...state.deletedIds].slice(0, MAX_ALERTS);
     },
   },
-  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+  extraReducers: builder => builder.addCase(allDataDeleted, () => NO_ALERTS),
 });
 
 export const alertsReducer = slice.reducer;

@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {allDataDeleted, type RootState} from '../../../shared/store';
+import {secretCodesOf, vouchersDeleted} from '../../voucher';
 
 export const TEMPLATE_KEYS = ['basic', 'birthday', 'jobChange', 'thanks'] as const;
 export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
@@ -18,7 +19,6 @@ const draftSchema = wordingSchema.extend({
 const handOffSchema = z.object({
   voucherId: z.string(),
   message: z.string(),
-  copied: z.boolean(),
   startedAt: z.iso.datetime(),
 });
 
@@ -34,20 +34,23 @@ export type GiftDraft = z.infer<typeof draftSchema>;
 export type HandOff = z.infer<typeof handOffSchema>;
 type GiftsState = z.infer<typeof giftsSchema>;
 
-const initialState: GiftsState = {drafts: [], sentMessages: [], handOff: null};
+declare module '../../../shared/store' {
+  interface RootState {
+    gifts: GiftsState;
+  }
+}
 
-const draftsBut = (voucherId: string, {drafts}: GiftsState) =>
-  drafts.filter(draft => draft.voucherId !== voucherId);
+export const NO_GIFTS: GiftsState = {drafts: [], sentMessages: [], handOff: null};
 
 const slice = createSlice({
   name: 'gifts',
-  initialState,
+  initialState: NO_GIFTS,
   reducers: {
     draftWritten(state, {payload}: PayloadAction<GiftDraft>) {
-      state.drafts = [...draftsBut(payload.voucherId, state), payload];
-    },
-    draftDropped(state, {payload: voucherId}: PayloadAction<string>) {
-      state.drafts = draftsBut(voucherId, state);
+      state.drafts = [
+        ...state.drafts.filter(({voucherId}) => voucherId !== payload.voucherId),
+        payload,
+      ];
     },
     messageSent(state, {payload}: PayloadAction<string>) {
       state.sentMessages = [...new Set([payload, ...state.sentMessages])].slice(
@@ -58,19 +61,26 @@ const slice = createSlice({
     handOffBegan(state, {payload}: PayloadAction<HandOff>) {
       state.handOff = payload;
     },
-    messageCopied(state) {
-      if (state.handOff) state.handOff.copied = true;
-    },
     handOffEnded(state) {
       state.handOff = null;
     },
   },
-  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(allDataDeleted, () => NO_GIFTS)
+      .addCase(vouchersDeleted, (state, {payload}) => {
+        const ids = new Set(payload.map(({id}) => id));
+        const codes = secretCodesOf(payload);
+        state.drafts = state.drafts.filter(draft => !ids.has(draft.voucherId));
+        state.sentMessages = state.sentMessages.filter(
+          message => !codes.some(code => message.includes(code)),
+        );
+        if (state.handOff && ids.has(state.handOff.voucherId)) state.handOff = null;
+      }),
 });
 
 export const giftsReducer = slice.reducer;
-export const {draftWritten, draftDropped, messageSent, handOffBegan, messageCopied, handOffEnded} =
-  slice.actions;
+export const {draftWritten, messageSent, handOffBegan, handOffEnded} = slice.actions;
 
 export const selectDraft = (state: RootState, voucherId: string): GiftDraft | undefined =>
   state.gifts.drafts.find(draft => draft.voucherId === voucherId);

@@ -5,6 +5,7 @@ import {allDataDeleted, type RootState} from '../../../shared/store';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 export const settingsSchema = z.object({
+  remind30: z.boolean(),
   remind7: z.boolean(),
   remind3: z.boolean(),
   remind1: z.boolean(),
@@ -14,11 +15,23 @@ export const settingsSchema = z.object({
   sortOrder: z.enum(['expiry', 'brand']),
   askedToNotify: z.boolean(),
   hibernationDismissed: z.boolean(),
+  /** Whether each opening of the app looks for vouchers among new photos. */
+  findNewPhotos: z.boolean(),
+  /** Whether Korean gift templates are in 존댓말. */
+  politeGifts: z.boolean(),
+  lastBackupAt: z.iso.datetime().nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+declare module '../../../shared/store' {
+  interface RootState {
+    settings: Settings;
+  }
+}
+
 export const DEFAULT_SETTINGS: Settings = {
+  remind30: false,
   remind7: true,
   remind3: true,
   remind1: true,
@@ -28,6 +41,9 @@ export const DEFAULT_SETTINGS: Settings = {
   sortOrder: 'expiry',
   askedToNotify: false,
   hibernationDismissed: false,
+  findNewPhotos: false,
+  politeGifts: false,
+  lastBackupAt: null,
 };
 
 const slice = createSlice({

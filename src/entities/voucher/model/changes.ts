@@ -1,50 +1,64 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
 import {timestampOf} from '../../../shared/device';
-import {afterPaint} from '../../../shared/lib';
-import type {AppThunk} from '../../../shared/store';
-import {selectIsFull, selectVoucher} from './selectors';
-import {voucherAdded, voucherRemoved, voucherReplaced} from './slice';
-import {NOT_USED, type Photo, type Voucher, type VoucherDetails} from './voucher';
+import {commit, type AppThunk} from '../../../shared/store';
+import {selectVouchers} from './selectors';
+import {vouchersSaved} from './slice';
+import {LIMITS, NOT_USED, type Voucher, type VoucherDetails} from './voucher';
 
 export class TooManyVouchers extends Error {}
 
-/** Shows a change at once, and takes it back and rejects if it can't be stored. */
-const storeOrRevert =
-  (change: UnknownAction, revert: UnknownAction): AppThunk<Promise<void>> =>
-  async (dispatch, _, {vault}) => {
-    dispatch(change);
-    await afterPaint();
-    try {
-      await vault.save('vouchers');
-    } catch (error) {
-      dispatch(revert);
-      throw error;
+export type NewVoucher = VoucherDetails & Partial<Voucher>;
+export type VoucherChange = Pick<Voucher, 'id'> & Partial<Voucher>;
+
+const created = (fields: NewVoucher, now: string): Voucher => ({
+  id: nanoid(),
+  photo: null,
+  amount: null,
+  spends: [],
+  noExtension: false,
+  differsFromPhoto: false,
+  ...NOT_USED,
+  createdAt: now,
+  updatedAt: now,
+  ...fields,
+});
+
+function changed(before: Voucher, change: VoucherChange, now: string): Voucher {
+  const {expiryDate, barcodeValue} = {...before, ...change};
+  const differsFromPhoto =
+    before.differsFromPhoto ||
+    expiryDate !== before.expiryDate ||
+    barcodeValue !== before.barcodeValue;
+  return {...before, differsFromPhoto, updatedAt: now, ...change};
+}
+
+interface Batch {
+  add?: NewVoucher[];
+  /** A change to a voucher that is gone is passed over. */
+  change?: VoucherChange[];
+  /** Changes to other parts, which stand or fall with these. */
+  alongWith?: UnknownAction[];
+}
+
+/** Adds and changes any number of vouchers in one commit. Resolves to those that were added. */
+export const saveVouchers =
+  ({add = [], change = [], alongWith = []}: Batch): AppThunk<Promise<Voucher[]>> =>
+  async (dispatch, getState, {device}) => {
+    const vouchers = selectVouchers(getState());
+    if (add.length > 0 && vouchers.length + add.length > LIMITS.vouchers) {
+      throw new TooManyVouchers();
     }
-  };
-
-export const addVoucher =
-  (details: VoucherDetails, photo: Photo | null): AppThunk<Promise<Voucher>> =>
-  async (dispatch, getState, {device}) => {
-    if (selectIsFull(getState())) throw new TooManyVouchers();
     const now = timestampOf(device.clock);
-    const voucher = {id: nanoid(), ...details, photo, ...NOT_USED, createdAt: now, updatedAt: now};
-    await dispatch(storeOrRevert(voucherAdded(voucher), voucherRemoved(voucher.id)));
-    return voucher;
+    const changes = new Map(change.map(fields => [fields.id, fields]));
+    const updated = vouchers.flatMap(voucher => {
+      const fields = changes.get(voucher.id);
+      return fields ? changed(voucher, fields, now) : [];
+    });
+    const added = add.map(fields => created(fields, now));
+    await dispatch(commit(vouchersSaved([...updated, ...added]), ...alongWith));
+    return added;
   };
 
-export const changeVoucher =
-  (id: string, changes: Partial<Voucher>): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {device}) => {
-    const before = selectVoucher(getState(), id);
-    if (!before) return;
-    const after = {...before, updatedAt: timestampOf(device.clock), ...changes};
-    await dispatch(storeOrRevert(voucherReplaced(after), voucherReplaced(before)));
-  };
-
-export const removeVoucher =
-  (id: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const voucher = selectVoucher(getState(), id);
-    if (voucher) await dispatch(storeOrRevert(voucherRemoved(id), voucherAdded(voucher)));
-  };
+export const changeVoucher = (id: string, fields: Partial<Voucher>) =>
+  saveVouchers({change: [{...fields, id}]});

@@ -1,32 +1,39 @@
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {z} from 'zod';
 import {allDataDeleted} from '../../../shared/store';
-import type {Voucher} from './voucher';
+import {voucherSchema, type Voucher} from './voucher';
 
-export interface VouchersState {
-  items: Voucher[];
+export const vouchersSchema = z.object({items: z.array(voucherSchema)});
+
+type VouchersState = z.infer<typeof vouchersSchema>;
+
+declare module '../../../shared/store' {
+  interface RootState {
+    vouchers: VouchersState;
+  }
 }
 
-const initialState: VouchersState = {items: []};
+export const NO_VOUCHERS: VouchersState = {items: []};
 
 // Searching the draft would wrap every voucher in a proxy.
 const itemsOf = (draft: VouchersState) => (original(draft) ?? draft).items;
 
 const slice = createSlice({
   name: 'vouchers',
-  initialState,
+  initialState: NO_VOUCHERS,
   reducers: {
-    voucherAdded: (state, {payload}: PayloadAction<Voucher>) => ({
-      items: [...itemsOf(state), payload],
-    }),
-    voucherReplaced: (state, {payload}: PayloadAction<Voucher>) => ({
-      items: itemsOf(state).map(voucher => (voucher.id === payload.id ? payload : voucher)),
-    }),
-    voucherRemoved: (state, {payload: id}: PayloadAction<string>) => ({
-      items: itemsOf(state).filter(voucher => voucher.id !== id),
-    }),
+    /** Each replaces the voucher with its id, or is added. */
+    vouchersSaved(state, {payload}: PayloadAction<Voucher[]>) {
+      const byId = new Map([...itemsOf(state), ...payload].map(voucher => [voucher.id, voucher]));
+      return {items: [...byId.values()]};
+    },
+    vouchersDeleted(state, {payload}: PayloadAction<Voucher[]>) {
+      const ids = new Set(payload.map(voucher => voucher.id));
+      return {items: itemsOf(state).filter(voucher => !ids.has(voucher.id))};
+    },
   },
-  extraReducers: builder => builder.addCase(allDataDeleted, () => initialState),
+  extraReducers: builder => builder.addCase(allDataDeleted, () => NO_VOUCHERS),
 });
 
 export const vouchersReducer = slice.reducer;
-export const {voucherAdded, voucherReplaced, voucherRemoved} = slice.actions;
+export const {vouchersSaved, vouchersDeleted} = slice.actions;

@@ -1,12 +1,9 @@
-import moment from 'moment';
-import {dayOf, type Day} from '../../../shared/lib';
+import {dayOf, ENGLISH_MONTHS, type Day} from '../../../shared/lib';
 
 type DateProblem =
   'dateMissing' | 'dateUnreadable' | 'dateImpossible' | 'dateAmbiguous' | 'dateOutOfRange';
 
 type Parts = [year: string, month: string, date: string];
-
-const MONTH_NAMES = moment.localeData('en').monthsShort();
 
 /** 28/02/27 read year first, as Koreans write it, would remind a year after a day-first voucher. */
 function mayBeSoonerDayFirst([first, month, last]: Parts, today: Day): boolean {
@@ -17,7 +14,7 @@ function mayBeSoonerDayFirst([first, month, last]: Parts, today: Day): boolean {
 function partsOf(text: string): Parts | DateProblem {
   const numbers = text.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
-  const namedMonth = MONTH_NAMES.findIndex(name => text.includes(name.toLowerCase())) + 1;
+  const namedMonth = ENGLISH_MONTHS.findIndex(name => text.includes(name.toLowerCase())) + 1;
 
   if (namedMonth && numbers.length === 2) {
     if (first.length === 4) return [first, String(namedMonth), second];

@@ -29,5 +29,5 @@ export async function importPhoto(photos: PhotoFiles, image: PickedImage): Promi
     throw new PhotoRefused('notAnImage');
   });
   const name = await photos.store(image, storedSizeOf(size), nanoid());
-  return {name, aspect: size.width / size.height};
+  return {name, aspect: size.width / size.height, crop: null, fingerprint: null};
 }

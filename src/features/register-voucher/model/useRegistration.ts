@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {addVoucher, type VoucherDetails} from '../../../entities/voucher';
+import {saveVouchers, type VoucherDetails} from '../../../entities/voucher';
 import type {StackRoutes} from '../../../shared/routes';
 import {useAppDispatch} from '../../../shared/store';
 import {openPhotoQueue, type PhotoQueue, type QueuedPhoto} from './photoQueue';
@@ -38,9 +38,9 @@ export function useRegistration(
     index,
     current,
     async save(details: VoucherDetails) {
-      const saving = dispatch(addVoucher(details, current.photo ?? null));
+      const saving = dispatch(saveVouchers({add: [{...details, photo: current.photo ?? null}]}));
       await queue.current?.keep(index, saving);
-      advance([...savedIds, (await saving).id]);
+      advance([...savedIds, ...(await saving).map(({id}) => id)]);
     },
     skip() {
       queue.current?.skip(index);

@@ -1,8 +1,7 @@
-import {Pressable} from 'react-native';
 import {useStrings} from '../../../shared/i18n';
 import {useAppNavigation} from '../../../shared/routes';
 import {GUTTER, themedStyles} from '../../../shared/theme';
-import {Icon, layout} from '../../../shared/ui';
+import {AppPressable, Icon, layout} from '../../../shared/ui';
 
 const SIZE = 56;
 
@@ -14,13 +13,13 @@ export function AddButton() {
   const {add} = useStrings();
   const navigation = useAppNavigation();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={add.title}
       onPress={() => navigation.navigate('Tabs', {adding: true})}
       style={({pressed}) => [layout.centered, styles.button, pressed && styles.pressed]}>
       <Icon name="plus" size={32} tone="background" />
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -4,6 +4,12 @@ import type {NotificationPermission} from '../../../shared/device';
 import {fireAndForget} from '../../../shared/lib';
 import type {AppThunk, RootState} from '../../../shared/store';
 
+declare module '../../../shared/store' {
+  interface RootState {
+    permission: NotificationPermission | null;
+  }
+}
+
 const slice = createSlice({
   name: 'permission',
   // Null until the device has answered.

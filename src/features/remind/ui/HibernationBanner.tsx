@@ -5,8 +5,8 @@ import {selectUnused} from '../../../entities/voucher';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {addDays, fireAndForget} from '../../../shared/lib';
-import {selectToday, useAppDispatch, useAppSelector, type RootState} from '../../../shared/store';
-import {Chip, layout, Notice} from '../../../shared/ui';
+import {selectToday, useAppSelector, type RootState} from '../../../shared/store';
+import {Chip, layout, Notice, useCommit} from '../../../shared/ui';
 
 // Android waits about three months.
 const SAFE_DAYS = 80;
@@ -18,7 +18,7 @@ const selectAtRisk = (state: RootState) =>
 export function HibernationBanner({dismissible}: {dismissible?: boolean}) {
   const {common, reminders} = useStrings();
   const {system} = useDevice();
-  const dispatch = useAppDispatch();
+  const commit = useCommit();
   const atRisk = useAppSelector(selectAtRisk);
   const dismissed = useAppSelector(state => selectSettings(state).hibernationDismissed);
   const [hibernates, setHibernates] = useState(false);
@@ -30,7 +30,7 @@ export function HibernationBanner({dismissible}: {dismissible?: boolean}) {
   }, [system]);
 
   if (!hibernates || !atRisk || (dismissible && dismissed)) return null;
-  const dismiss = () => dispatch(settingsChanged({hibernationDismissed: true}));
+  const dismiss = () => commit(settingsChanged({hibernationDismissed: true}));
   return (
     <Notice inset icon="bellAsleep" title={reminders.hibernation} text={reminders.hibernationHint}>
       <View style={layout.row}>

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {selectSettings, settingsChanged} from '../../../entities/settings';
 import {selectHasVouchers} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
@@ -14,9 +15,20 @@ const selectTimeToAsk = (state: RootState) =>
 export function PermissionDialog() {
   const {reminders} = useStrings();
   const dispatch = useAppDispatch();
-  if (!useAppSelector(selectTimeToAsk)) return null;
+  // On a full disk the stored answer is rolled back, and the question must still close.
+  const [answered, setAnswered] = useState(false);
+  if (!useAppSelector(selectTimeToAsk) || answered) return null;
 
-  const decline = () => dispatch(settingsChanged({askedToNotify: true}));
+  function decline() {
+    setAnswered(true);
+    dispatch(settingsChanged({askedToNotify: true}));
+  }
+
+  function allow() {
+    setAnswered(true);
+    dispatch(askToNotify());
+  }
+
   return (
     <Dialog
       closesOnBackdrop={false}
@@ -25,7 +37,7 @@ export function PermissionDialog() {
       onDismiss={decline}
       actions={[
         {label: reminders.notNow, onPress: decline},
-        {label: reminders.allow, kind: 'primary', onPress: () => dispatch(askToNotify())},
+        {label: reminders.allow, kind: 'primary', onPress: allow},
       ]}
     />
   );

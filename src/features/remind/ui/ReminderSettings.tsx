@@ -2,7 +2,15 @@ import {useState} from 'react';
 import {REMINDER_TOGGLES, selectSettings, settingsChanged} from '../../../entities/settings';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
-import {AppText, ListRow, Icon, layout, ToggleRow, type Action} from '../../../shared/ui';
+import {
+  AppText,
+  Icon,
+  layout,
+  ListRow,
+  ToggleRow,
+  useCommit,
+  type Action,
+} from '../../../shared/ui';
 import {changePermission, selectPermission} from '../model/permission';
 import {TimePickerDialog} from './TimePickerDialog';
 
@@ -19,6 +27,7 @@ function ValueRow({label, value, onPress}: Action & {value: string}) {
 export function ReminderSettings() {
   const strings = useStrings().reminderSettings;
   const dispatch = useAppDispatch();
+  const commit = useCommit();
   const settings = useAppSelector(selectSettings);
   const permission = useAppSelector(selectPermission);
   const [choosingTime, setChoosingTime] = useState(false);
@@ -30,7 +39,7 @@ export function ReminderSettings() {
           key={setting}
           label={daysLeft === 0 ? strings.expiryDay : strings.daysBefore(daysLeft)}
           on={settings[setting]}
-          onChange={on => dispatch(settingsChanged({[setting]: on}))}
+          onChange={on => commit(settingsChanged({[setting]: on}))}
         />
       ))}
       <ValueRow
@@ -46,7 +55,7 @@ export function ReminderSettings() {
       {choosingTime && (
         <TimePickerDialog
           time={settings.remindTime}
-          onChoose={remindTime => dispatch(settingsChanged({remindTime}))}
+          onChoose={remindTime => commit(settingsChanged({remindTime}))}
           onClose={() => setChoosingTime(false)}
         />
       )}

@@ -19,8 +19,11 @@ interface Props {
 
 export function TimePickerDialog({time, onChoose, onClose}: Props) {
   const {reminderSettings: settings, common} = useStrings();
-  const initial = {hour: time.slice(0, 2), minute: time.slice(3)};
-  const [typed, setTyped] = useState<Record<keyof typeof MOST, string | null>>(initial);
+  const [texts, setTexts] = useState({hour: time.slice(0, 2), minute: time.slice(3)});
+  const typed = {
+    hour: twoDigits(texts.hour, MOST.hour),
+    minute: twoDigits(texts.minute, MOST.minute),
+  };
 
   function save() {
     onChoose(`${typed.hour}:${typed.minute}`);
@@ -47,11 +50,9 @@ export function TimePickerDialog({time, onChoose, onClose}: Props) {
               selectTextOnFocus
               inputMode="numeric"
               label={settings[unit]}
-              defaultValue={initial[unit]}
+              value={texts[unit]}
               note={typed[unit] ? undefined : {text: settings.upTo(MOST[unit]), problem: true}}
-              onChangeText={text =>
-                setTyped(last => ({...last, [unit]: twoDigits(text, MOST[unit])}))
-              }
+              onChangeText={text => setTexts(last => ({...last, [unit]: text}))}
             />
           </View>
         ))}

@@ -1,7 +1,15 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {lengthOfMessage, MESSAGE_LIMIT, TEMPLATE_KEYS} from '../../../entities/gift';
 import {useStrings} from '../../../shared/i18n';
-import {Chip, ChipChoices, layout, LiveText, SectionTitle, TextField} from '../../../shared/ui';
+import {
+  Chip,
+  ChipChoices,
+  layout,
+  LiveText,
+  Notice,
+  SectionTitle,
+  TextField,
+} from '../../../shared/ui';
 import type {Draft} from '../model/useDraft';
 
 export function DraftForm({draft}: {draft: Draft}) {
@@ -29,6 +37,7 @@ export function DraftForm({draft}: {draft: Draft}) {
         note={tooLong ? {text: gift.tooMany(length - MESSAGE_LIMIT), problem: true} : undefined}
         counter={`${length}/${MESSAGE_LIMIT}`}
       />
+      {draft.failure && <Notice problem text={common.notSaved(common.cause(draft.failure))} />}
       {draft.canUndo && (
         <View style={layout.row}>
           <LiveText kind="small" tone="secondary" style={layout.fill}>

@@ -39,6 +39,7 @@ export const general = {
     continue: 'Continue',
     repairedTitle: 'Some data was damaged',
     restored: 'Dasseo went back to the last good copy, so your latest change may be missing.',
+    reset: 'Some settings, alerts or messages were lost. Your vouchers are all here.',
     rejected: (count: number) =>
       `${counted(count, 'record')} couldn't be read and ${count === 1 ? 'was' : 'were'} set aside. The rest are here.`,
   },

@@ -27,7 +27,6 @@ export const gift = {
     validUntil: (date: string) => `Valid until ${date}`,
     channels: {sms: 'Text message', kakaoTalk: 'KakaoTalk'},
     willCopy: 'For KakaoTalk the text is copied too, in case only the photo arrives.',
-    copied: 'Your message is copied. Paste it if only the photo arrived.',
     notOpened: (cause: string) => `Nothing was sent. ${cause}`,
     warningTitle: 'Send it anyway?',
     warnings: {

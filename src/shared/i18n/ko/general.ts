@@ -38,6 +38,7 @@ export const general: typeof en = {
     continue: '계속',
     repairedTitle: '일부 데이터가 손상됐어요',
     restored: '직전 사본으로 되돌렸어요. 마지막으로 바꾼 내용은 빠졌을 수 있어요.',
+    reset: '설정, 알림, 메시지 중 일부가 사라졌어요. 쿠폰은 모두 그대로 있어요.',
     rejected: count => `읽을 수 없는 기록 ${count}개는 따로 보관했어요. 나머지는 그대로예요.`,
   },
   crash: {title: '문제가 생겼어요', hint: '쿠폰은 그대로 있어요.'},

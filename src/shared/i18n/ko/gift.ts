@@ -21,7 +21,6 @@ export const gift: typeof en = {
     validUntil: date => `유효기간 ${date}까지`,
     channels: {sms: '문자', kakaoTalk: '카카오톡'},
     willCopy: '카카오톡에는 사진만 갈 수도 있어서 글도 함께 복사해 둬요.',
-    copied: '메시지를 복사해 뒀어요. 사진만 갔다면 붙여 넣어 주세요.',
     notOpened: cause => `보내지 못했어요. ${cause}`,
     warningTitle: '그래도 보낼까요?',
     warnings: {

@@ -1,0 +1,75 @@
+import {screen} from '@testing-library/react-native';
+import {control, field, launch, tap} from '../../../test/app';
+import {fakeDevice} from '../../../test/fakes/device';
+import {settle, startHeadless} from '../../../test/headless';
+import {picture, storedData} from '../../../test/vouchers';
+import {settingsChanged} from '../../entities/settings';
+import {saveVouchers} from '../../entities/voucher';
+// What format version 1 left on phones. Never edit it.
+import formatOne from './fixtures/format-1.json';
+
+function phoneFromVersionOne() {
+  const device = fakeDevice();
+  Object.entries(formatOne).forEach(([key, value]) => device.phone.disk.rows.set(key, value));
+  device.phone.disk.photos.set('cake.jpg', picture());
+  return device;
+}
+
+const released = part => JSON.parse(formatOne[`${part}/a/0`]).data;
+
+test.each([false, true])('version 1 opens whole and unannounced (full disk: %s)', async full => {
+  const device = phoneFromVersionOne();
+  device.phone.disk.full = full;
+  await launch(device);
+  expect(device.screen.setThemeChoice).toHaveBeenCalledWith('dark');
+  expect(device.phone.disk.photos.size).toBe(1);
+
+  await tap('No');
+  expect(screen.queryByText(/Not saved|damaged/)).toBeNull();
+  await tap('Notifications');
+  await tap(/^딸기 케이크 🍰, .*Expires in 7 days, Jan 5 .*Unread/);
+  for (const text of ['달빛제과', '0012 3456 7890 5', 'From Mum']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await tap('Send as gift');
+  expect(field('Message')).toHaveDisplayValue('반쯤 쓴 글');
+  expect(control('Enjoy!')).toBeOnTheScreen();
+  await tap('Back');
+  await tap('Back');
+  await tap('Back');
+  await tap('Vouchers', 'tab');
+  expect(control('By brand')).toBeOnTheScreen();
+  await tap('Used 1', 'tab');
+  await tap('Film ticket, Gifted Jan 5');
+  expect(screen.getByText('Enjoy!')).toBeOnTheScreen();
+});
+
+test('killed at any step of its first commit, version 1 reopens before or after it', async () => {
+  const outcomes = new Set();
+  for (let writes = 0; writes < 16; writes++) {
+    const device = phoneFromVersionOne();
+    device.phone.disk.writesLeft = writes;
+    const app = await startHeadless(device);
+    app.dispatch(
+      saveVouchers({
+        change: [{id: 'film', noExtension: true, updatedAt: '2026-12-01T00:00:00.000Z'}],
+        alongWith: [settingsChanged({remind30: true})],
+      }),
+    );
+    await settle();
+    app.stop();
+
+    device.phone.disk.writesLeft = Infinity;
+    const reopened = await startHeadless(device);
+    reopened.stop();
+    expect(reopened.getState().storage.repairs).toBeNull();
+    const {vouchers, settings, alerts, gifts} = await storedData(device);
+    expect(vouchers).toMatchObject(released('vouchers'));
+    expect(settings).toMatchObject(released('settings'));
+    expect(alerts.items).toMatchObject(released('alerts').items);
+    expect(gifts.drafts).toMatchObject(released('gifts').drafts);
+    expect(gifts.handOff.startedAt).toBe(released('gifts').handOff.at);
+    outcomes.add(`${vouchers.items[1].noExtension} ${settings.remind30}`);
+  }
+  expect([...outcomes]).toEqual(['false false', 'true true']);
+});

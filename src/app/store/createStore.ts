@@ -1,0 +1,25 @@
+import {configureStore, type Store} from '@reduxjs/toolkit';
+import {syncReminders} from '../../features/remind';
+import type {Device} from '../../shared/device';
+import type {AppDispatch, RootState, Services} from '../../shared/store';
+import {createPersistence} from '../storage/persistence';
+import {recordAlerts} from './recordAlerts';
+import {rootReducer} from './rootReducer';
+
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createStore(device: Device) {
+  const persistence = createPersistence(device, rootReducer);
+  const services: Services = {device, persistence};
+  const store: AppStore = configureStore({
+    reducer: persistence.reducer,
+    middleware: defaultMiddleware =>
+      // The two checks would walk thousands of vouchers on every action.
+      defaultMiddleware({
+        thunk: {extraArgument: services},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(recordAlerts, syncReminders),
+  });
+  return {store, persistence};
+}

@@ -1,0 +1,2 @@
+export * from './format';
+export {FORMAT_VERSION} from './migrations';

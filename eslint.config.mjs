@@ -12,12 +12,17 @@ const NATIVE_LIBRARIES = [
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
   '@react-native-community/*',
+  '@react-native-documents/*',
   '@react-native-ml-kit/*',
+  '@sayem314/react-native-keep-awake',
   'react-native-haptic-feedback',
   'react-native-image-picker',
   'react-native-localize',
+  'react-native-notify-kit',
   'react-native-share',
+  'react-native-view-shot',
   'react-native-vision-camera',
+  'react-native-zip-archive',
 ];
 const DEVICE_APIS = [
   'Alert',
@@ -37,6 +42,25 @@ const TOOLING = {
 };
 const THROUGH_DEVICE = 'Reach the phone through shared/device; its adapter goes in src/native.';
 const COLOR_LITERAL = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black|red|gr[ae]y)$)/i';
+
+// React Native's Hermes lacks these, and Node and Chromium would hide that.
+const NOT_IN_HERMES = {message: 'Hermes lacks this.'};
+const MISSING_GLOBALS = ['Iterator', 'structuredClone', 'TextDecoder'];
+const MISSING_PROPERTIES = [
+  {property: 'toSorted'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Promise', property: 'withResolvers'},
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
+    object: 'Intl',
+    property,
+  })),
+];
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/] > CallExpression.object:matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name="matchAll"])',
+  message: 'Hermes lacks iterator helpers. Spread it into an array first.',
+};
 
 const slice = type => ({type, pattern: `src/${type}/*`, capture: ['slice']});
 const LAYERS = ['app', 'pages', 'widgets', 'features', 'entities', 'shared'];
@@ -81,6 +105,15 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map(name => ({name, ...NOT_IN_HERMES})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map(missing => ({...missing, ...NOT_IN_HERMES})),
+      ],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER],
       'boundaries/no-unknown-files': 'error',
       'boundaries/element-types': [
         'error',
@@ -121,6 +154,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
+        ITERATOR_HELPER,
         {
           selector: `Literal[value=${COLOR_LITERAL}], TemplateElement[value.raw=${COLOR_LITERAL}]`,
           message: 'Colours live in shared/theme.',

@@ -26,6 +26,8 @@ const FACTORY_STATE = {
   hibernates: false,
   storageFull: false,
   fullBrightness: false,
+  keptAwake: false,
+  textScale: 1,
   themeChoice: 'system' as ThemeChoice,
   settingsOpened: false,
   clipboard: '',
@@ -41,6 +43,7 @@ let state: PhoneState = {
   ...FACTORY_STATE,
   ...JSON.parse(localStorage.getItem('phone') ?? '{}'),
   fullBrightness: false,
+  keptAwake: false,
 };
 
 /** What the operating system would know. Like it, this outlives a restart of the app. */

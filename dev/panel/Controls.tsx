@@ -84,6 +84,7 @@ export function SystemControls() {
           </label>
         ))}
       </p>
+      <p>Screen: {state.keptAwake ? 'kept awake' : 'may sleep'}</p>
       <p>Brightness: {state.fullBrightness ? 'full' : 'normal'}</p>
       <p>
         <button onClick={pressBack}>Android ◁ key (Esc)</button>

@@ -1,5 +1,6 @@
 import type {Device} from '../shared/device';
 import {camera} from './camera';
+import {clipboard} from './clipboard';
 import {gallery} from './gallery';
 import {gifts} from './gifts';
 import {photos, removeLeftoverPicks} from './photos';
@@ -7,7 +8,7 @@ import {recognizer} from './recognizer';
 import {startReminders} from './reminders';
 import {screen} from './screen';
 import {storage} from './storage';
-import {clipboard, clock, haptics, system} from './system';
+import {clock, haptics, system} from './system';
 
 export function startDevice(): Device {
   removeLeftoverPicks().catch(console.warn);

@@ -1,9 +1,8 @@
-import NativeClipboard from '@react-native-clipboard/clipboard';
 import {AppState, BackHandler, Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {getLocales} from 'react-native-localize';
 import {version} from '../../package.json';
-import type {Clipboard, Clock, Haptics, System} from '../shared/device';
+import type {Clock, Haptics, System} from '../shared/device';
 import {everyMinute} from './everyMinute';
 import Hibernation from './specs/NativeHibernationAndroid';
 
@@ -37,10 +36,6 @@ export const system: System = {
   },
   hibernatesWhenUnused: async () => Hibernation?.isEnabled() ?? false,
   openSettings: () => Linking.openSettings(),
-};
-
-export const clipboard: Clipboard = {
-  copy: async text => NativeClipboard.setString(text),
 };
 
 export const haptics: Haptics = {

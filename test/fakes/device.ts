@@ -1,6 +1,9 @@
 import {fakeDisk} from './disk';
 import {fakeEvent} from './events';
+import {fakeGifts} from './gifts';
 import {fakeScheduler} from './scheduler';
+import {fakeScreen} from './screen';
+import {fakeSystem} from './system';
 
 const NOW = '2027-01-07T12:00+09:00';
 
@@ -47,28 +50,8 @@ export function fakeDevice({
     clipboard: {copy: resolves()},
     clock: {now: () => phone.now, timeZone: () => phone.timeZone, onTick: ticks.on},
     haptics: {tick: jest.fn()},
-    gifts: {
-      openSmsComposer: resolves(),
-      openSmsLink: resolves(),
-      canOpenKakaoTalk: jest.fn(async () => true),
-      openKakaoTalk: resolves(),
-      openShareSheet: resolves(),
-      clearSharedCopies: resolves(),
-    },
-    screen: {
-      setFullBrightness: async full => void (phone.fullBrightness = full),
-      systemScheme: () => phone.scheme,
-      onSystemSchemeChange: schemes.on,
-      setThemeChoice: jest.fn(),
-      setSystemBars: jest.fn(),
-    },
-    system: {
-      appVersion: '1.0.0',
-      languages: () => [phone.language],
-      onForegroundChange: foreground.on,
-      onBack: back.on,
-      hibernatesWhenUnused: jest.fn(async () => false),
-      openSettings: resolves(),
-    },
+    gifts: fakeGifts(),
+    screen: fakeScreen(phone, schemes),
+    system: fakeSystem(phone, {foreground, back}),
   };
 }

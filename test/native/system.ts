@@ -1,5 +1,6 @@
 import {eventSource, type Emit} from './nativeModule';
 import type {OS} from './phone';
+import {createScreenModules} from './screen';
 
 function createDatabase() {
   const rows = new Map<string, string>();
@@ -47,10 +48,7 @@ export function createSystemModules(os: OS, emit: Emit) {
           return {languageTag, languageCode, countryCode, isRTL: false};
         }),
     },
-    RNDeviceBrightness: {
-      getBrightnessLevel: jest.fn(async () => settings.brightness),
-      setBrightnessLevel: (level: number) => void (settings.brightness = level),
-    },
+    ...createScreenModules(settings, os),
     Appearance: {
       ...eventSource,
       getColorScheme,

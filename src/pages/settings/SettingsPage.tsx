@@ -5,7 +5,7 @@ import {DeleteAllDialog} from '../../features/delete-all-data';
 import {ReminderSettings, ReminderBanner} from '../../features/remind';
 import {useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {AppText, ListRow, Icon, layout, Page, PageScrollView, SectionTitle} from '../../shared/ui';
+import {AppText, layout, MenuRow, Page, PageScrollView, SectionTitle} from '../../shared/ui';
 
 export function SettingsPage() {
   const {appName, erase, settings, tabs} = useStrings();
@@ -23,12 +23,7 @@ export function SettingsPage() {
         <ThemeChooser />
 
         <SectionTitle inset>{settings.data}</SectionTitle>
-        <ListRow label={erase.title} onPress={() => setErasing(true)}>
-          <Icon name="bin" tone="danger" />
-          <AppText kind="strong" tone="danger" style={layout.fill}>
-            {erase.title}
-          </AppText>
-        </ListRow>
+        <MenuRow destructive icon="bin" label={erase.title} onPress={() => setErasing(true)} />
 
         <SectionTitle inset>{settings.about}</SectionTitle>
         <View style={[layout.gutters, layout.stack]}>

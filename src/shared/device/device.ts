@@ -1,11 +1,12 @@
 import {createContext, use} from 'react';
+import type {Clipboard} from './clipboard';
 import type {GiftHandOff} from './giftHandOff';
 import type {KeyValueStorage} from './keyValueStorage';
 import type {Camera, Gallery, PhotoFiles} from './photos';
 import type {Recognizer} from './recognizer';
 import type {ReminderScheduler} from './reminderScheduler';
 import type {DeviceScreen} from './screen';
-import type {Clipboard, Clock, Haptics, System} from './system';
+import type {Clock, Haptics, System} from './system';
 
 /** Everything that needs a phone. The entry point hands it to the app. */
 export interface Device {

@@ -1,3 +1,4 @@
+export type * from './clipboard';
 export * from './device';
 export type * from './giftHandOff';
 export type * from './keyValueStorage';

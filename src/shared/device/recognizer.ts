@@ -10,25 +10,31 @@ export interface TextLine {
   frame?: Frame;
 }
 
-export type ScannedFormat =
-  | 'CODE128'
-  | 'CODE39'
-  | 'CODE93'
-  | 'CODABAR'
-  | 'EAN13'
-  | 'EAN8'
-  | 'ITF'
-  | 'UPC_A'
-  | 'UPC_E'
-  | 'QR'
-  | 'PDF417'
-  | 'AZTEC'
-  | 'DATA_MATRIX'
-  | 'UNKNOWN';
+export const SYMBOLOGIES = [
+  'CODE128',
+  'EAN13',
+  'QR',
+  'PDF417',
+  'GS1_128',
+  'CODE39',
+  'CODE93',
+  'CODABAR',
+  'EAN8',
+  'ITF',
+  'UPC_A',
+  'UPC_E',
+  'AZTEC',
+  'DATA_MATRIX',
+] as const;
+
+export type ScannedFormat = (typeof SYMBOLOGIES)[number] | 'UNKNOWN';
 
 export interface ScannedBarcode {
+  /** A GS1-128 value has no `]C1` in front, and ASCII 29 between its fields. */
   value: string;
   format: ScannedFormat;
+  /** In the image's pixels, like a line's. */
+  frame?: Frame;
 }
 
 export interface RecognitionResult {
@@ -42,6 +48,8 @@ export interface Recognizer {
     imageUri: string,
     onProgress?: (soFar: RecognitionResult) => void,
   ): Promise<RecognitionResult>;
+  /** One quick look, to tell which of thousands of photos are worth reading. */
+  hasBarcode(imageUri: string): Promise<boolean>;
 }
 
 interface Readers {
@@ -52,6 +60,7 @@ interface Readers {
 /** Runs both readers side by side. One that fails doesn't cost the other's result. */
 export function recognizerFrom({readLines, readBarcodes}: Readers): Recognizer {
   return {
+    hasBarcode: async imageUri => (await readBarcodes(imageUri)).length > 0,
     async recognize(imageUri, onProgress) {
       let soFar: RecognitionResult = {lines: [], barcodes: []};
       const add = (part: Partial<RecognitionResult>) => {

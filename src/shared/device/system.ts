@@ -21,10 +21,6 @@ export interface System {
   openSettings(): Promise<void>;
 }
 
-export interface Clipboard {
-  copy(text: string): Promise<void>;
-}
-
 export interface Haptics {
   tick(): void;
 }

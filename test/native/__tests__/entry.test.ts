@@ -1,23 +1,7 @@
-import {name as appName} from '../../../app.json';
+import {launch} from '../launch';
 import {recognizedText} from '../media';
 import {EVENT_TYPE} from '../notifications';
 import {bootPhone, PLATFORMS} from '../phone';
-
-/** Starts the app as a phone does: runs index.js, then mounts what it registered. */
-async function launch({ReactNative}) {
-  // The phone's module registry is fresh, so it has yet to be set up.
-  require('../../setup');
-  const register = jest.spyOn(ReactNative.AppRegistry, 'registerComponent');
-  const {createElement} = require('react');
-  const {act, fireEventAsync, renderAsync, waitFor} = require('@testing-library/react-native/pure');
-  require('../../../index');
-
-  const [, provideRoot]: any = register.mock.calls.find(([name]) => name === appName);
-  const screen = await renderAsync(createElement(provideRoot()));
-  const press = async (name: string) =>
-    fireEventAsync.press(await screen.findByRole('button', {name, disabled: false}));
-  return {screen, press, act, waitFor};
-}
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-03-05T12:00+09:00')}));
 afterEach(() => jest.useRealTimers());

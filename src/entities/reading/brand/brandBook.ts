@@ -1,5 +1,5 @@
+import {KNOWN_BRANDS} from '../../voucher';
 import {cheapest, hasHangul, keyOf, misreadCost, tidy, WHOLE_CHARACTER} from '../page/text';
-import {KNOWN_BRANDS} from './knownBrands';
 
 export interface BrandMatch {
   name: string;

@@ -10,9 +10,11 @@ export function statusOf(voucher: Pick<Voucher, 'usedAt' | 'expiryDate'>, today:
   return today > voucher.expiryDate ? 'expired' : 'unused';
 }
 
-/** The status, with gifts told apart from what the holder spent. */
-export const detailedStatusOf = (voucher: Voucher, today: Day): Status | 'gifted' =>
-  voucher.usedReason === 'gifted' ? 'gifted' : statusOf(voucher, today);
+/** The status, with gifts and refunds told apart from what the holder spent. */
+export const detailedStatusOf = (
+  voucher: Voucher,
+  today: Day,
+): Status | NonNullable<Voucher['usedReason']> => voucher.usedReason ?? statusOf(voucher, today);
 
 export function groupByStatus(vouchers: Voucher[], today: Day): Record<Status, Voucher[]> {
   const groups: Record<Status, Voucher[]> = {unused: [], used: [], expired: []};

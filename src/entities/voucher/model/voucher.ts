@@ -1,9 +1,17 @@
 import {z} from 'zod';
+import {SYMBOLOGIES} from '../../../shared/device';
 
-export const BARCODE_FORMATS = ['CODE128', 'EAN13', 'QR', 'PDF417', 'NONE'] as const;
+export const BARCODE_FORMATS = [...SYMBOLOGIES, 'NONE'] as const;
 export type BarcodeFormat = (typeof BARCODE_FORMATS)[number];
 
-export const LIMITS = {name: 60, brand: 40, barcodeValue: 64, memo: 200, vouchers: 5000};
+export const LIMITS = {
+  name: 60,
+  brand: 40,
+  barcodeValue: 64,
+  memo: 200,
+  amount: 10_000_000,
+  vouchers: 5000,
+};
 
 // A damaged field that the voucher can be spent without takes a default, and costs nothing else.
 const timestampSchema = z.iso.datetime().catch(new Date(0).toISOString());
@@ -51,7 +59,7 @@ export const voucherSchema = z.object({
   /** Its date or number was changed after it was saved, so the photo may show an old one. */
   differsFromPhoto: z.boolean().catch(true),
   usedAt: z.iso.datetime().nullable(),
-  usedReason: z.enum(['used', 'gifted']).nullable(),
+  usedReason: z.enum(['used', 'gifted', 'refunded']).nullable(),
   giftMessage: z.string().nullable().catch(null),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

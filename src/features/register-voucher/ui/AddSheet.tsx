@@ -4,36 +4,8 @@ import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {fireAndForget} from '../../../shared/lib';
 import {useAppSelector} from '../../../shared/store';
-import {
-  Chip,
-  AppText,
-  ListRow,
-  Icon,
-  layout,
-  Notice,
-  Sheet,
-  type Action,
-  type IconName,
-} from '../../../shared/ui';
+import {Chip, layout, MenuRow, Notice, Sheet} from '../../../shared/ui';
 import {MAX_PHOTOS_AT_ONCE, useAddSources} from '../model/useAddSources';
-
-function Source({icon, hint, ...action}: Action & {icon: IconName; hint?: string}) {
-  return (
-    <ListRow {...action} accessibilityHint={hint}>
-      <View style={[layout.centered, styles.icon]}>
-        <Icon name={icon} size={32} />
-      </View>
-      <View style={layout.fill}>
-        <AppText kind="strong">{action.label}</AppText>
-        {hint !== undefined && (
-          <AppText kind="small" tone="secondary">
-            {hint}
-          </AppText>
-        )}
-      </View>
-    </ListRow>
-  );
-}
 
 export function AddSheet({onClose}: {onClose(): void}) {
   const {add, common} = useStrings();
@@ -58,14 +30,14 @@ export function AddSheet({onClose}: {onClose(): void}) {
       )}
       {!full && (
         <>
-          <Source
+          <MenuRow
             icon="gallery"
             label={add.gallery}
             hint={add.galleryHint(MAX_PHOTOS_AT_ONCE)}
             onPress={sources.choosePhotos}
           />
-          <Source icon="camera" label={add.camera} onPress={sources.takePhoto} />
-          <Source icon="keyboard" label={add.manual} onPress={sources.enterManually} />
+          <MenuRow icon="camera" label={add.camera} onPress={sources.takePhoto} />
+          <MenuRow icon="keyboard" label={add.manual} onPress={sources.enterManually} />
         </>
       )}
     </Sheet>
@@ -73,6 +45,5 @@ export function AddSheet({onClose}: {onClose(): void}) {
 }
 
 const styles = StyleSheet.create({
-  icon: {width: 44, height: 44},
   obstacle: {paddingBottom: 8},
 });

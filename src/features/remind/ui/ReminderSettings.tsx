@@ -2,27 +2,9 @@ import {useState} from 'react';
 import {REMINDER_TOGGLES, selectSettings, settingsChanged} from '../../../entities/settings';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
-import {
-  AppText,
-  Icon,
-  layout,
-  ListRow,
-  ToggleRow,
-  useCommit,
-  type Action,
-} from '../../../shared/ui';
+import {ToggleRow, useCommit, ValueRow} from '../../../shared/ui';
 import {changePermission, selectPermission} from '../model/permission';
 import {TimePickerDialog} from './TimePickerDialog';
-
-function ValueRow({label, value, onPress}: Action & {value: string}) {
-  return (
-    <ListRow label={`${label}, ${value}`} onPress={onPress}>
-      <AppText style={layout.fill}>{label}</AppText>
-      <AppText kind="strong">{value}</AppText>
-      <Icon name="right" size={20} tone="secondary" />
-    </ListRow>
-  );
-}
 
 export function ReminderSettings() {
   const strings = useStrings().reminderSettings;

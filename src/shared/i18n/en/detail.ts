@@ -1,4 +1,26 @@
+import {groupThousands} from '../../lib';
+
 export const detail = {
+  voucher: {
+    status: {unused: 'Unused', used: 'Used', expired: 'Expired'},
+    gifted: 'Gifted',
+    usedOn: (date: string) => `Used ${date}`,
+    giftedOn: (date: string) => `Gifted ${date}`,
+    expiredAgo: (days: number) => `Expired ${days === 1 ? 'yesterday' : `${days} days ago`}`,
+    won: (won: number) => `₩${groupThousands(won)}`,
+    left: (won: number) => `₩${groupThousands(won)} left`,
+    amountProblems: {
+      missing: 'Enter an amount',
+      unreadable: 'Type the amount like 22,700',
+      ambiguous: 'This could be more than one amount. Type it like 22,700',
+      zero: 'The amount must be more than 0',
+      tooLarge: 'The amount can be at most ₩10,000,000',
+    },
+    photo: 'Voucher photo',
+    viewPhoto: 'View photo',
+    photoMissing: 'The photo file is missing',
+    deleted: 'This voucher was deleted',
+  },
   detail: {
     title: 'Voucher',
     until: (date: string) => `until ${date}`,

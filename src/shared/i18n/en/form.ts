@@ -28,6 +28,7 @@ export const form = {
       unused: (name: string) => `"${name}" has the same barcode and is still unused.`,
       used: (name: string) => `"${name}" has the same barcode and is already used.`,
       gifted: (name: string) => `"${name}" has the same barcode and was sent as a gift.`,
+      refunded: (name: string) => `"${name}" has the same barcode and was refunded.`,
       expired: (name: string) => `"${name}" has the same barcode and has expired.`,
     },
     pastDate: (date: string) => `${date} has passed, so this voucher goes straight to Expired.`,

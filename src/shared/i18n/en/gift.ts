@@ -32,6 +32,7 @@ export const gift = {
     warnings: {
       used: 'This voucher is marked used, so it may not work.',
       gifted: 'You already sent this voucher as a gift.',
+      refunded: 'This voucher was refunded, so it no longer works.',
       expired: 'This voucher has expired, so it may not work.',
     },
     sendAnyway: 'Send anyway',

@@ -1,17 +1,6 @@
 import {counted} from './counted';
 
 export const lists = {
-  voucher: {
-    status: {unused: 'Unused', used: 'Used', expired: 'Expired'},
-    gifted: 'Gifted',
-    usedOn: (date: string) => `Used ${date}`,
-    giftedOn: (date: string) => `Gifted ${date}`,
-    expiredAgo: (days: number) => `Expired ${days === 1 ? 'yesterday' : `${days} days ago`}`,
-    photo: 'Voucher photo',
-    viewPhoto: 'View photo',
-    photoMissing: 'The photo file is missing',
-    deleted: 'This voucher was deleted',
-  },
   home: {
     unusedCount: (count: number): string => (count === 1 ? 'unused voucher' : 'unused vouchers'),
     expiringSoon: 'Expiring soon',

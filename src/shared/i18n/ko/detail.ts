@@ -1,6 +1,27 @@
+import {groupThousands} from '../../lib';
 import type {detail as en} from '../en/detail';
 
 export const detail: typeof en = {
+  voucher: {
+    status: {unused: '미사용', used: '사용 완료', expired: '만료'},
+    gifted: '선물함',
+    usedOn: date => `${date} 사용`,
+    giftedOn: date => `${date} 선물`,
+    expiredAgo: days => (days === 1 ? '어제 만료' : `${days}일 전 만료`),
+    won: won => `${groupThousands(won)}원`,
+    left: won => `${groupThousands(won)}원 남음`,
+    amountProblems: {
+      missing: '금액을 입력해 주세요',
+      unreadable: '22,700처럼 입력해 주세요',
+      ambiguous: '얼마인지 분명하지 않아요. 22,700처럼 입력해 주세요',
+      zero: '0원보다 큰 금액을 입력해 주세요',
+      tooLarge: '1,000만 원까지 입력할 수 있어요',
+    },
+    photo: '쿠폰 사진',
+    viewPhoto: '사진 크게 보기',
+    photoMissing: '사진 파일을 찾을 수 없어요',
+    deleted: '삭제된 쿠폰이에요',
+  },
   detail: {
     title: '쿠폰',
     until: date => `${date}까지`,

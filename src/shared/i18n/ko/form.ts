@@ -30,6 +30,7 @@ export const form: typeof en = {
       unused: name => `아직 쓰지 않은 "${name}" 쿠폰과 바코드가 같아요.`,
       used: name => `이미 쓴 "${name}" 쿠폰과 바코드가 같아요.`,
       gifted: name => `선물로 보낸 "${name}" 쿠폰과 바코드가 같아요.`,
+      refunded: name => `환불받은 "${name}" 쿠폰과 바코드가 같아요.`,
       expired: name => `만료된 "${name}" 쿠폰과 바코드가 같아요.`,
     },
     pastDate: date => `${date}은 지난 날짜라서 바로 만료 탭으로 들어가요.`,

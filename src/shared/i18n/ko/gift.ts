@@ -26,6 +26,7 @@ export const gift: typeof en = {
     warnings: {
       used: '이미 쓴 쿠폰이라 사용하지 못할 수 있어요.',
       gifted: '이미 선물로 보낸 쿠폰이에요.',
+      refunded: '환불받은 쿠폰이라 쓸 수 없어요.',
       expired: '만료된 쿠폰이라 사용하지 못할 수 있어요.',
     },
     sendAnyway: '보내기',

@@ -1,17 +1,6 @@
 import type {lists as en} from '../en/lists';
 
 export const lists: typeof en = {
-  voucher: {
-    status: {unused: '미사용', used: '사용 완료', expired: '만료'},
-    gifted: '선물함',
-    usedOn: date => `${date} 사용`,
-    giftedOn: date => `${date} 선물`,
-    expiredAgo: days => (days === 1 ? '어제 만료' : `${days}일 전 만료`),
-    photo: '쿠폰 사진',
-    viewPhoto: '사진 크게 보기',
-    photoMissing: '사진 파일을 찾을 수 없어요',
-    deleted: '삭제된 쿠폰이에요',
-  },
   home: {
     unusedCount: () => '장의 쿠폰이 남았어요',
     expiringSoon: '곧 만료돼요',

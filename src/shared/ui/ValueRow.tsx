@@ -1,0 +1,16 @@
+import type {Action} from './ActionButton';
+import {AppText} from './AppText';
+import {Icon} from './icons/Icon';
+import {layout} from './layout';
+import {ListRow} from './ListRow';
+
+/** A row that shows a value, and opens the place to change it. */
+export function ValueRow({label, value, onPress}: Action & {value: string}) {
+  return (
+    <ListRow label={`${label}, ${value}`} onPress={onPress}>
+      <AppText style={layout.fill}>{label}</AppText>
+      <AppText kind="strong">{value}</AppText>
+      <Icon name="right" size={20} tone="secondary" />
+    </ListRow>
+  );
+}

@@ -1,0 +1,7 @@
+export const fakeScreen = (phone, schemes) => ({
+  setFullBrightness: async full => void (phone.fullBrightness = full),
+  systemScheme: () => phone.scheme,
+  onSystemSchemeChange: schemes.on,
+  setThemeChoice: jest.fn(),
+  setSystemBars: jest.fn(),
+});

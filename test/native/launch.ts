@@ -1,0 +1,17 @@
+import {name as appName} from '../../app.json';
+
+/** Starts the app as a phone does: runs index.js, then mounts what it registered. */
+export async function launch({ReactNative}) {
+  // The phone's module registry is fresh, so it has yet to be set up.
+  require('../setup');
+  const register = jest.spyOn(ReactNative.AppRegistry, 'registerComponent');
+  const {createElement} = require('react');
+  const {act, fireEventAsync, renderAsync, waitFor} = require('@testing-library/react-native/pure');
+  require('../../index');
+
+  const [, provideRoot]: any = register.mock.calls.find(([name]) => name === appName);
+  const screen = await renderAsync(createElement(provideRoot()));
+  const press = async (name: string) =>
+    fireEventAsync.press(await screen.findByRole('button', {name, disabled: false}));
+  return {screen, press, act, waitFor};
+}

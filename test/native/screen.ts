@@ -1,0 +1,6 @@
+export const createScreenModules = settings => ({
+  RNDeviceBrightness: {
+    getBrightnessLevel: jest.fn(async () => settings.brightness),
+    setBrightnessLevel: (level: number) => void (settings.brightness = level),
+  },
+});

@@ -2,6 +2,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
 import {timestampOf} from '../../../shared/device';
 import {commit, type AppThunk} from '../../../shared/store';
+import {sortedByBalance} from './balance';
 import {selectVouchers} from './selectors';
 import {vouchersSaved} from './slice';
 import {LIMITS, NOT_USED, type Voucher, type VoucherDetails} from './voucher';
@@ -11,26 +12,28 @@ export class TooManyVouchers extends Error {}
 export type NewVoucher = VoucherDetails & Partial<Voucher>;
 export type VoucherChange = Pick<Voucher, 'id'> & Partial<Voucher>;
 
-const created = (fields: NewVoucher, now: string): Voucher => ({
-  id: nanoid(),
-  photo: null,
-  amount: null,
-  spends: [],
-  noExtension: false,
-  differsFromPhoto: false,
-  ...NOT_USED,
-  createdAt: now,
-  updatedAt: now,
-  ...fields,
-});
+const created = (fields: NewVoucher, now: string): Voucher =>
+  sortedByBalance({
+    id: nanoid(),
+    photo: null,
+    amount: null,
+    spends: [],
+    noExtension: false,
+    differsFromPhoto: false,
+    ...NOT_USED,
+    createdAt: now,
+    updatedAt: now,
+    ...fields,
+  });
 
-function changed(before: Voucher, change: VoucherChange, now: string): Voucher {
+/** The voucher as `change` leaves it, with all that follows from the change. */
+export function withChange(before: Voucher, change: Partial<Voucher>, now: string): Voucher {
   const {expiryDate, barcodeValue} = {...before, ...change};
   const differsFromPhoto =
     before.differsFromPhoto ||
     expiryDate !== before.expiryDate ||
     barcodeValue !== before.barcodeValue;
-  return {...before, differsFromPhoto, updatedAt: now, ...change};
+  return sortedByBalance({...before, differsFromPhoto, updatedAt: now, ...change}, before);
 }
 
 interface Batch {
@@ -53,7 +56,7 @@ export const saveVouchers =
     const changes = new Map(change.map(fields => [fields.id, fields]));
     const updated = vouchers.flatMap(voucher => {
       const fields = changes.get(voucher.id);
-      return fields ? changed(voucher, fields, now) : [];
+      return fields ? withChange(voucher, fields, now) : [];
     });
     const added = add.map(fields => created(fields, now));
     await dispatch(commit(vouchersSaved([...updated, ...added]), ...alongWith));

@@ -1,6 +1,7 @@
 import {useDates, useStrings} from '../../../shared/i18n';
 import {daysBetween, wallClock} from '../../../shared/lib';
 import {selectTimeZone, selectToday, useAppSelector} from '../../../shared/store';
+import {balanceOf} from '../model/balance';
 import {dDayLabel, detailedStatusOf, statusOf} from '../model/status';
 import type {Voucher} from '../model/voucher';
 
@@ -14,19 +15,20 @@ export function useSummary(voucher: Voucher) {
   const timeZone = useAppSelector(selectTimeZone);
 
   const status = statusOf(voucher, today);
-  const gifted = detailedStatusOf(voucher, today) === 'gifted';
   const daysLeft = daysBetween(today, voucher.expiryDate);
 
   let when = dates.brief(voucher.expiryDate, today);
   if (status === 'expired') when = strings.expiredAgo(-daysLeft);
   if (voucher.usedAt) {
     const usedOn = dates.brief(wallClock(Date.parse(voucher.usedAt), timeZone).day, today);
-    when = gifted ? strings.giftedOn(usedOn) : strings.usedOn(usedOn);
+    when = strings.usedOn[voucher.usedReason ?? 'used'](usedOn);
   }
   const tag =
     status === 'unused'
       ? {label: dDayLabel(daysLeft), urgent: daysLeft <= URGENT_DAYS}
-      : {label: gifted ? strings.gifted : strings.status[status]};
-  const spoken = [voucher.name, voucher.brand, when, status === 'unused' && tag.label];
-  return {status, tag, when, label: spoken.filter(Boolean).join(', ')};
+      : {label: strings.status[detailedStatusOf(voucher, today)]};
+  const wonLeft = status === 'used' ? null : balanceOf(voucher);
+  const balance = wonLeft === null ? null : strings.left(wonLeft);
+  const spoken = [voucher.name, voucher.brand, balance, when, status === 'unused' && tag.label];
+  return {status, tag, when, balance, label: spoken.filter(Boolean).join(', ')};
 }

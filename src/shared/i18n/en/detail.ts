@@ -2,10 +2,18 @@ import {groupThousands} from '../../lib';
 
 export const detail = {
   voucher: {
-    status: {unused: 'Unused', used: 'Used', expired: 'Expired'},
-    gifted: 'Gifted',
-    usedOn: (date: string) => `Used ${date}`,
-    giftedOn: (date: string) => `Gifted ${date}`,
+    status: {
+      unused: 'Unused',
+      used: 'Used',
+      expired: 'Expired',
+      gifted: 'Gifted',
+      refunded: 'Refunded',
+    },
+    usedOn: {
+      used: (date: string) => `Used ${date}`,
+      gifted: (date: string) => `Gifted ${date}`,
+      refunded: (date: string) => `Refunded ${date}`,
+    },
     expiredAgo: (days: number) => `Expired ${days === 1 ? 'yesterday' : `${days} days ago`}`,
     won: (won: number) => `₩${groupThousands(won)}`,
     left: (won: number) => `₩${groupThousands(won)} left`,
@@ -35,7 +43,8 @@ export const detail = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     deleteTitle: 'Delete this voucher?',
-    deleteHint: 'Its photo and reminders go too.',
+    deleteHint:
+      "Its reminders and Dasseo's copy of the photo go too. The original in your album stays.",
     deletedToast: 'Voucher deleted',
     notDeleted: (cause: string) => `Not deleted. ${cause}`,
   },

@@ -3,10 +3,18 @@ import type {detail as en} from '../en/detail';
 
 export const detail: typeof en = {
   voucher: {
-    status: {unused: '미사용', used: '사용 완료', expired: '만료'},
-    gifted: '선물함',
-    usedOn: date => `${date} 사용`,
-    giftedOn: date => `${date} 선물`,
+    status: {
+      unused: '미사용',
+      used: '사용 완료',
+      expired: '만료',
+      gifted: '선물 완료',
+      refunded: '환불 완료',
+    },
+    usedOn: {
+      used: date => `${date} 사용`,
+      gifted: date => `${date} 선물`,
+      refunded: date => `${date} 환불`,
+    },
     expiredAgo: days => (days === 1 ? '어제 만료' : `${days}일 전 만료`),
     won: won => `${groupThousands(won)}원`,
     left: won => `${groupThousands(won)}원 남음`,
@@ -36,13 +44,13 @@ export const detail: typeof en = {
     zoomIn: '확대',
     zoomOut: '축소',
     deleteTitle: '이 쿠폰을 삭제할까요?',
-    deleteHint: '사진과 알림도 함께 지워져요.',
+    deleteHint: '앱에 저장한 사진과 알림도 함께 지워져요. 앨범의 원본 사진은 그대로 남아요.',
     deletedToast: '쿠폰을 삭제했어요',
     notDeleted: cause => `삭제하지 못했어요. ${cause}`,
   },
   usage: {
     markUsed: '다 썼어요',
-    undoUsed: '사용 취소',
+    undoUsed: '되돌리기',
     movedTo: tab => `${tab} 탭으로 옮겼어요`,
     mayExtend: '발행처에서 연장이나 환불을 받을 수도 있어요.',
     newDate: '새 날짜 입력',

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import {WholePhoto} from '../../entities/voucher';
+import {PhotoView} from '../../entities/voucher';
 import {useFullBrightness} from '../../features/show-at-till';
 import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
@@ -9,7 +9,7 @@ import {themedStyles} from '../../shared/theme';
 import {IconOnlyButton, layout, Page, useMeasuredSize} from '../../shared/ui';
 import {useZoom} from './useZoom';
 
-const UNMEASURED = {width: 1, height: 1};
+const UNMEASURED = {width: 0, height: 0};
 
 export function PhotoPage({route, navigation}: RouteProps<'Photo'>) {
   const {photo, atTill = false} = route.params;
@@ -17,6 +17,9 @@ export function PhotoPage({route, navigation}: RouteProps<'Photo'>) {
   const {detail} = useStrings();
   const [room = UNMEASURED, measured] = useMeasuredSize();
   const width = Math.min(room.width, room.height * photo.aspect);
+  // iOS decodes an image once, at the size of its first layout. So the photo waits for the room's
+  // size, is laid out with its short side as wide as the screen, and is fitted by a transform.
+  const decodedWidth = room.width * Math.max(1, photo.aspect);
   const {gesture, style, zoomBy} = useZoom({width, height: width / photo.aspect}, room);
   useFullBrightness(atTill);
 
@@ -32,7 +35,14 @@ export function PhotoPage({route, navigation}: RouteProps<'Photo'>) {
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={[layout.fill, layout.centered]}>
             <Animated.View style={style}>
-              <WholePhoto photo={photo} width={width} />
+              {width > 0 && (
+                <PhotoView
+                  key={decodedWidth}
+                  photo={{...photo, crop: null}}
+                  width={decodedWidth}
+                  style={{transform: [{scale: width / decodedWidth}]}}
+                />
+              )}
             </Animated.View>
           </View>
         </GestureDetector>

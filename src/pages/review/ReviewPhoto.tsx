@@ -1,5 +1,5 @@
 import {useWindowDimensions, View} from 'react-native';
-import {WholePhoto, type Photo} from '../../entities/voucher';
+import {croppedAspectOf, PhotoView, type Photo} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation} from '../../shared/routes';
 import {CORNER_RADIUS, raised, themedStyles} from '../../shared/theme';
@@ -16,7 +16,7 @@ function Excerpt({photo, room}: {photo: Photo; room: number}) {
   const {voucher} = useStrings();
   const navigation = useAppNavigation();
 
-  const height = WIDTH / photo.aspect;
+  const height = WIDTH / croppedAspectOf(photo);
   const spare = room - height;
   const top = spare > 0 ? spare / 2 : Math.max(spare, room / 2 - height * DETAILS_AT);
   return (
@@ -26,7 +26,7 @@ function Excerpt({photo, room}: {photo: Photo; room: number}) {
       onPress={() => navigation.navigate('Photo', {photo})}
       style={({pressed}) => [styles.excerpt, {height: room}, pressed && styles.pressed]}>
       <View style={{top}}>
-        <WholePhoto photo={photo} width={WIDTH} />
+        <PhotoView photo={photo} width={WIDTH} />
       </View>
       <View style={styles.zoom}>
         <Icon name="zoomIn" size={21} />

@@ -1,10 +1,24 @@
 import {memo, useState} from 'react';
-import {Image, View} from 'react-native';
+import {Image, View, type ViewStyle} from 'react-native';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {PRINT, themedStyles} from '../../../shared/theme';
 import {AppText, Icon, layout} from '../../../shared/ui';
 import type {Photo} from '../model/voucher';
+
+const UNCROPPED = {left: 0, top: 0, width: 1, height: 1};
+
+/** Width over height, of the part of the photo where the voucher lies. */
+export const croppedAspectOf = ({aspect, crop}: Photo): number =>
+  crop ? (aspect * crop.width) / crop.height : aspect;
+
+/** Sizes and shifts the whole photo, so that its crop starts at the corner and is this wide. */
+function placeCrop(photo: Photo, cropWidth: number) {
+  const crop = photo.crop ?? UNCROPPED;
+  const width = cropWidth / crop.width;
+  const height = width / photo.aspect;
+  return {width, height, left: -crop.left * width, top: -crop.top * height};
+}
 
 function useSource(photo: Photo | null) {
   const {photos} = useDevice();
@@ -20,7 +34,7 @@ interface ThumbnailProps {
   corner?: number;
 }
 
-/** The top of the photo, where vouchers have their picture, and not their barcode. */
+/** The top of the voucher, where it has its picture, and not its barcode. */
 export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}: ThumbnailProps) {
   const styles = useStyles();
   const source = useSource(photo);
@@ -32,6 +46,7 @@ export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}:
       </View>
     );
   }
+  const covering = Math.max(width, height * croppedAspectOf(photo));
   return (
     <View style={frame}>
       <Image
@@ -39,14 +54,21 @@ export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}:
         resizeMethod="resize"
         fadeDuration={0}
         accessibilityIgnoresInvertColors
-        style={[styles.paper, {width, height: Math.max(height, width / photo.aspect)}]}
+        style={[styles.paper, placeCrop(photo, covering), {marginLeft: (width - covering) / 2}]}
       />
     </View>
   );
 });
 
-/** All of the photo, as wide as it is told to be. */
-export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
+interface PhotoViewProps {
+  photo: Photo;
+  width: number;
+  /** For the picture, and not for the message that replaces a missing one. */
+  style?: ViewStyle;
+}
+
+/** The photo's crop, or all of a photo without one. Its height follows from `croppedAspectOf`. */
+export function PhotoView({photo, width, style}: PhotoViewProps) {
   const styles = useStyles();
   const {voucher} = useStrings();
   const source = useSource(photo);
@@ -61,26 +83,30 @@ export function WholePhoto({photo, width}: {photo: Photo; width: number}) {
     );
   }
   return (
-    <Image
-      {...source}
-      aria-label={voucher.photo}
-      // Android would otherwise shrink a long screenshot to 2048 px, and its barcode with it.
-      resizeMethod="none"
-      accessibilityIgnoresInvertColors
-      style={[styles.paper, {width, height: width / photo.aspect}]}
-    />
+    <View style={[styles.frame, {width, height: width / croppedAspectOf(photo)}, style]}>
+      <Image
+        {...source}
+        // iOS speaks of an image only if it has `alt`, which the browser's Image ignores.
+        alt={voucher.photo}
+        aria-label={voucher.photo}
+        // Android would otherwise shrink a long screenshot to 2048 px, and its barcode with it.
+        resizeMethod="none"
+        accessibilityIgnoresInvertColors
+        style={[styles.paper, placeCrop(photo, width)]}
+      />
+    </View>
   );
 }
 
 const FRAMED_WIDTH = 272;
 
-/** The whole photo, centred in a band. With no `height`, the band is as tall as the photo needs. */
+/** A `PhotoView` centred in a band. With no `height`, the band is as tall as the photo needs. */
 export function FramedPhoto({photo, height}: {photo: Photo; height?: number}) {
   return (
     <View style={[useStyles().frame, layout.centered, {minHeight: height ?? 120}]}>
-      <WholePhoto
+      <PhotoView
         photo={photo}
-        width={Math.min(FRAMED_WIDTH, (height ?? Infinity) * photo.aspect)}
+        width={Math.min(FRAMED_WIDTH, (height ?? Infinity) * croppedAspectOf(photo))}
       />
     </View>
   );
@@ -88,5 +114,5 @@ export function FramedPhoto({photo, height}: {photo: Photo; height?: number}) {
 
 const useStyles = themedStyles(palette => ({
   frame: {overflow: 'hidden', backgroundColor: palette.field},
-  paper: {backgroundColor: PRINT.white},
+  paper: {position: 'absolute', backgroundColor: PRINT.white},
 }));

@@ -16,8 +16,8 @@ export function DeleteButton({voucher, onDelete}: {voucher: Voucher; onDelete():
   const [confirm] = useAsyncPress(async () => {
     onDelete();
     await dispatch(deleteVouchers([voucher])).then(
-      () => toast(detail.deletedToast),
-      error => toast(detail.notDeleted(common.cause(failureOf(error)))),
+      () => toast(detail.deletedToast, undefined, voucher.name),
+      error => toast(detail.notDeleted(common.cause(failureOf(error))), undefined, voucher.name),
     );
   });
 

@@ -1,2 +1,2 @@
 export {DeleteButton} from './DeleteButton';
-export {sweepPhotos} from './deleteVoucher';
+export {deleteVouchers, sweepPhotos} from './deleteVoucher';

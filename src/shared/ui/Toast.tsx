@@ -21,7 +21,15 @@ import {LiveText} from './LiveText';
 const SHOWN_MS = 6000;
 const STILL = {animation: {scale: 0}};
 
-type ShowToast = (message: string, action?: Action) => void;
+/** `subject` names what the message is about, on a line of its own. */
+type ShowToast = (message: string, action?: Action, subject?: string) => void;
+
+interface Toast {
+  turn: number;
+  message: string;
+  action?: Action;
+  subject?: string;
+}
 
 const ToastContext = createContext<ShowToast>(() => {});
 
@@ -53,14 +61,14 @@ interface Props {
 }
 
 export function ToastHost({ref, clearance, children}: Props) {
-  const [toast, setToast] = useState<{turn: number; message: string; action?: Action}>();
+  const [toast, setToast] = useState<Toast>();
   const reduceMotion = useReducedMotion();
 
   const dismiss = () => setToast(undefined);
   useImperativeHandle(ref, () => ({dismiss}));
 
-  const show = useCallback<ShowToast>((message, action) => {
-    setToast(last => ({turn: (last?.turn ?? 0) + 1, message, action}));
+  const show = useCallback<ShowToast>((message, action, subject) => {
+    setToast(last => ({turn: (last?.turn ?? 0) + 1, message, action, subject}));
     // It would lie behind the keyboard.
     Keyboard.dismiss();
   }, []);
@@ -81,9 +89,16 @@ export function ToastHost({ref, clearance, children}: Props) {
           contentStyle={styles.content}
           onDismiss={() => setToast(current => (current === toast ? undefined : current))}>
           <View style={layout.row}>
-            <LiveText kind="small" tone="background" style={layout.fill}>
-              {toast.message}
-            </LiveText>
+            <View style={[layout.fill, styles.words]}>
+              {toast.subject !== undefined && (
+                <AppText kind="smallStrong" tone="background" numberOfLines={1}>
+                  {toast.subject}
+                </AppText>
+              )}
+              <LiveText kind="small" tone="background">
+                {toast.message}
+              </LiveText>
+            </View>
             {toast.action && <ToastAction {...toast.action} onDone={dismiss} />}
           </View>
         </Snackbar>
@@ -95,6 +110,7 @@ export function ToastHost({ref, clearance, children}: Props) {
 const styles = StyleSheet.create({
   bar: {marginHorizontal: GUTTER},
   content: {justifyContent: 'center', marginVertical: 4},
+  words: {paddingVertical: 4},
   action: {minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET},
   pressed: {opacity: 0.6},
 });

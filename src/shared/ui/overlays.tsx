@@ -5,12 +5,18 @@ import {useDoubleTapShield} from './DoubleTapGuard';
 import {Inert} from './Inert';
 
 const CountOverlays = createContext<(count: (open: number) => number) => void>(() => {});
+const OverlayOpen = createContext(false);
+
+/** Whether a dialog or sheet lies over the screens. */
+export const useIsOverlayOpen = (): boolean => use(OverlayOpen);
 
 export function OverlayHost({children}: {children: ReactNode}) {
   const [open, setOpen] = useState(0);
   return (
     <CountOverlays value={setOpen}>
-      <Inert covered={open > 0}>{children}</Inert>
+      <OverlayOpen value={open > 0}>
+        <Inert covered={open > 0}>{children}</Inert>
+      </OverlayOpen>
     </CountOverlays>
   );
 }

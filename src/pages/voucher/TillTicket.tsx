@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Barcode, barcodeProblem, groupDigits, type Voucher} from '../../entities/voucher';
+import {Barcode, drawnFormatOf, groupDigits, type Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {PRINT} from '../../shared/theme';
 import {AppText, layout, Notice, Ticket} from '../../shared/ui';
@@ -7,11 +7,6 @@ import {PhotoButton} from './PhotoButton';
 
 // What fits on one line of the largest digits, on a 320 px screen.
 const LARGE_DIGITS = 17;
-
-export function drawnFormatOf({barcodeValue, barcodeFormat}: Voucher) {
-  const drawable = barcodeValue !== '' && !barcodeProblem(barcodeValue, barcodeFormat);
-  return drawable && barcodeFormat !== 'NONE' ? barcodeFormat : null;
-}
 
 /** What the cashier scans or types in. */
 export function TillTicket({voucher}: {voucher: Voucher}) {
@@ -27,7 +22,7 @@ export function TillTicket({voucher}: {voucher: Voucher}) {
       {barcodeValue !== '' && (
         <Ticket>
           <View style={styles.paper}>
-            {format && <Barcode value={barcodeValue} format={format} />}
+            {format && <Barcode value={barcodeValue} format={format} maxWidth={272} />}
             <AppText
               selectable
               centered

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
-import {statusOf, type Voucher} from '../../entities/voucher';
+import {drawnFormatOf, statusOf, type Voucher} from '../../entities/voucher';
 import {DeleteButton} from '../../features/delete-voucher';
 import {useStatusActions} from '../../features/change-status';
 import {RemindersLeft} from '../../features/remind';
@@ -21,7 +21,7 @@ import {RequireVoucher} from '../../widgets/require-voucher';
 import {ExtendOffer} from './ExtendOffer';
 import {Heading} from './Heading';
 import {PhotoButton} from './PhotoButton';
-import {drawnFormatOf, TillTicket} from './TillTicket';
+import {TillTicket} from './TillTicket';
 
 function Actions({voucher}: {voucher: Voucher}) {
   const {gift, usage} = useStrings();

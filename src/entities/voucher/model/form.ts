@@ -2,7 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import type {Dictionary} from '../../../shared/i18n';
 import {normalizeLine, withoutSeparators, type Day} from '../../../shared/lib';
-import {barcodeProblem, groupDigits} from './barcode';
+import {barcodeProblem, groupDigits, isBars} from './barcode';
 import {parseTypedDate} from './typedDate';
 import {BARCODE_FORMATS, LIMITS, type VoucherDetails} from './voucher';
 
@@ -22,7 +22,7 @@ function codeOf({barcodeValue, barcodeFormat, exactCode}: VoucherFormValues): st
   const bare = withoutSeparators(barcodeValue);
   if (/^\d*$/.test(bare)) return bare;
   const typed = barcodeValue.normalize('NFKC').trim();
-  return barcodeFormat === 'CODE128' ? typed.replace(/\s/g, '') : typed;
+  return isBars(barcodeFormat) ? typed.replace(/\s/g, '') : typed;
 }
 
 const detailsSchema = weakMapMemoize(({problems, tooLong}: Dictionary['form'], today: Day) => {

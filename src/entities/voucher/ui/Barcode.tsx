@@ -3,11 +3,9 @@ import {PixelRatio, StyleSheet, View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 import {useStrings} from '../../../shared/i18n';
 import {fireAndForget} from '../../../shared/lib';
-import {layout, useMeasuredSize} from '../../../shared/ui';
+import {isBars, type DrawnFormat} from '../model/barcode';
 import type * as Drawing from './drawBarcode';
-
-const BAR_HEIGHT = 132;
-const MAX_SQUARE = 240;
+import {BAR_HEIGHT, fitBars, fitSquare} from './fitBarcode';
 
 let loaded: typeof Drawing | undefined;
 
@@ -21,47 +19,47 @@ export async function loadBarcodeDrawing() {
   return loaded;
 }
 
-/** Whole device pixels for each bar keep the edges sharp, which scanners like. */
-function snapToPixels(scale: number): number {
-  const pixels = Math.floor(scale * PixelRatio.get());
-  return pixels === 0 ? scale : pixels / PixelRatio.get();
-}
-
 interface Props {
   value: string;
-  format: Drawing.DrawnFormat;
+  format: DrawnFormat;
+  maxWidth: number;
+  /** Bars too dense for `maxWidth` are turned to run down this height. Without it, they never are. */
+  maxHeight?: number;
 }
 
-export const Barcode = memo(function Barcode({value, format}: Props) {
+/** Black bars with no ground of their own, for a white parent. */
+export const Barcode = memo(function Barcode({value, format, maxWidth, maxHeight}: Props) {
   const {detail} = useStrings();
   const [drawing, setDrawing] = useState(loaded);
-  const [room, measured] = useMeasuredSize();
-  const code = useMemo(() => drawing?.drawBarcode(value, format), [drawing, value, format]);
 
   useEffect(() => {
     if (!drawing) fireAndForget(loadBarcodeDrawing().then(setDrawing));
   }, [drawing]);
 
-  let picture;
-  if (code && room) {
-    const tallest = code.stretches ? Infinity : MAX_SQUARE / code.height;
-    const scale = snapToPixels(Math.min(room.width / code.width, tallest));
-    picture = (
-      <View accessible role="img" aria-label={detail.barcode}>
-        <SvgXml
-          xml={code.xml}
-          width={code.width * scale}
-          height={code.stretches ? BAR_HEIGHT : code.height * scale}
-          preserveAspectRatio="none"
-        />
-      </View>
-    );
-  }
+  const picture = useMemo(() => {
+    if (!drawing) return null;
+    const code = drawing.drawBarcode(value, format);
+    const room = {width: maxWidth, height: maxHeight, density: PixelRatio.get()};
+    const fit = (isBars(format) ? fitBars : fitSquare)(code, room);
+    return {...fit, xml: (fit.turned ? drawing.drawBarcode(value, format, fit) : code).xml};
+  }, [drawing, value, format, maxWidth, maxHeight]);
+
+  if (!picture) return <View style={[styles.level, styles.pending]} />;
+  const {turned, ...svg} = picture;
   return (
-    <View {...measured} style={[layout.centered, styles.room]}>
-      {picture}
+    <View
+      accessible
+      role="img"
+      aria-label={detail.barcode}
+      style={[styles.picture, !turned && styles.level]}>
+      <SvgXml {...svg} preserveAspectRatio="none" />
     </View>
   );
 });
 
-const styles = StyleSheet.create({room: {minHeight: BAR_HEIGHT}});
+const styles = StyleSheet.create({
+  picture: {alignSelf: 'center'},
+  // Turned bars have their own blank margin at the top.
+  level: {marginTop: 20},
+  pending: {height: BAR_HEIGHT},
+});

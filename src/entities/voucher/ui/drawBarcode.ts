@@ -2,6 +2,7 @@ import {
   azteccode,
   code128,
   code39,
+  code39ext,
   code93ext,
   datamatrix,
   drawingSVG,
@@ -14,40 +15,50 @@ import {
   upca,
   upce,
 } from '@bwip-js/react-native';
-import type {BarcodeFormat} from '../model/voucher';
-
-export type DrawnFormat = Exclude<BarcodeFormat, 'NONE'>;
+import {GS1_SEPARATOR, isBars, type DrawnFormat} from '../model/barcode';
 
 // `quiet` is the blank margin that each standard asks for, in drawing units.
-const SYMBOLOGIES = {
-  CODE128: {encode: code128, quiet: 10, stretches: true},
-  EAN13: {encode: ean13, quiet: 11, stretches: true},
-  GS1_128: {encode: code128, quiet: 10, stretches: true},
-  CODE39: {encode: code39, quiet: 10, stretches: true},
-  CODE93: {encode: code93ext, quiet: 10, stretches: true},
-  CODABAR: {encode: rationalizedCodabar, quiet: 10, stretches: true},
-  EAN8: {encode: ean8, quiet: 10, stretches: true},
-  ITF: {encode: interleaved2of5, quiet: 10, stretches: true},
-  UPC_A: {encode: upca, quiet: 10, stretches: true},
-  UPC_E: {encode: upce, quiet: 10, stretches: true},
-  AZTEC: {encode: azteccode, quiet: 4, stretches: false},
-  DATA_MATRIX: {encode: datamatrix, quiet: 4, stretches: false},
-  PDF417: {encode: pdf417, quiet: 4, stretches: false},
-  QR: {encode: qrcode, quiet: 8, stretches: false},
+const ENCODERS = {
+  CODE128: {encode: code128, quiet: 10},
+  EAN13: {encode: ean13, quiet: 11},
+  GS1_128: {encode: code128, quiet: 10},
+  CODE39: {encode: code39, quiet: 10},
+  CODE93: {encode: code93ext, quiet: 10},
+  CODABAR: {encode: rationalizedCodabar, quiet: 10},
+  EAN8: {encode: ean8, quiet: 10},
+  ITF: {encode: interleaved2of5, quiet: 10},
+  UPC_A: {encode: upca, quiet: 10},
+  UPC_E: {encode: upce, quiet: 10},
+  AZTEC: {encode: azteccode, quiet: 4},
+  DATA_MATRIX: {encode: datamatrix, quiet: 4},
+  PDF417: {encode: pdf417, quiet: 4},
+  QR: {encode: qrcode, quiet: 8},
 };
 
-export function drawBarcode(value: string, format: DrawnFormat) {
-  const {encode, quiet, stretches} = SYMBOLOGIES[format];
-  const xml = encode(
+// Full ASCII respells $ / + and %, so it is kept for the values that plain Code 39 can't hold.
+const NEEDS_FULL_ASCII = /[^\dA-Z .$/+%-]/;
+
+/** GS1-128 is Code 128 with the sign FNC1 before each field. */
+const withFnc1 = (value: string) =>
+  (GS1_SEPARATOR + value).replaceAll('^', '^^').replaceAll(GS1_SEPARATOR, '^FNC1');
+
+/** An SVG of a value that has no `barcodeProblem`, in which the thinnest bar is one unit wide. */
+export function drawBarcode(value: string, format: DrawnFormat, {turned = false} = {}) {
+  const {encode, quiet} = ENCODERS[format];
+  const xml = (format === 'CODE39' && NEEDS_FULL_ASCII.test(value) ? code39ext : encode)(
     {
       bcid: format,
       text: value,
       scale: 1,
+      rotate: turned ? 'R' : 'N',
       paddingwidth: quiet,
-      paddingheight: stretches ? 0 : quiet,
+      paddingheight: isBars(format) ? 0 : quiet,
+      ...(format === 'GS1_128' && {text: withFnc1(value), parsefnc: true}),
+      // Scanners require its two check characters, and leave them out of the value.
+      ...(format === 'CODE93' && {includecheck: true}),
     },
     drawingSVG(),
   );
   const [width = 1, height = 1] = /viewBox="0 0 (\d+) (\d+)"/.exec(xml)?.slice(1).map(Number) ?? [];
-  return {xml, width, height, stretches};
+  return {xml, width, height};
 }

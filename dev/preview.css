@@ -112,14 +112,24 @@ body {
   img {
     max-height: 140px;
   }
+  textarea {
+    flex: 1;
+    resize: vertical;
+  }
+  /* Shows its button alone. */
+  [type='file'] {
+    width: 104px;
+  }
   button,
   select,
-  input {
+  textarea,
+  input:not([type='file']),
+  ::file-selector-button {
     padding: 4px 8px;
     border: 1px solid var(--foreground);
     border-radius: 6px;
     background: var(--background);
-    color: inherit;
+    color: var(--foreground);
     font: inherit;
     text-align: left;
   }

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import type {Camera, ViewfinderProps} from '../../src/shared/device';
 import {scanBarcodes, warmUp} from '../recognition';
-import {pickedImageOf} from './gallery';
+import {pickedImageOf} from './images';
 import {phone} from './phone';
 
 const SCAN_PAUSE_MS = 300;

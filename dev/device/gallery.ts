@@ -1,11 +1,7 @@
-import type {Gallery, PickedImage} from '../../src/shared/device';
+import type {Gallery} from '../../src/shared/device';
 import {warmUp} from '../recognition';
+import {pickedImageOf} from './images';
 import {phone} from './phone';
-
-export const pickedImageOf = (file: Blob): PickedImage => ({
-  uri: URL.createObjectURL(file),
-  bytes: file.size,
-});
 
 export const gallery: Gallery = {
   async pick() {

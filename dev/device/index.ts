@@ -4,7 +4,9 @@ import {camera} from './camera';
 import {clock} from './clock';
 import {gallery} from './gallery';
 import {gifts} from './gifts';
+import {openIncomingShares} from './incomingShares';
 import {phone} from './phone';
+import {photoLibrary} from './photoLibrary';
 import {openBrowserPhotos} from './photos';
 import {reminders} from './reminders';
 import {screen} from './screen';
@@ -12,14 +14,20 @@ import {storage} from './storage';
 import {system} from './system';
 
 export async function openBrowserDevice(): Promise<Device> {
+  const [photos, incomingShares] = await Promise.all([openBrowserPhotos(), openIncomingShares()]);
   return {
     camera,
-    clipboard: {copy: async clipboard => phone.set({clipboard})},
+    clipboard: {
+      copy: async clipboard => phone.set({clipboard}),
+      read: async () => phone.get().clipboard,
+    },
     clock,
     gallery,
     gifts,
     haptics: {tick: () => void navigator.vibrate?.(10)},
-    photos: await openBrowserPhotos(),
+    incomingShares,
+    photoLibrary,
+    photos,
     recognizer: createBrowserRecognizer(),
     reminders,
     screen,

@@ -1,4 +1,5 @@
 import type {
+  LibraryAccess,
   NotificationPermission,
   ScheduledReminder,
   ThemeChoice,
@@ -22,6 +23,8 @@ const FACTORY_STATE = {
   notificationPermission: 'undetermined' as NotificationPermission,
   cameraAllowed: true,
   galleryAllowed: true,
+  libraryAccess: 'undetermined' as LibraryAccess | 'undetermined',
+  libraryCount: 0,
   kakaoTalkInstalled: true,
   hibernates: false,
   storageFull: false,
@@ -56,3 +59,8 @@ export const phone = {
     changes.emit();
   },
 };
+
+/** Called before each write, which fails while the panel says that the disk is full. */
+export function needRoom(): void {
+  if (state.storageFull) throw new DOMException('No space left', 'QuotaExceededError');
+}

@@ -1,28 +1,11 @@
 import {createStore, del, entries, set} from 'idb-keyval';
-import type {PhotoFiles, PickedImage, Size} from '../../src/shared/device';
+import type {PhotoFiles} from '../../src/shared/device';
+import {fileOf, imageWorker} from './images';
+import {needRoom} from './phone';
 
-const JPEG_QUALITY = 0.95;
 const MISSING_PHOTO = 'data:image/jpeg;base64,';
 
 export const photoDatabase = createStore('dasseo-photos', 'photos');
-
-/** Decodes off the main thread, upright by the file's EXIF. */
-async function decode({uri}: PickedImage): Promise<ImageBitmap> {
-  const response = await fetch(uri);
-  return createImageBitmap(await response.blob());
-}
-
-/** Drawing the pixels afresh leaves all metadata behind. */
-function toJpeg(bitmap: ImageBitmap, {width, height}: Size): Promise<Blob> {
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', {willReadFrequently: true})!;
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
-  return canvas.convertToBlob({type: 'image/jpeg', quality: JPEG_QUALITY});
-}
 
 export async function openBrowserPhotos(): Promise<PhotoFiles> {
   // A stored Blob is only a handle, so this reads no pixels.
@@ -30,18 +13,18 @@ export async function openBrowserPhotos(): Promise<PhotoFiles> {
   const urls = new Map<string, string>();
 
   return {
-    async measure(image) {
-      const bitmap = await decode(image);
-      const {width, height} = bitmap;
-      bitmap.close();
-      return {width, height};
-    },
+    measure: async image => imageWorker().measure(await fileOf(image)),
     async store(image, size, id) {
       const name = `${id}.jpg`;
-      const blob = await toJpeg(await decode(image), size);
+      const blob = await imageWorker().resize(await fileOf(image), size);
+      needRoom();
       await set(name, blob, photoDatabase);
       blobs.set(name, blob);
       return name;
+    },
+    async fingerprint(name) {
+      const hash = await crypto.subtle.digest('SHA-256', await blobs.get(name)!.arrayBuffer());
+      return Array.from(new Uint8Array(hash), byte => byte.toString(16).padStart(2, '0')).join('');
     },
     release: async ({uri}) => URL.revokeObjectURL(uri),
     uriOf(name) {

@@ -3,6 +3,7 @@ import type {PhotoFiles} from '../../src/shared/device';
 import {ClockControls, SystemControls} from './Controls';
 import {HandOff} from './HandOff';
 import {Notifications} from './Notifications';
+import {ClipboardControls, LibraryControls, ShareControls} from './Sources';
 
 const WIDE = 900;
 
@@ -15,6 +16,9 @@ export function DevicePanel({photos}: {photos: PhotoFiles}) {
       <ClockControls />
       <SystemControls />
       <Notifications />
+      <LibraryControls />
+      <ShareControls />
+      <ClipboardControls />
       <HandOff photos={photos} />
     </aside>
   );

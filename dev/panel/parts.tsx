@@ -1,9 +1,15 @@
 import {useSyncExternalStore, type ReactNode} from 'react';
 import {wallClock} from '../../src/shared/lib';
 import {clock} from '../device/clock';
-import {phone} from '../device/phone';
+import {phone, type PhoneState} from '../device/phone';
+import {leaveAndReturn} from '../device/system';
 
 export const usePhone = () => useSyncExternalStore(phone.onChange, phone.get);
+
+export function changeInSettings(update: Partial<PhoneState>) {
+  phone.set({...update, settingsOpened: false});
+  leaveAndReturn();
+}
 
 export function stamp(instant: number): string {
   const {day, time} = wallClock(instant, clock.timeZone());

@@ -1,8 +1,19 @@
-import {DocumentDirectoryPath, exists, unlink} from '@dr.pogodin/react-native-fs';
+import {
+  DocumentDirectoryPath,
+  exists,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {nanoid} from 'nanoid/non-secure';
 
 export const PHOTO_FOLDER = `${DocumentDirectoryPath}/photos`;
 
 export const photoPath = (name: string) => `${PHOTO_FOLDER}/${name}`;
+
+export const temporaryPath = (name: string) => `${TemporaryDirectoryPath}/${name}`;
+
+/** Named like the picker's copies, so that it is released and cleared away like them. */
+export const newTemporaryPhotoPath = () => temporaryPath(`${nanoid()}.jpg`);
 
 export const fileUri = (path: string) => (path.startsWith('file://') ? path : `file://${path}`);
 

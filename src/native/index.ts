@@ -3,6 +3,8 @@ import {camera} from './camera';
 import {clipboard} from './clipboard';
 import {gallery} from './gallery';
 import {gifts} from './gifts';
+import {incomingShares} from './incomingShares';
+import {photoLibrary} from './photoLibrary';
 import {photos, removeLeftoverPicks} from './photos';
 import {recognizer} from './recognizer';
 import {startReminders} from './reminders';
@@ -19,6 +21,8 @@ export function startDevice(): Device {
     gallery,
     gifts,
     haptics,
+    incomingShares,
+    photoLibrary,
     photos,
     recognizer,
     reminders: startReminders(),

@@ -1,6 +1,6 @@
-import {mkdir, readdir, TemporaryDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {hash, mkdir, readdir, TemporaryDirectoryPath} from '@dr.pogodin/react-native-fs';
 import type {PhotoFiles} from '../shared/device';
-import {fileUri, PHOTO_FOLDER, photoPath, removeIfPresent} from './files';
+import {fileUri, PHOTO_FOLDER, photoPath, removeIfPresent, temporaryPath} from './files';
 import PhotoCodec from './specs/NativePhotoCodec';
 
 const JPEG_QUALITY = 0.9;
@@ -10,7 +10,7 @@ const PICKED_FILE = /^rn_image_picker_|\.(jpg|png|gif)$/;
 const makePhotoFolder = () => mkdir(PHOTO_FOLDER, {NSURLIsExcludedFromBackupKey: true});
 
 /** Goes by name inside the app's temporary folder: an Android gallery may hand over an original. */
-const removePickedFile = (name: string) => removeIfPresent(`${TemporaryDirectoryPath}/${name}`);
+const removePickedFile = (name: string) => removeIfPresent(temporaryPath(name));
 
 export const photos: PhotoFiles = {
   measure: ({uri}) => PhotoCodec.measure(uri),
@@ -20,6 +20,7 @@ export const photos: PhotoFiles = {
     await PhotoCodec.writeJpeg(uri, photoPath(name), size.width, size.height, JPEG_QUALITY);
     return name;
   },
+  fingerprint: name => hash(photoPath(name), 'sha256'),
   release: ({uri}) => removePickedFile(uri.slice(uri.lastIndexOf('/') + 1)),
   uriOf: name => fileUri(photoPath(name)),
   async list() {

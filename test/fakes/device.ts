@@ -1,6 +1,8 @@
+import {createEventBuffer} from '../../src/native/eventBuffer';
 import {fakeDisk} from './disk';
 import {fakeEvent} from './events';
 import {fakeGifts} from './gifts';
+import {fakePhotoLibrary} from './photoLibrary';
 import {fakeScheduler} from './scheduler';
 import {fakeScreen} from './screen';
 import {fakeSystem} from './system';
@@ -16,6 +18,8 @@ export function fakeDevice({
 } = {}) {
   const [ticks, foreground, back, schemes] = Array.from({length: 4}, fakeEvent);
   const {disk, storage, photos} = fakeDisk();
+  const {library, photoLibrary} = fakePhotoLibrary(disk);
+  const shares = createEventBuffer();
   const phone = {
     now: Date.parse(now),
     timeZone,
@@ -23,6 +27,9 @@ export function fakeDevice({
     scheme,
     fullBrightness: false,
     disk,
+    library,
+    clipboard: '',
+    shareToApp: share => shares.post({images: [], leftOut: 0, text: '', ...share}),
     setClock(time) {
       phone.now = new Date(time).getTime();
       reminders.deliverDue();
@@ -38,6 +45,7 @@ export function fakeDevice({
   };
   const reminders = fakeScheduler(() => phone.now, permission);
   const resolves = () => jest.fn(async () => {});
+  const contentOf = uri => (disk.copies.get(uri) ?? disk.photos.get(uri.split('/').pop())).content;
 
   return {
     phone,
@@ -46,8 +54,13 @@ export function fakeDevice({
     reminders,
     camera: {requestPermission: jest.fn(async () => 'granted'), Viewfinder: jest.fn(() => null)},
     gallery: {pick: jest.fn(async () => [])},
-    recognizer: {recognize: jest.fn(async uri => disk.photos.get(uri.split('/').pop()).content)},
-    clipboard: {copy: resolves()},
+    photoLibrary,
+    incomingShares: {onShare: shares.subscribe},
+    recognizer: {
+      recognize: jest.fn(async uri => contentOf(uri)),
+      hasBarcode: jest.fn(async uri => contentOf(uri).barcodes.length > 0),
+    },
+    clipboard: {copy: resolves(), read: jest.fn(async () => phone.clipboard)},
     clock: {now: () => phone.now, timeZone: () => phone.timeZone, onTick: ticks.on},
     haptics: {tick: jest.fn()},
     gifts: fakeGifts(),

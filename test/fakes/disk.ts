@@ -1,6 +1,19 @@
+import {createHash} from 'node:crypto';
+
 /** Rows and photos on one disk, which can be slow, fill up, or stop dead as when the app is killed. */
 export function fakeDisk() {
-  const disk = {rows: new Map(), photos: new Map(), full: false, writesLeft: Infinity, delayMs: 0};
+  const disk = {
+    rows: new Map(),
+    photos: new Map(),
+    /** The photo library's temporary copies, by URI. */
+    copies: new Map(),
+    full: false,
+    writesLeft: Infinity,
+    delayMs: 0,
+    needRoom() {
+      if (disk.full) throw new Error('write failed: ENOSPC (No space left on device)');
+    },
+  };
   async function alive() {
     if (disk.delayMs) await new Promise(resolve => setTimeout(resolve, disk.delayMs));
     if (disk.writesLeft-- <= 0) await new Promise(() => {});
@@ -28,11 +41,15 @@ export function fakeDisk() {
     },
     async store(image, size, id) {
       await alive();
-      if (disk.full) throw new Error('write failed: ENOSPC (No space left on device)');
+      disk.needRoom();
       disk.photos.set(`${id}.jpg`, {...image, size});
       return `${id}.jpg`;
     },
-    release: jest.fn(async () => {}),
+    async fingerprint(name) {
+      const {size, content} = disk.photos.get(name);
+      return createHash('sha256').update(JSON.stringify({size, content})).digest('hex');
+    },
+    release: jest.fn(async ({uri}) => void disk.copies.delete(uri)),
     uriOf: name => `file:///photos/${name}`,
     list: async () => [...disk.photos.keys()],
     async remove(name) {

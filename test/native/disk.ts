@@ -1,9 +1,12 @@
+import {createHash} from 'node:crypto';
 import {posix} from 'node:path';
 import {nativeError} from './nativeModule';
 import type {OS} from './phone';
 
 const ANDROID_HOME = '/data/user/0/app.dasseo';
 const IOS_HOME = '/var/mobile/Containers/Data/Application/6F1C0A52-3B7E-4D19-9A40-52C8E1B7D203';
+
+export const FILE_BYTES = 482_113;
 
 const FOLDERS = {
   android: {
@@ -21,7 +24,7 @@ const FOLDERS = {
 /** On iOS, /var is a link to /private/var. */
 const real = (path: string) => posix.resolve(path.replace(/^(file:\/\/)?(\/private)?/, ''));
 
-/** An image's upright size, or null for a file that is no image. */
+/** An image's upright size and whatever else a test draws on it, or null for a file that is no image. */
 type Content = {width: number; height: number} | null;
 
 export type Disk = ReturnType<typeof createDisk>;
@@ -52,6 +55,20 @@ export function createDisk(os: OS) {
       return entries()
         .filter(entry => posix.dirname(entry) === folder)
         .map(entry => posix.basename(entry));
+    },
+    readDir: async (path: string) =>
+      (await library.readdir(path)).map(name => ({
+        name,
+        path: `${path}/${name}`,
+        size: FILE_BYTES,
+      })),
+    hash: async (path: string, algorithm: string) =>
+      createHash(algorithm)
+        .update(JSON.stringify(read(existing(path))))
+        .digest('hex'),
+    async moveFile(from: string, to: string) {
+      await library.copyFile(from, to);
+      files.delete(real(from));
     },
     async copyFile(from: string, to: string) {
       if (os === 'ios' && has(to)) {

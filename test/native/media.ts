@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {Disk} from './disk';
+import {FILE_BYTES, type Disk} from './disk';
 import {eventSource, nativeError} from './nativeModule';
 import type {OS} from './phone';
 
@@ -14,10 +14,11 @@ const BACK_CAMERA = {
 
 /** Copies a photo into the temporary folder and describes it, as the picker does. */
 export function pickerAsset(os: OS, disk: Disk, size: typeof SCREENSHOT | null = SCREENSHOT) {
-  const fileName = `${os === 'android' ? 'rn_image_picker_lib_temp_' : ''}${randomUUID()}.png`;
-  const uri = `file://${disk.temporary}/${fileName}`;
+  const prefix = os === 'android' ? 'rn_image_picker_lib_temp_' : '';
+  const uri = `file://${disk.temporary}/${prefix}${randomUUID()}.png`;
+  const fileName = os === 'android' ? 'IMG_0412.png' : 'IMG_0412';
   disk.write(uri, size);
-  return {uri, fileName, fileSize: 482_113, type: 'image/png', ...size};
+  return {uri, fileName, fileSize: FILE_BYTES, type: 'image/png', ...size};
 }
 
 /** ML Kit's answer, with one line under another. */
@@ -41,15 +42,15 @@ export function recognizedText(...blocks: string[][]) {
 export function createMediaModules(os: OS, disk: Disk) {
   async function measure(uri: string) {
     const size = disk.read(uri);
-    if (!size) throw nativeError('PhotoCodec', 'The file is not an image');
-    return size;
+    if (!size) throw nativeError('Image', 'The file is not an image');
+    return {width: size.width, height: size.height};
   }
   return {
     PhotoCodec: {
       measure,
       writeJpeg: jest.fn(async (uri: string, path: string, width: number, height: number) => {
         await measure(uri);
-        disk.write(path, {width, height});
+        disk.write(path, {...disk.read(uri), width, height});
       }),
     },
     ImagePicker: {

@@ -1,8 +1,10 @@
 import {createDisk} from './disk';
+import {createShareInbox} from './incomingShares';
 import {createMediaModules} from './media';
 import {createNotifications} from './notifications';
+import {createPhotoLibrary} from './photoLibrary';
 import {createSharing} from './sharing';
-import {createSystemModules} from './system';
+import {createSystemModules, driveAppState} from './system';
 
 export type OS = 'android' | 'ios';
 export const PLATFORMS: OS[] = ['android', 'ios'];
@@ -30,11 +32,16 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
   const notifications = createNotifications(os, emit, androidVersion);
   const sharing = createSharing(os, disk);
   const {settings, modules} = createSystemModules(os, emit);
+  const setAppState = driveAppState(ReactNative.AppState);
+  const {library, module: PhotoLibrary} = createPhotoLibrary(os, disk);
+  const {shareToApp, module: ShareInboxAndroid} = createShareInbox(os, disk, setAppState);
   const native = {
     ...modules,
     ...createMediaModules(os, disk),
     NotifeeApiModule: notifications.module,
+    PhotoLibrary,
     RNShare: sharing.module,
+    ShareInboxAndroid,
   };
 
   const constants = {
@@ -49,7 +56,18 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
     .spyOn(ReactNative.AppRegistry, 'registerHeadlessTask')
     .mockImplementation(notifications.registerHeadlessTask);
 
-  return {ReactNative, native, disk, notifications, sharing, settings, emit};
+  return {
+    ReactNative,
+    native,
+    disk,
+    notifications,
+    sharing,
+    settings,
+    emit,
+    library,
+    shareToApp,
+    setAppState,
+  };
 }
 
 export const startDevice = () => require('../../src/native').startDevice();

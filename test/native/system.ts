@@ -17,6 +17,16 @@ function createDatabase() {
   };
 }
 
+/** React Native's mock of AppState keeps no listeners. Gives the function that changes the state. */
+export function driveAppState(AppState) {
+  const listeners = new Set<(state: string) => void>();
+  AppState.addEventListener.mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  });
+  return (state: string) => [...listeners].forEach(listener => listener(state));
+}
+
 export function createSystemModules(os: OS, emit: Emit) {
   const settings = {
     languages: ['en-US'],
@@ -39,7 +49,7 @@ export function createSystemModules(os: OS, emit: Emit) {
 
   const modules = {
     RNAsyncStorage: createDatabase(),
-    RNCClipboard: {...eventSource, setString: jest.fn()},
+    RNCClipboard: {...eventSource, setString: jest.fn(), getString: jest.fn(async () => '')},
     RNHapticFeedback: {trigger: jest.fn()},
     RNLocalize: {
       getLocales: () =>

@@ -5,18 +5,22 @@ import {bootPhone, PLATFORMS, startDevice, startPhone} from '../../../test/nativ
 const STORED_SIZE = {width: 720, height: 1600};
 
 describe.each(PLATFORMS)('the gallery on %s', os => {
-  function pickWith(response) {
+  function pickWith(response, limit = 2) {
     const {device, native, disk} = startPhone(os);
     const picker = native.ImagePicker.launchImageLibrary;
     picker.mockImplementation((_options, answer) => answer(response(disk)));
-    return {picker, picked: device.gallery.pick(2)};
+    return {picker, picked: device.gallery.pick(limit)};
   }
 
   it('asks for unconverted photos up to the limit, and passes on all that come', async () => {
     const {picker, picked} = pickWith(disk => ({
       assets: [pickerAsset(os, disk), pickerAsset(os, disk, null), pickerAsset(os, disk)],
     }));
-    const image = {uri: expect.stringMatching(/^file:/), bytes: 482_113};
+    const image = {
+      uri: expect.stringMatching(/^file:/),
+      name: expect.stringContaining('IMG_0412'),
+      bytes: 482_113,
+    };
     expect(await picked).toEqual([image, image, image]);
     expect(picker.mock.calls[0][0]).toMatchObject({
       mediaType: 'photo',
@@ -25,6 +29,18 @@ describe.each(PLATFORMS)('the gallery on %s', os => {
       assetRepresentationMode: 'current',
       includeExtra: false,
     });
+  });
+
+  it('never asks for more than the picker takes', () => {
+    const {picker} = pickWith(() => ({didCancel: true}), 101);
+    expect(picker.mock.calls[0][0].selectionLimit).toBe(100);
+  });
+
+  it('names a photo that iCloud did not deliver', async () => {
+    const asset = {uri: 'file:///tmp/A1.jpg', fileName: 'IMG_0007', width: 0, height: 0};
+    expect(await pickWith(() => ({assets: [asset]})).picked).toEqual([
+      {uri: asset.uri, name: 'IMG_0007', missing: 'notDownloaded'},
+    ]);
   });
 
   it.each([
@@ -57,6 +73,18 @@ describe.each(PLATFORMS)('photo files on %s', os => {
     expect(await device.photos.list()).toEqual(['v1.jpg']);
   });
 
+  it('gives the same picture the same fingerprint', async () => {
+    const {device, disk} = startPhone(os);
+    const fingerprints = [];
+    for (const [id, shows] of ['bread', 'bread', 'coffee'].entries()) {
+      const image = pickerAsset(os, disk, {...SCREENSHOT, shows});
+      const name = await device.photos.store(image, STORED_SIZE, `v${id}`);
+      fingerprints.push(await device.photos.fingerprint(name));
+    }
+    expect(fingerprints[0]).toMatch(/^[0-9a-f]{64}$/);
+    expect(fingerprints.map(each => each === fingerprints[0])).toEqual([true, true, false]);
+  });
+
   it('lists nothing on a fresh install', async () => {
     expect(await startPhone(os).device.photos.list()).toEqual([]);
   });
@@ -67,7 +95,7 @@ describe.each(PLATFORMS)('photo files on %s', os => {
       'not an image',
     );
     native.PhotoCodec.writeJpeg.mockRejectedValue(
-      nativeError('PhotoCodec', 'ENOSPC (No space left on device)'),
+      nativeError('Image', 'ENOSPC (No space left on device)'),
     );
     await expect(device.photos.store(pickerAsset(os, disk), STORED_SIZE, 'v1')).rejects.toThrow(
       'ENOSPC',

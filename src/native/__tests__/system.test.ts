@@ -39,6 +39,16 @@ describe.each(PLATFORMS)('the system on %s', os => {
     expect(listener.mock.calls).toEqual([[false], [true]]);
   });
 
+  it.each([
+    ['쿠폰번호 9851 0574', '쿠폰번호 9851 0574'],
+    ['', ''],
+    ['null', ''],
+  ])('reads a clipboard that gives %j as %j', async (given, text) => {
+    const {device, native} = startPhone(os);
+    native.RNCClipboard.getString.mockResolvedValue(given);
+    expect(await device.clipboard.read()).toBe(text);
+  });
+
   it('copies, ticks, opens the settings and knows its version', async () => {
     const {device, native, ReactNative} = startPhone(os);
     await device.clipboard.copy('생일 축하해 🎂');

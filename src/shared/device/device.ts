@@ -1,7 +1,9 @@
 import {createContext, use} from 'react';
 import type {Clipboard} from './clipboard';
 import type {GiftHandOff} from './giftHandOff';
+import type {IncomingShares} from './incomingShares';
 import type {KeyValueStorage} from './keyValueStorage';
+import type {PhotoLibrary} from './photoLibrary';
 import type {Camera, Gallery, PhotoFiles} from './photos';
 import type {Recognizer} from './recognizer';
 import type {ReminderScheduler} from './reminderScheduler';
@@ -16,6 +18,8 @@ export interface Device {
   gallery: Gallery;
   gifts: GiftHandOff;
   haptics: Haptics;
+  incomingShares: IncomingShares;
+  photoLibrary: PhotoLibrary;
   photos: PhotoFiles;
   recognizer: Recognizer;
   reminders: ReminderScheduler;

@@ -1,8 +1,10 @@
 export type * from './clipboard';
 export * from './device';
 export type * from './giftHandOff';
+export type * from './incomingShares';
 export type * from './keyValueStorage';
-export type * from './photos';
+export * from './photoLibrary';
+export * from './photos';
 export * from './recognizer';
 export type * from './reminderScheduler';
 export type * from './screen';

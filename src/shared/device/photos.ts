@@ -6,14 +6,24 @@ export interface Size {
   height: number;
 }
 
-/** A temporary file from the gallery or the camera. It may turn out not to be an image. */
+/** A temporary file from outside the app. It may turn out not to be an image. */
 export interface PickedImage {
   uri: string;
   bytes?: number;
+  /** The original's name, for showing only. Camera photos and library copies have none. */
+  name?: string;
+  /**
+   * Why there is no file at `uri`: iCloud didn't deliver it, there was no room to copy it, or its
+   * sender wouldn't give it. Only choosing or sharing it again can help.
+   */
+  missing?: 'notDownloaded' | 'storageFull' | 'unreadable';
 }
 
+/** The most that Android's picker takes. */
+export const MAX_PHOTOS_AT_ONCE = 100;
+
 export interface Gallery {
-  /** Resolves to no images when the user cancels. */
+  /** Resolves to no images when the user cancels. Older Android pickers ignore the limit. */
   pick(limit: number): Promise<PickedImage[] | 'denied'>;
 }
 
@@ -42,7 +52,12 @@ export interface PhotoFiles {
   measure(image: PickedImage): Promise<Size>;
   /** Stores an upright copy without location data, and resolves to its name: `id` and a suffix. */
   store(image: PickedImage, size: Size, id: string): Promise<string>;
-  /** Drops the picker's or camera's temporary file. */
+  /**
+   * A hash of a stored photo. One file stored twice at one size has one fingerprint, whatever its
+   * name. A copy that was compressed again, as the photo library's is, has another.
+   */
+  fingerprint(name: string): Promise<string>;
+  /** Drops the temporary file. */
   release(image: PickedImage): Promise<void>;
   uriOf(name: string): string;
   list(): Promise<string[]>;

@@ -41,7 +41,7 @@ function permissionsOf(buildType: string) {
   return [...kept].map(name => name.replace('android.permission.', '')).sort();
 }
 
-it('has no internet, storage or exact-alarm permission in a release', () => {
+it('has no internet permission in a release, nor any that it has no use for', () => {
   expect(permissionsOf('release')).toEqual([
     'ACCESS_NETWORK_STATE',
     'ACCESS_NOTIFICATION_POLICY',
@@ -49,10 +49,33 @@ it('has no internet, storage or exact-alarm permission in a release', () => {
     'CAMERA',
     'FOREGROUND_SERVICE',
     'POST_NOTIFICATIONS',
+    'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_IMAGES',
+    'READ_MEDIA_VISUAL_USER_SELECTED',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
     'WAKE_LOCK',
   ]);
+});
+
+it('reads storage only where there is no permission for images alone', () => {
+  const storage = manifest['uses-permission'].find(({name}) =>
+    name.endsWith('READ_EXTERNAL_STORAGE'),
+  );
+  expect(storage.maxSdkVersion).toBe('32');
+});
+
+it('takes shared pictures and text in its one activity', () => {
+  const {launchMode, 'intent-filter': filters} = manifest.application.activity;
+  const types = filters.map(({action, data}) => [
+    action.name,
+    all(data).map(each => each.mimeType),
+  ]);
+  expect(Object.fromEntries(types)).toMatchObject({
+    'android.intent.action.SEND': ['image/*', 'text/plain'],
+    'android.intent.action.SEND_MULTIPLE': ['image/*'],
+  });
+  expect(launchMode).toBe('singleTask');
 });
 
 it('can reach Metro in a debug build', () => {

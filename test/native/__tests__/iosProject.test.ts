@@ -74,6 +74,15 @@ it('asks for the camera and photos alone, with its name and reasons in both lang
   }
 });
 
+it('is offered a copy of any picture through "Open in"', () => {
+  expect(info.CFBundleDocumentTypes).toMatchObject([{LSItemContentTypes: ['public.image']}]);
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+});
+
+it('does not ask for more photos at each launch when its access is partial', () => {
+  expect(info.PHPhotoLibraryPreventAutomaticLimitedAccessAlert).toBe(true);
+});
+
 it('declares no tracking and no collected data of its own', () => {
   expect(parsePlist(appFile('PrivacyInfo.xcprivacy'))).toMatchObject({
     NSPrivacyTracking: false,

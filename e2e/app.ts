@@ -19,7 +19,7 @@ async function prepareDevice({rows, phone}) {
   await new Promise(resolve => (writing.oncomplete = resolve));
 }
 
-function driverOf(page) {
+function driverOf(page, textScale) {
   const screen = page.getByRole('main');
   const control = (name, role = 'button') => screen.getByRole(role, {name, exact: true});
   const tap = (name, role) => control(name, role).click();
@@ -29,7 +29,7 @@ function driverOf(page) {
     tap,
     field: name => control(name, 'textbox'),
     text: text => screen.getByText(text).filter({visible: true}),
-    rows: () => screen.getByRole('button', {name: /, (D-|Used|Gifted|Expired)/}),
+    rows: () => screen.getByRole('button', {name: /, (D-|Used|Gifted|Refunded|Expired)/}),
     panel: page.getByRole('complementary'),
     pending: page.getByRole('list', {name: 'Pending notifications'}).getByRole('listitem'),
 
@@ -52,6 +52,7 @@ function driverOf(page) {
           : {},
         phone: {
           clockOffset: NOW - Date.now(),
+          textScale,
           ...(vouchers && {notificationPermission: 'granted'}),
           ...phone,
         },
@@ -88,14 +89,15 @@ function driverOf(page) {
 
 /** Every test also fails on an uncaught error, or on a request to another host. */
 export const test = base.extend({
-  async app({page, context}, use) {
+  textScale: [1, {option: true}],
+  async app({page, context, textScale}, use) {
     const faults = [];
     page.on('pageerror', error => faults.push(error.stack));
     context.on('request', request => {
       if (!/^(data:|(blob:)?http:\/\/127\.0\.0\.1:)/.test(request.url()))
         faults.push(request.url());
     });
-    await use(driverOf(page));
+    await use(driverOf(page, textScale));
     expect(faults).toEqual([]);
   },
 });

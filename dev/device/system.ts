@@ -1,6 +1,7 @@
 import {version} from '../../package.json';
 import type {System} from '../../src/shared/device';
 import {dictionaryFor, languageOf} from '../../src/shared/i18n';
+import {textSizeAt} from '../textSize';
 import {createSignal, phone} from './phone';
 
 const foreground = createSignal<[boolean]>();
@@ -9,6 +10,8 @@ const back = createSignal();
 export const system: System = {
   appVersion: version,
   languages: () => [...navigator.languages],
+  textSize: () => textSizeAt(phone.get().textScale),
+  onTextSizeChange: phone.onChange,
   onForegroundChange: foreground.on,
   onBack: back.on,
   hibernatesWhenUnused: async () => phone.get().hibernates,

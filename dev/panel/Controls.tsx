@@ -7,6 +7,7 @@ import {leaveAndReturn, pressBack} from '../device/system';
 import {Section, stamp, usePhone} from './parts';
 
 const JUMPS = {'+1 hour': DAY_MS / 24, '+1 day': DAY_MS, '+1 week': 7 * DAY_MS};
+const TEXT_PERCENTS = [100, 115, 130, 150, 200, 300];
 const SWITCHES = [
   ['cameraAllowed', 'Camera allowed'],
   ['galleryAllowed', 'Gallery allowed'],
@@ -69,6 +70,20 @@ export function SystemControls() {
             <option value="undetermined">not asked</option>
             <option>granted</option>
             <option>denied</option>
+          </select>
+        </label>
+      </p>
+      <p>
+        <label>
+          Text size{' '}
+          <select
+            value={state.textScale}
+            onChange={({target}) => changeInSettings({textScale: Number(target.value)})}>
+            {TEXT_PERCENTS.map(percent => (
+              <option key={percent} value={percent / 100}>
+                {percent}%
+              </option>
+            ))}
           </select>
         </label>
       </p>

@@ -14,6 +14,8 @@ const VARIANTS = {
   'ko dark': {locale: 'ko-KR', colorScheme: 'dark', viewport: PHONE, axe: true},
   'en dark small': {locale: 'en-US', colorScheme: 'dark', viewport: SMALL_PHONE},
   'ko light small': {locale: 'ko-KR', colorScheme: 'light', viewport: SMALL_PHONE},
+  'en large text': {locale: 'en-US', colorScheme: 'dark', viewport: PHONE, textScale: 1.5},
+  'ko largest text': {locale: 'ko-KR', colorScheme: 'light', viewport: PHONE, textScale: 2},
 };
 
 async function accessFaults(page) {

@@ -5,7 +5,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {useDevice, type ThemeChoice} from '../shared/device';
 import {LanguageContext, type Language} from '../shared/i18n';
 import {PaletteContext, PALETTES, paperThemeOf} from '../shared/theme';
-import {DoubleTapGuard, layout, OverlayHost} from '../shared/ui';
+import {DoubleTapGuard, layout, OverlayHost, TextSizeContext} from '../shared/ui';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 interface Props {
@@ -14,9 +14,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** What every screen stands on: language, theme, safe areas, gestures and a place for dialogs. */
+/** What every screen stands on: language, theme, text size, safe areas, gestures and dialogs. */
 export function RootProviders({theme, language, children}: Props) {
-  const {screen} = useDevice();
+  const {screen, system} = useDevice();
+  const textSize = useSyncExternalStore(system.onTextSizeChange, system.textSize);
   const systemScheme = useSyncExternalStore(screen.onSystemSchemeChange, screen.systemScheme);
   const palette = PALETTES[theme === 'system' ? systemScheme : theme];
   const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
@@ -27,13 +28,15 @@ export function RootProviders({theme, language, children}: Props) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <LanguageContext value={language}>
           <PaletteContext value={palette}>
-            <ScreenErrorBoundary>
-              <DoubleTapGuard>
-                <PaperProvider theme={paperTheme}>
-                  <OverlayHost>{children}</OverlayHost>
-                </PaperProvider>
-              </DoubleTapGuard>
-            </ScreenErrorBoundary>
+            <TextSizeContext value={textSize}>
+              <ScreenErrorBoundary>
+                <DoubleTapGuard>
+                  <PaperProvider theme={paperTheme}>
+                    <OverlayHost>{children}</OverlayHost>
+                  </PaperProvider>
+                </DoubleTapGuard>
+              </ScreenErrorBoundary>
+            </TextSizeContext>
           </PaletteContext>
         </LanguageContext>
       </SafeAreaProvider>

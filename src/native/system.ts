@@ -1,4 +1,5 @@
-import {AppState, BackHandler, Linking} from 'react-native';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {AppState, BackHandler, Dimensions, Linking, Text, TextInput} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {getLocales} from 'react-native-localize';
 import {version} from '../../package.json';
@@ -13,9 +14,16 @@ export const clock: Clock = {
   onTick: listener => everyMinute(clock.now, listener),
 };
 
+const textSizeAt = weakMapMemoize((scale: number) => ({scale, Text, TextInput}));
+
 export const system: System = {
   appVersion: version,
   languages: () => getLocales().map(locale => locale.languageTag),
+  textSize: () => textSizeAt(Dimensions.get('window').fontScale),
+  onTextSizeChange(listener) {
+    const subscription = Dimensions.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
   onForegroundChange(listener) {
     let reported: boolean | undefined;
     const subscription = AppState.addEventListener('change', state => {

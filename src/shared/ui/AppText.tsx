@@ -1,5 +1,7 @@
-import {Text, type TextProps} from 'react-native';
+import {use} from 'react';
+import type {TextProps} from 'react-native';
 import {TEXT_STYLES, themedStyles} from '../theme';
+import {MAX_TEXT_SCALE, TextSizeContext} from './textSize';
 
 export type Tone = 'foreground' | 'secondary' | 'danger' | 'background';
 
@@ -9,16 +11,17 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-// These are large already; the rest follow the system's text size up to double.
+// These are large already, so they grow less than the rest.
 const LARGE_KINDS = new Set(['hero', 'title', 'digits']);
 
 /** All of the app's text. */
 export function AppText({kind = 'plain', tone = 'foreground', centered, style, ...rest}: Props) {
   const styles = useStyles();
+  const {Text} = use(TextSizeContext);
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={LARGE_KINDS.has(kind) ? 1.25 : 2}
+      maxFontSizeMultiplier={LARGE_KINDS.has(kind) ? 1.25 : MAX_TEXT_SCALE}
       style={[TEXT_STYLES[kind], styles[tone], centered && styles.centered, style]}
       {...rest}
     />

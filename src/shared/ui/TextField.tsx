@@ -1,5 +1,5 @@
-import {useState, type ReactNode, type Ref} from 'react';
-import {Platform, TextInput, View, type TextInputProps} from 'react-native';
+import {use, useState, type ReactNode, type Ref} from 'react';
+import {Platform, View, type TextInput, type TextInputProps} from 'react-native';
 import {
   CORNER_RADIUS,
   FONT_FAMILIES,
@@ -11,6 +11,7 @@ import {
 import {AppText} from './AppText';
 import {layout} from './layout';
 import {LiveText} from './LiveText';
+import {MAX_TEXT_SCALE, TextSizeContext} from './textSize';
 
 export interface FieldNote {
   text: string;
@@ -69,6 +70,7 @@ export function TextField(props: TextFieldProps) {
   const {label, labelHidden, note, counter, before, after, ...input} = props;
   const styles = useStyles();
   const palette = usePalette();
+  const {TextInput} = use(TextSizeContext);
   const [focused, setFocused] = useState(false);
   return (
     <LabelledField label={labelHidden ? undefined : label} note={note} counter={counter}>
@@ -78,7 +80,7 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           accessibilityHint={note?.text}
           autoComplete="off"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           keyboardAppearance={palette.scheme}
           placeholderTextColor={palette.secondary}
           cursorColor={palette.foreground}

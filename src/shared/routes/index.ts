@@ -24,6 +24,8 @@ export type StackRoutes = {
     atTill?: boolean;
   };
   Alerts: undefined;
+  /** The vouchers that a shared notification counts. */
+  DueVouchers: {ids: string[]};
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -48,6 +48,7 @@ function Card({
         <Animated.View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={onDismiss}
           style={[styles.card, {marginTop: top + 8, marginBottom: bottom + 8}, popIn]}>

@@ -43,6 +43,7 @@ export function Sheet({title, onDismiss, children}: Props) {
           <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={title}
             onAccessibilityEscape={onDismiss}
             style={[styles.sheet, {paddingBottom: bottom + 20}]}>

@@ -9,14 +9,16 @@ import {MonthGrid} from './MonthGrid';
 interface Props {
   title: string;
   chosen: Day | null;
+  /** Days before this one can't be chosen. */
+  earliest?: Day;
   onChoose(day: Day): void;
   onClose(): void;
 }
 
-export function DatePickerDialog({title, chosen, onChoose, onClose}: Props) {
+export function DatePickerDialog({title, chosen, earliest, onChoose, onClose}: Props) {
   const {common} = useStrings();
   const today = useAppSelector(selectToday);
-  const [month, setMonth] = useState(chosen ?? today);
+  const [month, setMonth] = useState(chosen ?? earliest ?? today);
 
   function choose(day: Day) {
     onClose();
@@ -30,7 +32,13 @@ export function DatePickerDialog({title, chosen, onChoose, onClose}: Props) {
       onDismiss={onClose}
       actions={[{label: common.cancel, onPress: onClose}]}>
       <View style={styles.sixWeeks}>
-        <MonthGrid month={month} onMonthChange={setMonth} chosen={chosen} onChoose={choose} />
+        <MonthGrid
+          month={month}
+          onMonthChange={setMonth}
+          chosen={chosen}
+          earliest={earliest}
+          onChoose={choose}
+        />
       </View>
     </Dialog>
   );

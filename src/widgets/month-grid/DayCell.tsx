@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
-import {CORNER_RADIUS, BORDER_WIDTH, themedStyles} from '../../shared/theme';
+import {CORNER_RADIUS, BORDER_WIDTH, TOUCH_TARGET, themedStyles} from '../../shared/theme';
 import {AppPressable, AppText} from '../../shared/ui';
 
 export interface DayMark {
@@ -15,6 +15,7 @@ export interface DayMark {
 interface Grid {
   today: Day;
   chosen: Day | null;
+  earliest?: Day;
   markOf?(day: Day): DayMark;
   onChoose(day: Day): void;
 }
@@ -26,10 +27,12 @@ interface CellProps extends Partial<DayMark> {
   day: Day;
   isToday: boolean;
   isChosen: boolean;
+  disabled: boolean;
   onChoose(day: Day): void;
 }
 
-const Cell = memo(function Cell({day, isToday, isChosen, count, live, onChoose}: CellProps) {
+const Cell = memo(function Cell(props: CellProps) {
+  const {day, isToday, isChosen, disabled, count, live, onChoose} = props;
   const styles = useStyles();
   const {calendar} = useStrings();
   const spoken = useDates().format(day, 'spoken');
@@ -39,16 +42,28 @@ const Cell = memo(function Cell({day, isToday, isChosen, count, live, onChoose}:
       aria-label={count ? `${spoken}, ${calendar.expiring(count)}` : spoken}
       accessibilityState={{selected: isChosen}}
       accessibilityHint={isToday ? calendar.today : undefined}
+      disabled={disabled}
       onPress={() => onChoose(day)}
-      style={({pressed}) => [styles.cell, pressed && styles.pressed]}>
-      <AppText
-        centered
-        tone={isChosen ? 'background' : 'foreground'}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.number, isToday && styles.today, isChosen && styles.chosen]}>
+      style={({pressed}) => [
+        styles.cell,
+        pressed && styles.pressed,
+        isToday && styles.today,
+        isChosen && styles.chosen,
+        disabled && styles.disabled,
+      ]}>
+      <AppText tone={isChosen ? 'background' : 'foreground'} maxFontSizeMultiplier={1.3}>
         {Number(day.slice(8))}
       </AppText>
-      {Boolean(count) && <View style={[styles.dot, live && styles.liveDot]} />}
+      {Boolean(count) && (
+        <View
+          style={[
+            styles.dot,
+            live && styles.liveDot,
+            isChosen && styles.chosenDot,
+            isChosen && live && styles.chosenLiveDot,
+          ]}
+        />
+      )}
     </AppPressable>
   );
 });
@@ -63,30 +78,35 @@ export function DayCell({date}: {date?: DateData}) {
       day={day}
       isToday={day === grid.today}
       isChosen={day === grid.chosen}
+      disabled={day < (grid.earliest ?? day)}
       onChoose={grid.onChoose}
     />
   );
 }
 
 const useStyles = themedStyles(palette => ({
+  // The dot hugs its number inside the day's frame, and all spare height lies between the weeks.
   cell: {
-    alignSelf: 'stretch',
     alignItems: 'center',
+    width: TOUCH_TARGET,
     minHeight: 48,
-    gap: 2,
-    borderRadius: CORNER_RADIUS,
-  },
-  pressed: {backgroundColor: palette.field},
-  number: {
-    width: 36,
-    paddingVertical: 4,
+    paddingTop: 5,
     borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
     borderRadius: CORNER_RADIUS,
-    overflow: 'hidden',
   },
+  pressed: {backgroundColor: palette.field},
   today: {borderColor: palette.foreground},
   chosen: {borderColor: palette.foreground, backgroundColor: palette.foreground},
-  dot: {width: 7, height: 7, borderWidth: BORDER_WIDTH, borderColor: palette.secondary},
+  disabled: {opacity: 0.3},
+  dot: {
+    width: 7,
+    height: 7,
+    marginTop: -1,
+    borderWidth: BORDER_WIDTH,
+    borderColor: palette.secondary,
+  },
   liveDot: {borderColor: palette.danger, backgroundColor: palette.danger},
+  chosenDot: {borderColor: palette.background},
+  chosenLiveDot: {backgroundColor: palette.background},
 }));

@@ -30,6 +30,7 @@ interface Props {
   month: Day;
   onMonthChange(month: Day): void;
   chosen: Day | null;
+  earliest?: Day;
   onChoose(day: Day): void;
   markOf?(day: Day): DayMark;
 }

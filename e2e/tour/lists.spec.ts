@@ -3,10 +3,17 @@ import {VOUCHERS} from './vouchers';
 
 tour('lists', async ({app, t, visit, see}) => {
   await app.open();
+  await see('empty home', t.home.emptyTitle);
   await visit('empty list', t.tabs.Vouchers, 'tab');
 
-  await app.open(VOUCHERS, {path: '/?samples=4'});
+  await app.open([], {path: '/?samples=1'});
+  await see('home with one urgent', t.home.expiringSoon);
+  await app.open(VOUCHERS.slice(1));
+  await see('calm home', t.home.nothingSoon);
+
+  await app.open(VOUCHERS, {path: '/?samples=8'});
   await see('home', t.home.expiringSoon);
+  await visit('one brand', '달빛제과 2', 'radio');
   await visit('calendar', t.tabs.Calendar, 'tab');
   await visit('list', t.tabs.Vouchers, 'tab');
   await visit('used list', starting(t.voucher.status.used), 'tab');

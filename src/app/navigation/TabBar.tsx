@@ -4,6 +4,7 @@ import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
 import {CORNER_RADIUS, themedStyles} from '../../shared/theme';
 import {AppPressable, AppText, Icon, type IconName} from '../../shared/ui';
+import {ADD_BUTTON_SIZE, TabBarAddButton} from './TabBarAddButton';
 
 const TABS: {name: keyof TabRoutes; icon: IconName}[] = [
   {name: 'Home', icon: 'home'},
@@ -16,40 +17,45 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const {tabs} = useStrings();
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {TABS.map(({name, icon}) => {
-        const current = state.routes[state.index]?.name === name;
-        const tone = current ? 'foreground' : 'secondary';
-        return (
-          <AppPressable
-            key={name}
-            role="tab"
-            aria-label={tabs[name]}
-            aria-selected={current}
-            onPress={() => navigation.navigate(name, undefined, {merge: true})}
-            style={styles.tab}>
-            {({pressed}) => (
-              <>
-                <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
-                  <Icon name={icon} size={26} tone={tone} />
-                </View>
-                <AppText
-                  kind={current ? 'tinyStrong' : 'tiny'}
-                  tone={tone}
-                  maxFontSizeMultiplier={1.3}>
-                  {tabs[name]}
-                </AppText>
-              </>
-            )}
-          </AppPressable>
-        );
-      })}
+    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({name, icon}, index) => {
+          const current = state.routes[state.index]?.name === name;
+          const tone = current ? 'foreground' : 'secondary';
+          return (
+            <AppPressable
+              key={name}
+              role="tab"
+              aria-label={tabs[name]}
+              aria-selected={current}
+              onPress={() => navigation.navigate(name, undefined, {merge: true})}
+              style={[styles.tab, index === TABS.length / 2 && styles.afterGap]}>
+              {({pressed}) => (
+                <>
+                  <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
+                    <Icon name={icon} size={26} tone={tone} />
+                  </View>
+                  <AppText
+                    kind={current ? 'tinyStrong' : 'tiny'}
+                    tone={tone}
+                    maxFontSizeMultiplier={1.3}>
+                    {tabs[name]}
+                  </AppText>
+                </>
+              )}
+            </AppPressable>
+          );
+        })}
+      </View>
+      <TabBarAddButton />
     </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  bar: {flexDirection: 'row', backgroundColor: palette.background},
+  bar: {backgroundColor: palette.background},
+  tabs: {flexDirection: 'row'},
+  afterGap: {marginLeft: ADD_BUTTON_SIZE},
   tab: {flex: 1, alignItems: 'center', gap: 4, paddingTop: 8, paddingBottom: 12},
   pill: {
     paddingHorizontal: 15,

@@ -1,22 +1,14 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {selectUnused, selectVouchersByDay, statusOf, type Voucher} from '../../entities/voucher';
+import {selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {Chip, AppText, layout, Page, RowList, SectionTitle} from '../../shared/ui';
+import {Chip, AppText, layout, Page, SectionTitle} from '../../shared/ui';
 import {MonthGrid} from '../../widgets/month-grid';
-import {VoucherRow} from '../../widgets/voucher-row';
+import {VoucherList} from '../../widgets/voucher-list';
 
 const COMING_UP = 3;
-
-const renderEntry = ({item}: {item: Voucher | string}) =>
-  typeof item === 'string' ? (
-    <SectionTitle inset>{item}</SectionTitle>
-  ) : (
-    <VoucherRow voucher={item} />
-  );
-const typeOfEntry = (entry: Voucher | string) => typeof entry;
 
 export function CalendarPage() {
   const {calendar, tabs} = useStrings();
@@ -65,13 +57,7 @@ export function CalendarPage() {
   );
   return (
     <Page title={tabs.Calendar} tools={<Chip label={calendar.today} onPress={showToday} />}>
-      <RowList
-        view={day}
-        data={entries}
-        renderItem={renderEntry}
-        getItemType={typeOfEntry}
-        ListHeaderComponent={header}
-      />
+      <VoucherList view={day} entries={entries} header={header} />
     </Page>
   );
 }

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {selectSettings, settingsChanged} from '../../entities/settings';
 import {STATUSES, type Status} from '../../entities/voucher';
 import {selectFound} from '../../features/find-vouchers';
-import {AddButton} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
@@ -19,7 +18,7 @@ import {
   TextField,
   useCommit,
 } from '../../shared/ui';
-import {VoucherList} from './VoucherList';
+import {VoucherList} from '../../widgets/voucher-list';
 
 const EMPTY_ICONS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as const;
 
@@ -31,6 +30,7 @@ function Finder() {
   const sortOrder = useAppSelector(state => selectSettings(state).sortOrder);
   const found = useAppSelector(state => selectFound(state, query));
 
+  const view = `${tab} ${sortOrder} ${query}`;
   const toggleSort = () =>
     commit(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));
   const elsewhere = STATUSES.filter(status => found[status].length > 0).map(status => ({
@@ -46,7 +46,9 @@ function Finder() {
   return (
     <Page
       title={tabs.Vouchers}
-      tools={<Chip label={list.sort[sortOrder]} hint={list.sortHint} onPress={toggleSort} />}>
+      tools={
+        <Chip icon="sort" label={list.sort[sortOrder]} hint={list.sortHint} onPress={toggleSort} />
+      }>
       <View style={[layout.gutters, layout.stack, styles.controls]}>
         <TextField
           labelHidden
@@ -73,8 +75,11 @@ function Finder() {
           onChoose={setTab}
         />
       </View>
-      <VoucherList vouchers={found[tab]} view={`${tab} ${sortOrder} ${query}`} empty={empty} />
-      {query === '' && <AddButton />}
+      {found[tab].length > 0 ? (
+        <VoucherList entries={found[tab]} view={view} scrollsToTopOn={view} />
+      ) : (
+        empty
+      )}
     </Page>
   );
 }
@@ -83,4 +88,4 @@ export function VouchersPage({route}: BottomTabScreenProps<TabRoutes, 'Vouchers'
   return <Finder key={route.params?.visit} />;
 }
 
-const styles = StyleSheet.create({controls: {paddingBottom: 8}});
+const styles = StyleSheet.create({controls: {paddingVertical: 8}});

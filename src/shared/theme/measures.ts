@@ -25,6 +25,7 @@ export const TEXT_STYLES = StyleSheet.create({
   tag: textStyle(FONT_FAMILIES.pixel, 12, 16),
   digits: textStyle(FONT_FAMILIES.bold, 28, 36),
   heading: textStyle(FONT_FAMILIES.bold, 20, 28),
+  section: textStyle(FONT_FAMILIES.bold, 18, 24),
   strong: textStyle(FONT_FAMILIES.bold, 16, 24),
   plain: textStyle(FONT_FAMILIES.plain, 16, 24),
   smallStrong: textStyle(FONT_FAMILIES.bold, 14, 20),

@@ -19,6 +19,8 @@ function paletteOf(scheme: ColorScheme, background: string, foreground: string, 
     danger,
     secondary: tone(0.7),
     softShadow: tone(0.38),
+    // On a dark ground, the same share is much harder to see.
+    outline: tone(scheme === 'dark' ? 0.38 : 0.2),
     tag: tone(0.12),
     field: tone(0.06),
     backdrop: 'rgba(0, 0, 0, 0.6)',

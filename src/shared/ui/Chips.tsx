@@ -1,33 +1,53 @@
 import {View} from 'react-native';
-import {CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
+import {BORDER_WIDTH, CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
+import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
 
 interface ChipProps extends Action {
   role?: 'button' | 'radio' | 'tab';
   chosen?: boolean;
   hint?: string;
+  icon?: IconName;
+  /** Follows the label, which is shortened to keep it in view. */
+  count?: number;
 }
 
-export function Chip({label, onPress, role = 'button', chosen = false, hint}: ChipProps) {
+export function Chip(props: ChipProps) {
+  const {label, onPress, role = 'button', chosen = false, hint, icon, count} = props;
   const styles = useStyles();
+  const counted = count !== undefined;
+  const tone = chosen ? 'background' : 'foreground';
   return (
     <AppPressable
       role={role}
-      aria-label={label}
+      aria-label={counted ? `${label} ${count}` : label}
       aria-checked={role === 'radio' ? chosen : undefined}
       aria-selected={role === 'tab' ? chosen : undefined}
       accessibilityHint={hint}
       onPress={onPress}
-      style={({pressed}) => [styles.chip, pressed && styles.pressed, chosen && styles.chosen]}>
+      style={({pressed}) => [
+        styles.chip,
+        role === 'button' && styles.button,
+        counted && styles.counted,
+        pressed && styles.pressed,
+        chosen && styles.chosen,
+      ]}>
+      {icon && <Icon name={icon} size={18} tone={tone} />}
       <AppText
-        kind={chosen ? 'smallStrong' : 'small'}
-        tone={chosen ? 'background' : 'foreground'}
-        numberOfLines={2}>
+        kind={chosen || role === 'button' ? 'smallStrong' : 'small'}
+        tone={tone}
+        numberOfLines={counted ? 1 : 2}
+        style={layout.shrink}>
         {label}
       </AppText>
+      {counted && (
+        <AppText kind="smallStrong" tone={tone}>
+          {count}
+        </AppText>
+      )}
     </AppPressable>
   );
 }
@@ -60,15 +80,22 @@ export function ChipChoices<Option extends string>(props: ChoicesProps<Option>) 
 
 const useStyles = themedStyles(palette => ({
   chip: {
+    flexDirection: 'row',
+    gap: 8,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 10,
-    paddingVertical: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderWidth: BORDER_WIDTH,
+    borderColor: palette.outline,
     borderRadius: CORNER_RADIUS,
     backgroundColor: palette.field,
   },
+  button: {borderColor: palette.foreground, backgroundColor: palette.background},
+  counted: {maxWidth: 240},
   pressed: {backgroundColor: palette.tag},
-  chosen: {backgroundColor: palette.foreground},
+  chosen: {borderColor: palette.foreground, backgroundColor: palette.foreground},
 }));

@@ -68,8 +68,7 @@ export function SectionTitle({children, inset}: {children: string; inset?: boole
   const styles = useStyles();
   return (
     <AppText
-      kind="tinyStrong"
-      tone="secondary"
+      kind="section"
       role="heading"
       aria-level={2}
       style={[styles.section, inset && styles.inset]}>
@@ -85,6 +84,6 @@ const useStyles = themedStyles(palette => ({
   footer: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 20},
   scrolled: {flexGrow: 1, paddingBottom: 20},
   padded: {gap: 12, paddingHorizontal: GUTTER},
-  section: {paddingTop: 12, letterSpacing: 1, textTransform: 'uppercase'},
-  inset: {paddingHorizontal: GUTTER, paddingTop: 24, paddingBottom: 12},
+  section: {paddingTop: 12},
+  inset: {paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 8},
 }));

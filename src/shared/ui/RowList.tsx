@@ -1,9 +1,11 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {useState, type Ref} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
 const FREE_TO_MOVE = {disabled: true};
 const SPARE_PIXELS = 120;
+const END_SPACE = {paddingBottom: 20};
 
 /** A record, or a heading given as text. */
 type Entry = {id: string} | string;
@@ -19,24 +21,32 @@ function keysFor(view: string, entries: Entry[]) {
   return {view, keyOf: (entry: Entry) => String(places.get(idOf(entry)) ?? idOf(entry))};
 }
 
-export type RowListControls<Item> = FlashListRef<Item>;
-
 interface Props<Item> extends FlashListProps<Item> {
-  ref?: Ref<RowListControls<Item>>;
   data: Item[];
   /** Names what is listed, such as the tab, order and search. */
   view?: string;
+  /** The list returns to its top when this changes. */
+  scrollsToTopOn?: unknown;
 }
 
-export function RowList<Item extends Entry>({view = '', ...list}: Props<Item>) {
+export function RowList<Item extends Entry>({view = '', scrollsToTopOn, ...list}: Props<Item>) {
   const [keys, setKeys] = useState(() => keysFor(view, list.data));
   if (keys.view !== view) setKeys(keysFor(view, list.data));
+
+  const ref = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => {
+    if (ref.current?.getAbsoluteLastScrollOffset()) ref.current.scrollToTop({animated: false});
+  }, [scrollsToTopOn]);
+
   return (
     <FlashList
+      ref={ref}
       keyExtractor={keys.keyOf}
       drawDistance={SPARE_PIXELS}
       maintainVisibleContentPosition={FREE_TO_MOVE}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={END_SPACE}
       {...list}
     />
   );

@@ -3,6 +3,7 @@ import {GUTTER} from '../theme';
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
+  shrink: {flexShrink: 1},
   centered: {alignItems: 'center', justifyContent: 'center'},
   gutters: {paddingHorizontal: GUTTER},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},

@@ -2,6 +2,7 @@ import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {addDays, compareText, type Day} from '../../../shared/lib';
 import {selectToday, type RootState} from '../../../shared/store';
+import {groupByBrand} from './brand';
 import {groupByStatus} from './status';
 import {LIMITS, type Voucher} from './voucher';
 
@@ -30,6 +31,13 @@ export const selectExpiringSoon = createSelector([selectUnused, selectToday], (u
   const lastDay = addDays(today, SOON_DAYS);
   return unused.filter(voucher => voucher.expiryDate <= lastDay);
 });
+
+/** The brands with something to spend: most vouchers first, then soonest to expire. */
+export const selectUnusedBrands = createSelector([selectUnused], unused =>
+  groupByBrand(unused)
+    .filter(({key}) => key !== '')
+    .sort((a, b) => b.vouchers.length - a.vouchers.length),
+);
 
 export const selectSavedBrands = createSelector(
   [selectVouchers],

@@ -2,7 +2,12 @@ import {counted} from './counted';
 
 export const lists = {
   home: {
-    unusedCount: (count: number): string => (count === 1 ? 'unused voucher' : 'unused vouchers'),
+    unusedCount: (count: number) => ({
+      figure: `${count}`,
+      caption: `unused ${count === 1 ? 'voucher' : 'vouchers'}`,
+    }),
+    brands: 'Brands',
+    allBrands: 'All',
     expiringSoon: 'Expiring soon',
     nothingSoon: 'Nothing expires in the next 7 days.',
     later: 'Later',
@@ -12,6 +17,7 @@ export const lists = {
     addFirst: 'Add your first voucher',
   },
   list: {
+    count: (count: number) => counted(count, 'voucher'),
     search: 'Search',
     searchHint: 'Name, brand or number',
     clearSearch: 'Clear',

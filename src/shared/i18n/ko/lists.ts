@@ -2,16 +2,19 @@ import type {lists as en} from '../en/lists';
 
 export const lists: typeof en = {
   home: {
-    unusedCount: () => '장의 쿠폰이 남았어요',
+    unusedCount: count => ({figure: `${count}장`, caption: '남았어요'}),
+    brands: '브랜드별 보기',
+    allBrands: '전체',
     expiringSoon: '곧 만료돼요',
     nothingSoon: '7일 안에 만료되는 쿠폰이 없어요.',
-    later: '그다음',
+    later: '아직 여유 있어요',
     seeAll: '쿠폰 모두 보기',
     emptyTitle: '아직 쿠폰이 없어요',
-    emptyHint: '캡처 한 장만 넣어 두면 만료 전에 알려 드려요.',
+    emptyHint: '기프티콘 캡처 한 장만 넣어 두면 만료 전에 알려 드려요.',
     addFirst: '첫 쿠폰 등록하기',
   },
   list: {
+    count: count => `쿠폰 ${count}장`,
     search: '검색',
     searchHint: '상품명, 브랜드, 번호',
     clearSearch: '지우기',

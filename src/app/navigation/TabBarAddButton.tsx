@@ -1,0 +1,35 @@
+import {useStrings} from '../../shared/i18n';
+import {useAppNavigation} from '../../shared/routes';
+import {themedStyles} from '../../shared/theme';
+import {AppPressable, Icon, layout} from '../../shared/ui';
+
+export const ADD_BUTTON_SIZE = 56;
+
+/** Floats over a gap in the tab bar. Over a list, it would always hide some row's D-day. */
+export function TabBarAddButton() {
+  const styles = useStyles();
+  const {add} = useStrings();
+  const navigation = useAppNavigation();
+  return (
+    <AppPressable
+      role="button"
+      aria-label={add.title}
+      onPress={() => navigation.navigate('Tabs', {adding: true})}
+      style={({pressed}) => [layout.centered, styles.button, pressed && styles.pressed]}>
+      <Icon name="plus" size={32} tone="background" />
+    </AppPressable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  button: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    borderRadius: ADD_BUTTON_SIZE / 2,
+    backgroundColor: palette.foreground,
+  },
+  pressed: {transform: [{scale: 0.92}], backgroundColor: palette.secondary},
+}));

@@ -1,0 +1,1 @@
+export {VoucherList, type Entry} from './VoucherList';

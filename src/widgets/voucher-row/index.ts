@@ -1,1 +1,0 @@
-export {VoucherRow} from './VoucherRow';

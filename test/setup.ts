@@ -2,6 +2,9 @@ import '@shopify/flash-list/jestSetup';
 import {View} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,4 +1,5 @@
 import {useLayoutEffect} from 'react';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {Provider} from 'react-redux';
 import {selectSettings} from '../entities/settings';
 import {DeviceContext, useDevice} from '../shared/device';
@@ -39,7 +40,10 @@ export function App({app}: {app: RunningApp}) {
   return (
     <DeviceContext value={app.device}>
       <Provider store={app.store}>
-        <LoadingApp onRetry={app.retryLoad} />
+        {/* Preloading can flash the keyboard at launch on iOS. */}
+        <KeyboardProvider preload={false}>
+          <LoadingApp onRetry={app.retryLoad} />
+        </KeyboardProvider>
       </Provider>
     </DeviceContext>
   );

@@ -1,17 +1,7 @@
-import {useSyncExternalStore} from 'react';
-import {Keyboard, KeyboardAvoidingView, Platform, type ViewProps} from 'react-native';
+import type {ViewProps} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
-function onKeyboardChange(listener: () => void) {
-  const subscriptions = (['keyboardDidShow', 'keyboardDidHide'] as const).map(event =>
-    Keyboard.addListener(event, listener),
-  );
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
-
-// Edge to edge, Android reports a hidden keyboard as tall as the system bars, and a gap would stay.
-const mayPad = () => Platform.OS !== 'android' || Keyboard.isVisible();
-
+/** Follows the window's insets. On Android, React Native's own misses a change of height. */
 export function KeyboardAvoider(props: ViewProps) {
-  const enabled = useSyncExternalStore(onKeyboardChange, mayPad);
-  return <KeyboardAvoidingView behavior="padding" enabled={enabled} {...props} />;
+  return <KeyboardAvoidingView behavior="padding" {...props} />;
 }

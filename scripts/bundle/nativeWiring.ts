@@ -16,11 +16,18 @@ const nativeLibraries = Object.keys(dependencies).filter(
 
 export function checkAutolinking(): void {
   const linked: Autolinking = JSON.parse(reactNative('config'));
-  const onBothPlatforms = Object.entries(linked.dependencies)
-    .filter(([, {platforms}]) => platforms.android && platforms.ios)
-    .map(([name]) => name);
-  assert.deepEqual(onBothPlatforms.sort(), nativeLibraries.toSorted());
-  console.log(`Autolinking: ${onBothPlatforms.length} libraries on both platforms`);
+  const expected = {
+    android: nativeLibraries,
+    // ML Kit would send usage metrics from iOS.
+    ios: nativeLibraries.filter(name => !name.startsWith('@react-native-ml-kit/')),
+  };
+  for (const platform of ['android', 'ios'] as const) {
+    const names = Object.entries(linked.dependencies)
+      .filter(([, {platforms}]) => platforms[platform])
+      .map(([name]) => name);
+    assert.deepEqual(names.sort(), expected[platform].toSorted());
+    console.log(`Autolinking: ${names.length} libraries on ${platform}`);
+  }
 }
 
 function specOf(library: string): string[] {

@@ -4,13 +4,15 @@ import {clipboard} from './clipboard';
 import {gallery} from './gallery';
 import {gifts} from './gifts';
 import {incomingShares} from './incomingShares';
+import {mlKitRecognizer} from './mlKit';
 import {photoLibrary} from './photoLibrary';
 import {photos, removeLeftoverPicks} from './photos';
-import {recognizer} from './recognizer';
 import {startReminders} from './reminders';
 import {screen} from './screen';
+import Vision from './specs/NativeVisionIOS';
 import {storage} from './storage';
 import {clock, haptics, system} from './system';
+import {visionRecognizer} from './vision';
 
 export function startDevice(): Device {
   removeLeftoverPicks().catch(console.warn);
@@ -24,7 +26,7 @@ export function startDevice(): Device {
     incomingShares,
     photoLibrary,
     photos,
-    recognizer,
+    recognizer: Vision ? visionRecognizer(Vision) : mlKitRecognizer,
     reminders: startReminders(),
     screen,
     storage,

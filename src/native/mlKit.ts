@@ -1,6 +1,7 @@
-import BarcodeScanning, {BarcodeFormat} from '@react-native-ml-kit/barcode-scanning';
+import BarcodeScanning, {BarcodeFormat, type Barcode} from '@react-native-ml-kit/barcode-scanning';
 import TextRecognition, {TextRecognitionScript} from '@react-native-ml-kit/text-recognition';
-import {recognizerFrom, type ScannedFormat} from '../shared/device';
+import {recognizerFrom, type Frame, type ScannedFormat} from '../shared/device';
+import {tellGs1Apart} from './barcodes';
 
 const FORMATS: Partial<Record<BarcodeFormat, ScannedFormat>> = {
   [BarcodeFormat.CODE_128]: 'CODE128',
@@ -18,17 +19,20 @@ const FORMATS: Partial<Record<BarcodeFormat, ScannedFormat>> = {
   [BarcodeFormat.AZTEC]: 'AZTEC',
 };
 
-export const recognizer = recognizerFrom({
+export const mlKitRecognizer = recognizerFrom({
   async readLines(imageUri) {
     // The Korean model reads Latin text too.
     const {blocks} = await TextRecognition.recognize(imageUri, TextRecognitionScript.KOREAN);
     return blocks.flatMap(block => block.lines.map(({text, frame}) => ({text, frame})));
   },
   async readBarcodes(imageUri) {
-    const found = await BarcodeScanning.scan(imageUri);
+    // The frame comes from the patch.
+    const found: (Barcode & {frame?: Frame})[] = await BarcodeScanning.scan(imageUri);
     // A code that holds bytes, not text, comes without a value.
     return found
       .filter(({value}) => value)
-      .map(({value, format}) => ({value, format: FORMATS[format] ?? 'UNKNOWN'}));
+      .map(({value, format, frame}) =>
+        tellGs1Apart({value, format: FORMATS[format] ?? 'UNKNOWN', frame}),
+      );
   },
 });

@@ -21,24 +21,6 @@ export function pickerAsset(os: OS, disk: Disk, size: typeof SCREENSHOT | null =
   return {uri, fileName, fileSize: FILE_BYTES, type: 'image/png', ...size};
 }
 
-/** ML Kit's answer, with one line under another. */
-export function recognizedText(...blocks: string[][]) {
-  const recognizedLanguages = [{languageCode: 'ko'}];
-  let row = 0;
-  const line = (text: string) => {
-    const frame = {left: 60, top: 600 + 70 * row++, width: 30 * text.length, height: 36};
-    return {text, frame, recognizedLanguages, elements: [{text, frame}]};
-  };
-  return {
-    text: blocks.flat().join('\n'),
-    blocks: blocks.map(lines => ({
-      text: lines.join('\n'),
-      lines: lines.map(line),
-      recognizedLanguages,
-    })),
-  };
-}
-
 export function createMediaModules(os: OS, disk: Disk) {
   async function measure(uri: string) {
     const size = disk.read(uri);
@@ -56,8 +38,6 @@ export function createMediaModules(os: OS, disk: Disk) {
     ImagePicker: {
       launchImageLibrary: jest.fn((_options, answer) => answer({assets: [pickerAsset(os, disk)]})),
     },
-    TextRecognition: {recognize: jest.fn(async () => recognizedText())},
-    BarcodeScanning: {scan: jest.fn(async (): Promise<object[]> => [])},
     CameraDevices: {
       ...eventSource,
       getConstants: jest.fn(() => ({availableCameraDevices: [BACK_CAMERA]})),

@@ -1,8 +1,9 @@
 import {createDisk} from './disk';
 import {createShareInbox} from './incomingShares';
-import {createMediaModules} from './media';
+import {createMediaModules, pickerAsset} from './media';
 import {createNotifications} from './notifications';
 import {createPhotoLibrary} from './photoLibrary';
+import {createRecognitionModules} from './recognition';
 import {createSharing} from './sharing';
 import {createSystemModules, driveAppState} from './system';
 
@@ -38,11 +39,17 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
   const native = {
     ...modules,
     ...createMediaModules(os, disk),
+    ...createRecognitionModules(os, disk),
     NotifeeApiModule: notifications.module,
     PhotoLibrary,
     RNShare: sharing.module,
     ShareInboxAndroid,
   };
+  /** What the user will choose when the gallery opens. */
+  const chooseInGallery = (...pictures) =>
+    native.ImagePicker.launchImageLibrary.mockImplementation((_options, answer) =>
+      answer({assets: pictures.map(picture => pickerAsset(os, disk, picture))}),
+    );
 
   const constants = {
     ...ReactNative.NativeModules.PlatformConstants.getConstants(),
@@ -65,6 +72,7 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
     settings,
     emit,
     library,
+    chooseInGallery,
     shareToApp,
     setAppState,
   };

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Platform, View} from 'react-native';
+import {View} from 'react-native';
 import {ThemeChooser} from '../../features/choose-theme';
 import {DeleteAllDialog} from '../../features/delete-all-data';
 import {ReminderSettings, ReminderBanner} from '../../features/remind';
@@ -29,7 +29,6 @@ export function SettingsPage() {
         <View style={[layout.gutters, layout.stack]}>
           <AppText kind="strong">{`${appName} · ${settings.version} ${system.appVersion}`}</AppText>
           <AppText kind="small">{settings.privacy}</AppText>
-          {Platform.OS === 'ios' && <AppText kind="small">{settings.privacyOnIos}</AppText>}
           <AppText kind="small" tone="secondary">
             {settings.credits}
           </AppText>

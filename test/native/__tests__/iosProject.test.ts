@@ -27,17 +27,23 @@ function stringsIn(language: string) {
   return Object.fromEntries([...entries].map(([, key, text]) => [key, text]));
 }
 
-it("builds under the app's id and version, for an iOS that ML Kit runs on", () => {
+it("builds under the app's id and version, for an iOS whose Vision reads Korean", () => {
   const {buildConfigurations} = objects[ofKind('PBXNativeTarget')[0].buildConfigurationList];
   const settings = {
     PRODUCT_BUNDLE_IDENTIFIER: 'app.dasseo',
     MARKETING_VERSION: version,
-    IPHONEOS_DEPLOYMENT_TARGET: 15.5,
+    IPHONEOS_DEPLOYMENT_TARGET: '16.0',
   };
   expect(buildConfigurations.map(id => objects[id].buildSettings)).toMatchObject([
     settings,
     settings,
   ]);
+});
+
+it('links the system frameworks that its Objective-C++ imports', () => {
+  expect(filesIn('PBXFrameworksBuildPhase').map(path => basename(path, '.framework'))).toEqual(
+    expect.arrayContaining(['CoreGraphics', 'ImageIO', 'Photos', 'Vision']),
+  );
 });
 
 it('compiles every source file', () => {

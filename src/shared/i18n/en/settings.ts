@@ -12,8 +12,6 @@ export const settings = {
     version: 'Version',
     privacy:
       'Your vouchers, photos and messages stay on this phone. There is no account and no server, and deleting the app deletes them.',
-    privacyOnIos:
-      'The text reader, Google ML Kit, sends Google usage figures, but never images or text.',
     credits:
       'Icons: Streamline Pixel by Streamline (CC BY 4.0). Fonts: Galmuri by Lee Minseo and Nanum Gothic Coding by NHN (SIL OFL 1.1).',
   },

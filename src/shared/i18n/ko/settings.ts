@@ -14,8 +14,6 @@ export const settings: typeof en = {
     version: '버전',
     privacy:
       '쿠폰, 사진, 메시지는 이 휴대폰에만 저장돼요. 계정도 서버도 없고, 앱을 지우면 함께 지워져요.',
-    privacyOnIos:
-      '글자를 읽는 Google ML Kit은 사용 통계를 Google에 보내지만 사진이나 글은 보내지 않아요.',
     credits:
       '아이콘: Streamline의 Streamline Pixel(CC BY 4.0). 글꼴: Lee Minseo의 갈무리, NHN의 나눔고딕코딩(SIL OFL 1.1).',
   },

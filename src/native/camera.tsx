@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera as CameraView,
@@ -8,6 +8,7 @@ import {
   type CodeType,
 } from 'react-native-vision-camera';
 import type {Camera, ScannedBarcode, ScannedFormat, ViewfinderProps} from '../shared/device';
+import {tellGs1Apart} from './barcodes';
 import {fileUri} from './files';
 
 const FORMATS: Partial<Record<Code['type'], ScannedFormat>> = {
@@ -20,11 +21,41 @@ const FORMATS: Partial<Record<Code['type'], ScannedFormat>> = {
 };
 
 const toBarcodes = (codes: Code[]): ScannedBarcode[] =>
-  codes.flatMap(({type, value}) => (value ? [{value, format: FORMATS[type] ?? 'UNKNOWN'}] : []));
+  codes.flatMap(({type, value}) =>
+    value ? [tellGs1Apart({value, format: FORMATS[type] ?? 'UNKNOWN'})] : [],
+  );
+
+const RECOVERY_MS = 2000;
+
+/**
+ * The library also reports one failed frame, and errors that it recovers from. These handlers pass
+ * an error on only when the preview stays down after it.
+ */
+function useLastingErrors(active: boolean, onLastingError: (error: Error) => void) {
+  const [running, setRunning] = useState(false);
+  const [error, setError] = useState<Error>();
+  const report = useEffectEvent(() => error && onLastingError(error));
+  const down = active && !running && error !== undefined;
+  useEffect(() => {
+    if (!down) return;
+    const timer = setTimeout(() => report(), RECOVERY_MS);
+    return () => clearTimeout(timer);
+  }, [down]);
+
+  return {
+    onError: setError,
+    onStopped: () => setRunning(false),
+    onStarted() {
+      setRunning(true);
+      setError(undefined);
+    },
+  };
+}
 
 function Viewfinder({ref, active, onReady, onBarcodes, onError}: ViewfinderProps) {
   const view = useRef<CameraView>(null);
   const device = useCameraDevice('back');
+  const errorHandlers = useLastingErrors(active, onError);
   const codeScanner = useCodeScanner({
     codeTypes: Object.keys(FORMATS) as CodeType[],
     onCodeScanned: codes => onBarcodes(toBarcodes(codes)),
@@ -57,7 +88,7 @@ function Viewfinder({ref, active, onReady, onBarcodes, onError}: ViewfinderProps
       androidPreviewViewType="texture-view"
       codeScanner={codeScanner}
       onInitialized={onReady}
-      onError={onError}
+      {...errorHandlers}
     />
   );
 }

@@ -2,7 +2,7 @@ import {bootPhone, PLATFORMS, startDevice, startPhone} from '../../../test/nativ
 
 function openViewfinder() {
   const {createElement, createRef} = require('react');
-  const {render} = require('@testing-library/react-native/pure');
+  const {act, render} = require('@testing-library/react-native/pure');
   // The test renderer gives no view a native tag.
   jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
@@ -20,9 +20,22 @@ function openViewfinder() {
     ...props,
     device,
     nativeProps: () => screen.UNSAFE_getByType('CameraView').props,
+    /** Each step is a native event, or a pause in milliseconds. */
+    live(...steps) {
+      const error = {nativeEvent: {code: 'device/camera-already-in-use', message: 'In use'}};
+      for (const step of steps) {
+        const handlers = screen.UNSAFE_getByType('CameraView').props;
+        act(() =>
+          typeof step === 'number' ? jest.advanceTimersByTime(step) : handlers[step](error),
+        );
+      }
+    },
     update: changes => screen.rerender(element(changes)),
   };
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 describe.each(PLATFORMS)('the camera on %s', os => {
   it.each(['granted', 'denied'])('reports a permission that is %s', async answer => {
@@ -66,11 +79,35 @@ describe.each(PLATFORMS)('the camera on %s', os => {
     );
   });
 
-  it('reports a camera that fails', () => {
+  it('tells GS1-128 from Code 128', () => {
     bootPhone(os);
-    const {onError, nativeProps} = openViewfinder();
-    nativeProps().onError({nativeEvent: {code: 'device/camera-already-in-use', message: 'In use'}});
-    expect(onError.mock.lastCall[0].message).toBe('In use');
+    const {onBarcodes, nativeProps} = openViewfinder();
+    const codes = [{type: 'code-128', value: `${os === 'android' ? ']C1' : '\x1d'}0123`}];
+    nativeProps().onCodeScanned({nativeEvent: {codes, frame: {width: 1920, height: 1080}}});
+    expect(onBarcodes).toHaveBeenCalledWith([{format: 'GS1_128', value: '0123'}]);
+  });
+
+  it.each([
+    ['never starts', ['onError', 2000]],
+    ['stops', ['onStarted', 'onStopped', 'onError', 2000]],
+    ['keeps trying in vain', ['onError', 700, 'onError', 700, 'onError', 700]],
+  ])('reports a camera that %s', (_how, steps) => {
+    bootPhone(os);
+    const {onError, live} = openViewfinder();
+    live(...steps);
+    expect(onError.mock.calls.map(([{message}]) => message)).toEqual(['In use']);
+  });
+
+  it.each([
+    ['one frame fails', ['onStarted', 'onError']],
+    ['the camera recovers', ['onStarted', 'onStopped', 'onError', 700, 'onStarted']],
+  ])('stays open when %s', (_what, steps) => {
+    bootPhone(os);
+    const {onError, live, update} = openViewfinder();
+    live(...steps, 10_000);
+    update({active: false});
+    live('onStopped', 10_000);
+    expect(onError).not.toHaveBeenCalled();
   });
 
   it('reports a device with no camera, once', async () => {

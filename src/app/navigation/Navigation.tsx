@@ -8,38 +8,37 @@ import {ExternalEvents} from './ExternalEvents';
 import {Screens} from './Screens';
 
 const ABOVE_FOOTER = 76;
-const ABOVE_ADD_BUTTON = 136;
 const UNTITLED = {enabled: false};
 
 export function Navigation() {
   const palette = usePalette();
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const [shown, setShown] = useState<string>();
+  const [ready, setReady] = useState(false);
   const toast = useRef<{dismiss(): void}>(null);
-  const depth = useRef(0);
+  const shown = useRef<{depth: number; params?: object}>({depth: 0});
 
   function noteShown() {
-    const index = navigation.getRootState()?.index ?? 0;
-    // On a newly opened screen, a snackbar could cover the barcode or seem to be about it.
-    if (index > depth.current) toast.current?.dismiss();
-    depth.current = index;
-    setShown(navigation.getCurrentRoute()?.name);
+    const last = shown.current;
+    const depth = navigation.getRootState()?.index ?? 0;
+    const {name, params} = navigation.getCurrentRoute() ?? {};
+    const anotherVoucher = name === 'Voucher' && depth === last.depth && params !== last.params;
+    // On a newly opened screen or voucher, a snackbar could cover the barcode or seem to be about it.
+    if (depth > last.depth || anotherVoucher) toast.current?.dismiss();
+    shown.current = {depth, params};
   }
 
   return (
-    <ToastHost
-      ref={toast}
-      clearance={shown === 'Home' || shown === 'Vouchers' ? ABOVE_ADD_BUTTON : ABOVE_FOOTER}>
+    <ToastHost ref={toast} clearance={ABOVE_FOOTER}>
       <NavigationContainer
         ref={navigation}
         theme={theme}
         documentTitle={UNTITLED}
-        onReady={noteShown}
+        onReady={() => setReady(true)}
         onStateChange={noteShown}>
         <Screens />
       </NavigationContainer>
-      {shown !== undefined && <ExternalEvents navigation={navigation} />}
+      {ready && <ExternalEvents navigation={navigation} />}
       <RepairNotice />
     </ToastHost>
   );

@@ -1,42 +1,77 @@
 import {useMemo} from 'react';
-import {changeVoucher, NOT_USED, statusOf, type Voucher} from '../../entities/voucher';
+import {
+  NOT_USED,
+  saveVouchers,
+  statusOf,
+  withChange,
+  type Voucher,
+  type VoucherChange,
+} from '../../entities/voucher';
 import {timestampOf, useDevice} from '../../shared/device';
-import {useStrings} from '../../shared/i18n';
+import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppStore} from '../../shared/store';
 import {useCommit, useToast} from '../../shared/ui';
 
-/** Moves a voucher between Unused, Used and Expired, says where it went, and offers the way back. */
+/** The change that leads back from `after`, and touches no other field. */
+function changeBack(before: Voucher, after: Voucher): VoucherChange {
+  const differing = Object.entries(before).filter(
+    ([key, value]) => key !== 'updatedAt' && value !== after[key as keyof Voucher],
+  );
+  return {...Object.fromEntries(differing), id: before.id};
+}
+
+/** Moves vouchers between Unused, Used and Expired, says where they went, and offers the way back. */
 export function useStatusActions() {
   const store = useAppStore();
   const commit = useCommit();
   const {clock, haptics} = useDevice();
   const strings = useStrings();
+  const dates = useDates();
   const toast = useToast();
 
   return useMemo(() => {
-    function offerUndo(voucher: Voucher, changes: Partial<Voucher>) {
-      const touched = [...Object.keys(changes), 'differsFromPhoto'] as (keyof Voucher)[];
-      const before = Object.fromEntries(touched.map(key => [key, voucher[key]]));
-      const destination = statusOf({...voucher, ...changes}, selectToday(store.getState()));
+    const {common, list, usage} = strings;
+    const today = () => selectToday(store.getState());
+    const usedNow = (usedReason: Voucher['usedReason']) => ({
+      usedAt: timestampOf(clock),
+      usedReason,
+    });
+
+    /** `ifUnmoved` is what to say of a change that leaves the voucher in its tab. */
+    function announce(vouchers: Voucher[], changes: Partial<Voucher>, ifUnmoved?: string) {
+      const [first] = vouchers;
+      if (!first) return;
+      const now = timestampOf(clock);
+      const changed = (voucher: Voucher) => withChange(voucher, changes, now);
+      const undo = () =>
+        saveVouchers({change: vouchers.map(voucher => changeBack(voucher, changed(voucher)))});
+      const tab = statusOf(changed(first), today());
+      const unmoved = tab === statusOf(first, today());
       haptics.tick();
-      toast(strings.usage.movedTo(strings.voucher.status[destination]), {
-        label: strings.common.undo,
-        onPress: () => void commit(changeVoucher(voucher.id, before)),
-      });
+      toast(
+        unmoved && ifUnmoved ? ifUnmoved : usage.movedTo(strings.voucher.status[tab]),
+        {label: common.undo, onPress: () => void commit(undo())},
+        vouchers.length === 1 ? first.name : list.count(vouchers.length),
+      );
     }
 
-    function move(voucher: Voucher, changes: Partial<Voucher>) {
-      offerUndo(voucher, changes);
-      void commit(changeVoucher(voucher.id, changes));
+    function change(vouchers: Voucher[], changes: Partial<Voucher>, ifUnmoved?: string) {
+      announce(vouchers, changes, ifUnmoved);
+      void commit(saveVouchers({change: vouchers.map(({id}) => ({...changes, id}))}));
     }
 
     return {
-      offerUndo,
-      markUsed: (voucher: Voucher) =>
-        move(voucher, {usedAt: timestampOf(clock), usedReason: 'used'}),
-      undoUsed: (voucher: Voucher) => move(voucher, NOT_USED),
-      extend: (voucher: Voucher, expiryDate: Day) => move(voucher, {expiryDate}),
+      change,
+      /** For a change that the caller has stored. */
+      offerUndo: (voucher: Voucher, changes: Partial<Voucher>, ifUnmoved?: string) =>
+        announce([voucher], changes, ifUnmoved),
+      markUsed: (voucher: Voucher) => change([voucher], usedNow('used')),
+      markAllUsed: (vouchers: Voucher[]) => change(vouchers, usedNow('used')),
+      markRefunded: (voucher: Voucher) => change([voucher], usedNow('refunded')),
+      undoUsed: (voucher: Voucher) => change([voucher], NOT_USED),
+      extend: (voucher: Voucher, expiryDate: Day) =>
+        change([voucher], {expiryDate}, usage.extendedTo(dates.brief(expiryDate, today()))),
     };
-  }, [clock, commit, haptics, store, strings, toast]);
+  }, [clock, commit, dates, haptics, store, strings, toast]);
 }

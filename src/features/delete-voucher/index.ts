@@ -1,2 +1,3 @@
 export {DeleteButton} from './DeleteButton';
-export {deleteVouchers, sweepPhotos} from './deleteVoucher';
+export {DeleteDialog} from './DeleteDialog';
+export {sweepPhotos} from './deleteVoucher';

@@ -42,16 +42,19 @@ export const detail = {
     edit: 'Edit',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    deleteTitle: 'Delete this voucher?',
-    deleteHint:
-      "Its reminders and Dasseo's copy of the photo go too. The original in your album stays.",
-    deletedToast: 'Voucher deleted',
+    deleteTitle: (count: number) => `Delete ${count === 1 ? 'this voucher' : `${count} vouchers`}?`,
+    deleteHint: (count: number): string =>
+      count === 1
+        ? 'Its photo and reminders go too. The original in your album stays.'
+        : 'Their photos and reminders go too. The originals in your album stay.',
+    deletedToast: (count: number) => `${count === 1 ? 'Voucher' : `${count} vouchers`} deleted`,
     notDeleted: (cause: string) => `Not deleted. ${cause}`,
   },
   usage: {
     markUsed: 'Mark used',
     undoUsed: 'Undo used',
     movedTo: (tab: string) => `Moved to ${tab}`,
+    extendedTo: (date: string) => `Extended to ${date}`,
     mayExtend: 'The issuer may extend or refund it.',
     newDate: 'Set new date',
   },

@@ -1,1 +1,2 @@
+export {inBrandOrder} from './brandOrder';
 export {selectFound} from './selectors';

@@ -1,54 +1,54 @@
-import type {Voucher} from '../../entities/voucher';
-import {withoutSeparators} from '../../shared/lib';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {spellingsOf, type Voucher} from '../../entities/voucher';
+import {initialsOf, keystrokesOf} from './letters';
 
-const FIRST_FINAL = 0x11a8;
-const FINALS_AS_INITIALS =
-  'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'
-    .normalize('NFKD')
-    .split(' ');
+/** Fewer digits beside a word are a size or a count, which nearly every code would match. */
+const MIN_CODE_DIGITS = 4;
 
-// Each vowel that takes two keys, followed by those keys.
-const VOWEL_KEYS = Object.fromEntries(
-  'ㅘㅗㅏ ㅙㅗㅐ ㅚㅗㅣ ㅝㅜㅓ ㅞㅜㅔ ㅟㅜㅣ ㅢㅡㅣ'
-    .normalize('NFKD')
-    .split(' ')
-    .map(entry => [entry.charAt(0), entry.slice(1)]),
+/** A brand's other spellings are not on show, so only the start of a word in them counts. */
+const wordStartsOf = weakMapMemoize((brand: string) =>
+  [brand, ...brand.split(' ', 1)]
+    .flatMap(spellingsOf)
+    .flatMap(spelling => [spelling, ...spelling.split(' ').slice(1)])
+    .map(word => ` ${keystrokesOf(word)} ${initialsOf(word)}`)
+    .join(''),
 );
 
-/** Hangul is compared key by key: on the way to 아이 a keyboard shows 앙, which must match too. */
-const fold = (text: string): string =>
-  withoutSeparators(text)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u116a-\u1174]/g, vowel => VOWEL_KEYS[vowel] ?? vowel)
-    .replace(
-      /[\u11a8-\u11c2]/g,
-      final => FINALS_AS_INITIALS[final.charCodeAt(0) - FIRST_FINAL] ?? final,
-    );
+const searchTextsOf = weakMapMemoize(({brand, name, memo, amount, barcodeValue}: Voucher) => ({
+  // Brand and name run together, as people say them. Spaces keep the other parts apart.
+  wording: [
+    keystrokesOf(brand + name),
+    initialsOf(brand + name),
+    keystrokesOf(memo),
+    amount ? keystrokesOf(`${amount}원`) : '',
+  ].join(' '),
+  wordStarts: wordStartsOf(brand),
+  code: keystrokesOf(barcodeValue),
+}));
 
-const searchTexts = new WeakMap<Voucher, string>();
-
-function searchTextOf(voucher: Voucher): string {
-  let text = searchTexts.get(voucher);
-  if (text === undefined) {
-    // Brand and name run together, as people say them. The number stands apart.
-    text = `${fold(voucher.brand + voucher.name)} ${fold(voucher.barcodeValue)}`;
-    searchTexts.set(voucher, text);
-  }
-  return text;
+/** The query's words. A number that is typed in groups is one word. */
+function wordsOf(query: string) {
+  const typed = query.match(/\d+(\s+\d+)+(?!\S)|\S+/g) ?? [];
+  return typed
+    .map(text => ({whole: keystrokesOf(text), groups: text.split(/\s+/).map(keystrokesOf)}))
+    .filter(({whole}) => whole !== '');
 }
 
-/** The query as one phrase, or failing that its words in any order, as in "brand product". */
+/** The vouchers that hold every word of the query, in any order. */
 export function search(vouchers: Voucher[], query: string): Voucher[] {
-  const holding = (parts: string[]) =>
-    vouchers.filter(voucher => parts.every(part => searchTextOf(voucher).includes(part)));
-  // The groups of a number are not words.
-  const words = query
-    .replace(/(\d)\s+(?=\d)/g, '$1')
-    .split(/\s+/)
-    .map(fold)
-    .filter(Boolean);
+  const words = wordsOf(query);
   if (words.length === 0) return vouchers;
-  const exact = holding([words.join('')]);
-  return exact.length > 0 ? exact : holding(words);
+  const phrase = keystrokesOf(query);
+  return vouchers.filter(voucher => {
+    const {wording, wordStarts, code} = searchTextsOf(voucher);
+    return (
+      code.includes(phrase) ||
+      words.every(
+        ({whole, groups}) =>
+          groups.every(group => wording.includes(group)) ||
+          wordStarts.includes(` ${whole}`) ||
+          (whole.length >= MIN_CODE_DIGITS && code.includes(whole)),
+      )
+    );
+  });
 }

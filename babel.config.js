@@ -5,6 +5,10 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  // Metro handles `import()` itself, and Jest doesn't.
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+  env: {
+    // Bundles only the parts of Paper that are imported.
+    production: {plugins: ['react-native-paper/babel']},
+    // Metro handles `import()` itself, and Jest doesn't.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };

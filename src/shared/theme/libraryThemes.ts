@@ -1,12 +1,12 @@
 import type {Theme} from '@react-navigation/native';
-import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, type MD3Theme} from 'react-native-paper';
 import {CORNER_RADIUS, FONT_FAMILIES} from './measures';
 import type {Palette} from './palette';
 
-export function paperThemeOf(palette: Palette): MD3Theme {
+/** Paper fills in the rest. Importing one of its own themes would bundle the whole library. */
+export function paperThemeOf(palette: Palette): Partial<MD3Theme> {
   const {background, foreground, secondary, danger, field, tag, backdrop} = palette;
   return {
-    ...MD3LightTheme,
     dark: palette.scheme === 'dark',
     roundness: CORNER_RADIUS,
     fonts: configureFonts({config: {fontFamily: FONT_FAMILIES.plain, fontWeight: '400'}}),

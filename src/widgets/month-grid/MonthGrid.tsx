@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Calendar} from 'react-native-calendars';
+// The package's index would bring its agenda, its timeline and most of lodash into the bundle.
+import Calendar from 'react-native-calendars/src/calendar';
 import {useDates, useStrings} from '../../shared/i18n';
 import {addMonths, type Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
+import {selectByExpiry, selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
@@ -10,21 +10,32 @@ import {VoucherList} from '../../widgets/voucher-list';
 
 const COMING_UP = 3;
 
+const inSameMonth = (a: Day, b: Day) => a.slice(0, 7) === b.slice(0, 7);
+
 export function CalendarPage() {
   const {calendar, tabs} = useStrings();
   const dates = useDates();
   const today = useAppSelector(selectToday);
+  const all = useAppSelector(selectByExpiry);
   const byDay = useAppSelector(selectVouchersByDay);
   const unused = useAppSelector(selectUnused);
   // Null follows today, across midnight too.
-  const [chosen, setChosen] = useState<Day | null>(null);
-  const [month, setMonth] = useState<Day | null>(null);
-  const day = chosen ?? today;
+  const [tappedDay, setTappedDay] = useState<Day | null>(null);
+  const [steppedTo, setSteppedTo] = useState<Day | null>(null);
+  const [todayTaps, setTodayTaps] = useState(0);
+  const chosen = tappedDay ?? today;
+  const month = steppedTo ?? chosen;
+  // In any month but the chosen day's, the list is of the whole month.
+  const day = inSameMonth(chosen, month) ? chosen : null;
 
+  const expiring = useMemo(
+    () => all.filter(({expiryDate}) => (day ? expiryDate === day : inSameMonth(expiryDate, month))),
+    [all, day, month],
+  );
   const entries = useMemo(() => {
-    const next = unused.filter(voucher => voucher.expiryDate > day).slice(0, COMING_UP);
-    return [...(byDay.get(day) ?? []), ...(next.length > 0 ? [calendar.next, ...next] : [])];
-  }, [byDay, calendar, day, unused]);
+    const next = day ? unused.filter(({expiryDate}) => expiryDate > day).slice(0, COMING_UP) : [];
+    return next.length > 0 ? [...expiring, calendar.next, ...next] : expiring;
+  }, [calendar, day, expiring, unused]);
 
   function markOf(date: Day) {
     const vouchers = byDay.get(date) ?? [];
@@ -32,32 +43,40 @@ export function CalendarPage() {
   }
 
   function showToday() {
-    setChosen(null);
-    setMonth(null);
+    setTappedDay(null);
+    setSteppedTo(null);
+    setTodayTaps(todayTaps + 1);
   }
 
   const header = (
     <>
       <View style={styles.grid}>
         <MonthGrid
-          month={month ?? day}
-          onMonthChange={setMonth}
+          month={month}
+          onMonthChange={setSteppedTo}
           chosen={day}
-          onChoose={setChosen}
+          onChoose={setTappedDay}
           markOf={markOf}
         />
       </View>
-      <SectionTitle inset>{dates.format(day, 'heading')}</SectionTitle>
-      {!byDay.has(day) && (
+      <SectionTitle inset>
+        {day ? dates.format(day, 'heading') : calendar.expiringIn(dates.format(month, 'month'))}
+      </SectionTitle>
+      {expiring.length === 0 && (
         <AppText tone="secondary" style={layout.gutters}>
-          {calendar.nothing}
+          {day ? calendar.nothing : calendar.nothingInMonth}
         </AppText>
       )}
     </>
   );
   return (
     <Page title={tabs.Calendar} tools={<Chip label={calendar.today} onPress={showToday} />}>
-      <VoucherList view={day} entries={entries} header={header} />
+      <VoucherList
+        entries={entries}
+        view={`${month} ${day}`}
+        scrollsToTopOn={todayTaps}
+        header={header}
+      />
     </Page>
   );
 }

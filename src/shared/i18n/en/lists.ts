@@ -23,6 +23,12 @@ export const lists = {
     clearSearch: 'Clear',
     sort: {expiry: 'By expiry', brand: 'By brand'},
     sortHint: 'Changes the order',
+    noBrand: 'No brand',
+    select: 'Select',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    stopSelecting: 'Stop selecting',
+    selected: (count: number) => `${count} selected`,
     noResults: 'No results',
     noResultsHint: 'Try part of the name, brand or number.',
     matchesElsewhere: (tab: string, count: number) => `Show ${count} in ${tab}`,
@@ -39,6 +45,8 @@ export const lists = {
     expiring: (count: number) =>
       `${counted(count, 'voucher')} ${count === 1 ? 'expires' : 'expire'}`,
     nothing: 'Nothing expires this day',
+    expiringIn: (month: string) => `Expiring in ${month}`,
+    nothingInMonth: 'Nothing expires this month',
     next: 'Coming up',
   },
 };

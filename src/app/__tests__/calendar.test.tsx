@@ -1,0 +1,25 @@
+import {screen} from '@testing-library/react-native';
+import {launchWith, listedRows, tap} from '../../../test/app';
+import {voucher} from '../../../test/vouchers';
+
+const names = () => listedRows().map(row => row.split(',')[0]);
+
+test('another month lists its own vouchers until a day is chosen, and Today returns', async () => {
+  await launchWith(
+    ['01-07', '02-03', '02-20'].map(day =>
+      voucher({name: day, expiryDate: `2027-${day}`, usedReason: 'used'}),
+    ),
+  );
+  await tap('Calendar', 'tab');
+  await tap('Next month');
+  expect(screen.getByText('Expiring in February 2027')).toBeOnTheScreen();
+  expect(names()).toEqual(['02-03', '02-20']);
+  await tap(/^February 20, 2027/);
+  expect(names()).toEqual(['02-20']);
+  await tap('Next month');
+  expect(screen.getByText('Nothing expires this month')).toBeOnTheScreen();
+  expect(names()).toEqual([]);
+  await tap('Today');
+  expect(screen.getByText('Thursday, January 7')).toBeOnTheScreen();
+  expect(names()).toEqual(['01-07']);
+});

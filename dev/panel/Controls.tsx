@@ -2,9 +2,8 @@ import {useSyncExternalStore} from 'react';
 import type {NotificationPermission} from '../../src/shared/device';
 import {DAY_MS} from '../../src/shared/lib';
 import {clock, setClock} from '../device/clock';
-import {phone, type PhoneState} from '../device/phone';
-import {leaveAndReturn, pressBack} from '../device/system';
-import {Section, stamp, usePhone} from './parts';
+import {pressBack} from '../device/system';
+import {changeInSettings, Section, stamp, usePhone} from './parts';
 
 const JUMPS = {'+1 hour': DAY_MS / 24, '+1 day': DAY_MS, '+1 week': 7 * DAY_MS};
 const TEXT_PERCENTS = [100, 115, 130, 150, 200, 300];
@@ -45,11 +44,6 @@ export function ClockControls() {
       </p>
     </Section>
   );
-}
-
-function changeInSettings(update: Partial<PhoneState>) {
-  phone.set({...update, settingsOpened: false});
-  leaveAndReturn();
 }
 
 export function SystemControls() {

@@ -15,7 +15,16 @@ tour('lists', async ({app, t, visit, see}) => {
   await see('home', t.home.expiringSoon);
   await visit('one brand', '달빛제과 2', 'radio');
   await visit('calendar', t.tabs.Calendar, 'tab');
+  await visit('another month', t.calendar.nextMonth);
   await visit('list', t.tabs.Vouchers, 'tab');
+  await visit('brand order', t.list.sort.expiry);
+  await visit('none selected', t.list.select);
+  await visit('one selected', /아메리카노/, 'checkbox');
+  await app.tap(t.list.selectAll);
+  await visit('delete several', t.common.delete);
+  await app.tap(t.common.cancel);
+  await app.tap(t.list.stopSelecting);
+  await app.tap(t.list.sort.brand);
   await visit('used list', starting(t.voucher.status.used), 'tab');
   await visit('expired list', starting(t.voucher.status.expired), 'tab');
   await app.field(t.list.search).fill('아이스');

@@ -1,9 +1,9 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectSettings, settingsChanged} from '../../entities/settings';
-import {STATUSES, type Status} from '../../entities/voucher';
-import {selectFound} from '../../features/find-vouchers';
+import {selectSavedBrands, STATUSES, type Status} from '../../entities/voucher';
+import {inBrandOrder, selectFound} from '../../features/find-vouchers';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
@@ -11,14 +11,15 @@ import {
   Chip,
   ChipChoices,
   EmptyState,
-  Icon,
   IconOnlyButton,
   layout,
   Page,
-  TextField,
   useCommit,
 } from '../../shared/ui';
 import {VoucherList} from '../../widgets/voucher-list';
+import {SearchField} from './SearchField';
+import {SelectionActions} from './SelectionActions';
+import {useSelection} from './useSelection';
 
 const EMPTY_ICONS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as const;
 
@@ -28,14 +29,36 @@ function Finder() {
   const [tab, setTab] = useState<Status>('unused');
   const [query, setQuery] = useState('');
   const sortOrder = useAppSelector(state => selectSettings(state).sortOrder);
+  const savedBrands = useAppSelector(selectSavedBrands);
   const found = useAppSelector(state => selectFound(state, query));
+  const listed = found[tab];
+  const selection = useSelection(listed);
 
-  const view = `${tab} ${sortOrder} ${query}`;
+  const entries = useMemo(() => {
+    if (sortOrder === 'expiry') return listed;
+    const brands = inBrandOrder(listed, savedBrands);
+    return brands.flatMap(({name, vouchers}) => [name || list.noBrand, ...vouchers]);
+  }, [list, listed, savedBrands, sortOrder]);
+
   const toggleSort = () =>
     commit(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));
+  const tools = selection.ids ? (
+    <IconOnlyButton icon="close" label={list.stopSelecting} onPress={selection.stop} />
+  ) : (
+    <View style={styles.tools}>
+      {listed.length > 0 && (
+        <IconOnlyButton icon="select" label={list.select} onPress={selection.selectNone} />
+      )}
+      <Chip icon="sort" label={list.sort[sortOrder]} hint={list.sortHint} onPress={toggleSort} />
+    </View>
+  );
+
   const elsewhere = STATUSES.filter(status => found[status].length > 0).map(status => ({
     label: list.matchesElsewhere(voucher.status[status], found[status].length),
-    onPress: () => setTab(status),
+    onPress() {
+      selection.stop();
+      setTab(status);
+    },
   }));
   const empty = query.trim() ? (
     <EmptyState title={list.noResults} hint={list.noResultsHint} actions={elsewhere} />
@@ -43,43 +66,34 @@ function Finder() {
     <EmptyState icon={EMPTY_ICONS[tab]} {...list.empty[tab]} />
   );
 
+  const view = `${tab} ${sortOrder} ${query}`;
   return (
     <Page
-      title={tabs.Vouchers}
-      tools={
-        <Chip icon="sort" label={list.sort[sortOrder]} hint={list.sortHint} onPress={toggleSort} />
-      }>
+      title={selection.ids ? list.selected(selection.vouchers.length) : tabs.Vouchers}
+      tools={tools}>
       <View style={[layout.gutters, layout.stack, styles.controls]}>
-        <TextField
-          labelHidden
-          label={list.search}
-          placeholder={list.searchHint}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={query}
-          onChangeText={setQuery}
-          before={<Icon name="search" size={21} tone="secondary" />}
-          after={
-            query !== '' && (
-              <IconOnlyButton icon="close" label={list.clearSearch} onPress={() => setQuery('')} />
-            )
-          }
-        />
-        <ChipChoices
-          tabs
-          label={tabs.Vouchers}
-          options={STATUSES}
-          chosen={tab}
-          labelOf={status => `${voucher.status[status]} ${found[status].length}`}
-          onChoose={setTab}
-        />
+        <SearchField query={query} onChange={setQuery} />
+        {selection.ids ? (
+          <SelectionActions selection={selection} tab={tab} />
+        ) : (
+          <ChipChoices
+            tabs
+            label={tabs.Vouchers}
+            options={STATUSES}
+            chosen={tab}
+            labelOf={status => `${voucher.status[status]} ${found[status].length}`}
+            onChoose={setTab}
+          />
+        )}
       </View>
-      {found[tab].length > 0 ? (
-        <VoucherList entries={found[tab]} view={view} scrollsToTopOn={view} />
-      ) : (
-        empty
-      )}
+      <VoucherList
+        entries={entries}
+        view={view}
+        scrollsToTopOn={view}
+        empty={empty}
+        selectedIds={selection.ids}
+        onToggle={selection.toggle}
+      />
     </Page>
   );
 }
@@ -88,4 +102,7 @@ export function VouchersPage({route}: BottomTabScreenProps<TabRoutes, 'Vouchers'
   return <Finder key={route.params?.visit} />;
 }
 
-const styles = StyleSheet.create({controls: {paddingVertical: 8}});
+const styles = StyleSheet.create({
+  tools: {flexDirection: 'row', gap: 4},
+  controls: {paddingVertical: 8},
+});

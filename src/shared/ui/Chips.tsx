@@ -9,17 +9,34 @@ import {layout} from './layout';
 interface ChipProps extends Action {
   role?: 'button' | 'radio' | 'tab';
   chosen?: boolean;
+  disabled?: boolean;
+  destructive?: boolean;
   hint?: string;
   icon?: IconName;
   /** Follows the label, which is shortened to keep it in view. */
   count?: number;
 }
 
+const LABEL_TONES = {
+  button: 'foreground',
+  destructive: 'danger',
+  option: 'foreground',
+  chosen: 'background',
+  disabled: 'secondary',
+} as const;
+
+function lookOf({role = 'button', chosen, disabled, destructive}: ChipProps) {
+  if (disabled) return 'disabled';
+  if (role === 'button') return destructive ? 'destructive' : 'button';
+  return chosen ? 'chosen' : 'option';
+}
+
 export function Chip(props: ChipProps) {
-  const {label, onPress, role = 'button', chosen = false, hint, icon, count} = props;
+  const {label, onPress, role = 'button', chosen = false, disabled, hint, icon, count} = props;
   const styles = useStyles();
   const counted = count !== undefined;
-  const tone = chosen ? 'background' : 'foreground';
+  const look = lookOf(props);
+  const tone = LABEL_TONES[look];
   return (
     <AppPressable
       role={role}
@@ -27,17 +44,17 @@ export function Chip(props: ChipProps) {
       aria-checked={role === 'radio' ? chosen : undefined}
       aria-selected={role === 'tab' ? chosen : undefined}
       accessibilityHint={hint}
+      disabled={disabled}
       onPress={onPress}
       style={({pressed}) => [
         styles.chip,
-        role === 'button' && styles.button,
+        styles[look],
         counted && styles.counted,
-        pressed && styles.pressed,
-        chosen && styles.chosen,
+        pressed && !chosen && styles.pressed,
       ]}>
       {icon && <Icon name={icon} size={18} tone={tone} />}
       <AppText
-        kind={chosen || role === 'button' ? 'smallStrong' : 'small'}
+        kind={look === 'option' ? 'small' : 'smallStrong'}
         tone={tone}
         numberOfLines={counted ? 1 : 2}
         style={layout.shrink}>
@@ -90,11 +107,12 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: 8,
     paddingVertical: 2,
     borderWidth: BORDER_WIDTH,
-    borderColor: palette.outline,
     borderRadius: CORNER_RADIUS,
-    backgroundColor: palette.field,
   },
-  button: {borderColor: palette.foreground, backgroundColor: palette.background},
+  button: {borderColor: palette.foreground},
+  destructive: {borderColor: palette.danger},
+  option: {borderColor: palette.outline, backgroundColor: palette.field},
+  disabled: {borderColor: palette.tag},
   counted: {maxWidth: 240},
   pressed: {backgroundColor: palette.tag},
   chosen: {borderColor: palette.foreground, backgroundColor: palette.foreground},

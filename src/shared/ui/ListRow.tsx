@@ -4,23 +4,31 @@ import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {AppPressable} from './AppPressable';
 
-interface Props
+export interface ListRowProps
   extends Action, Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint'> {
   /** What a swipe offers, for those who use a screen reader. */
   shortcut?: Action;
+  /** A screen reader offers this by name too. */
+  longPress?: Action;
   children: ReactNode;
 }
 
-export function ListRow({label, onPress, shortcut, ...rest}: Props) {
+export function ListRow({label, onPress, shortcut, longPress, ...rest}: ListRowProps) {
   const styles = useStyles();
+  const actions = Object.entries({shortcut, longpress: longPress}).flatMap(([name, action]) =>
+    action ? {name, label: action.label} : [],
+  );
   return (
     <AppPressable
       role="button"
       aria-label={label}
       identity={label}
-      accessibilityActions={shortcut && [{name: 'shortcut', label: shortcut.label}]}
-      onAccessibilityAction={() => shortcut?.onPress()}
+      accessibilityActions={actions.length > 0 ? actions : undefined}
+      onAccessibilityAction={({nativeEvent}) =>
+        (nativeEvent.actionName === 'shortcut' ? shortcut : longPress)?.onPress()
+      }
       onPress={onPress}
+      onLongPress={longPress?.onPress}
       style={({pressed}) => [styles.row, pressed && styles.pressed]}
       {...rest}
     />

@@ -35,10 +35,12 @@ export function Page({title, onBack, tools, footer, children}: Props) {
               <IconOnlyButton icon="left" label={common.back} onPress={onBack} />
             </View>
           )}
-          <AppText kind="title" role="heading" numberOfLines={1} style={layout.fill}>
-            {title}
-          </AppText>
-          {tools}
+          <View style={styles.titleAndTools}>
+            <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
+              {title}
+            </AppText>
+            {tools}
+          </View>
         </View>
         <View style={layout.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -80,6 +82,15 @@ export function SectionTitle({children, inset}: {children: string; inset?: boole
 const useStyles = themedStyles(palette => ({
   page: {flex: 1, backgroundColor: palette.background},
   titleBar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: GUTTER},
+  // With large text, the tools move under the title rather than cut it.
+  titleAndTools: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  title: {flexGrow: 1, flexShrink: 1},
   back: {marginLeft: -12, marginRight: 4},
   footer: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 20},
   scrolled: {flexGrow: 1, paddingBottom: 20},

@@ -1,16 +1,17 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {layout} from './layout';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
 const FREE_TO_MOVE = {disabled: true};
-const SPARE_PIXELS = 120;
-const END_SPACE = {paddingBottom: 20};
+/** Pixels drawn ahead. Most views are replaced unscrolled, as a search's are at each keystroke. */
+const DRAWN_AHEAD = {atFirst: 10, onceScrolled: 200};
 
 /** A record, or a heading given as text. */
 type Entry = {id: string} | string;
 
-const idOf = (entry: Entry) => (typeof entry === 'string' ? entry : entry.id);
+const idOf = (entry: Entry) => (typeof entry === 'string' ? `# ${entry}` : entry.id);
 
 /**
  * Keys each row by the place it had when the view opened. A new view refills the rows in place, so
@@ -21,33 +22,47 @@ function keysFor(view: string, entries: Entry[]) {
   return {view, keyOf: (entry: Entry) => String(places.get(idOf(entry)) ?? idOf(entry))};
 }
 
-interface Props<Item> extends FlashListProps<Item> {
-  data: Item[];
+export interface RowListOptions {
   /** Names what is listed, such as the tab, order and search. */
   view?: string;
   /** The list returns to its top when this changes. */
   scrollsToTopOn?: unknown;
+  /** Fills the list's place while it has no rows. */
+  empty?: ReactNode;
 }
 
-export function RowList<Item extends Entry>({view = '', scrollsToTopOn, ...list}: Props<Item>) {
+interface Props<Item> extends FlashListProps<Item>, RowListOptions {
+  data: Item[];
+}
+
+export function RowList<Item extends Entry>(props: Props<Item>) {
+  const {view = '', scrollsToTopOn, empty, ...list} = props;
   const [keys, setKeys] = useState(() => keysFor(view, list.data));
   if (keys.view !== view) setKeys(keysFor(view, list.data));
+  const [scrolledView, setScrolledView] = useState<string>();
 
   const ref = useRef<FlashListRef<Item>>(null);
   useLayoutEffect(() => {
     if (ref.current?.getAbsoluteLastScrollOffset()) ref.current.scrollToTop({animated: false});
   }, [scrollsToTopOn]);
 
+  // An empty list stays mounted: a new one would draw and measure its rows two at a time.
   return (
-    <FlashList
-      ref={ref}
-      keyExtractor={keys.keyOf}
-      drawDistance={SPARE_PIXELS}
-      maintainVisibleContentPosition={FREE_TO_MOVE}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={END_SPACE}
-      {...list}
-    />
+    <View style={layout.fill}>
+      <FlashList
+        ref={ref}
+        keyExtractor={keys.keyOf}
+        drawDistance={scrolledView === view ? DRAWN_AHEAD.onceScrolled : DRAWN_AHEAD.atFirst}
+        maintainVisibleContentPosition={FREE_TO_MOVE}
+        keyboardShouldPersistTaps="handled"
+        onScroll={() => setScrolledView(view)}
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.rows}
+        {...list}
+      />
+      {empty && list.data.length === 0 && <View style={StyleSheet.absoluteFill}>{empty}</View>}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({rows: {paddingBottom: 20}});

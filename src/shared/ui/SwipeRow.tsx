@@ -1,5 +1,5 @@
 import {createContext, memo, use, useLayoutEffect, useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -13,7 +13,7 @@ import {GUTTER, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
-import {ListRow} from './ListRow';
+import {ListRow, type ListRowProps} from './ListRow';
 import {layout} from './layout';
 
 // One gesture and one animated value a row. The library's Swipeable has several of each, and
@@ -41,9 +41,10 @@ const Content = createContext<ReactNode>(null);
 const ContentSlot = () => use(Content);
 
 // Takes its content by context, so that refilling a recycled row leaves the gesture alone.
-const Slider = memo(function Slider({offset, setOpen}: Slide) {
+const Slider = memo(function Slider({offset, setOpen, enabled}: Slide & {enabled: boolean}) {
   const position = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
   const pan = Gesture.Pan()
+    .enabled(enabled)
     // The left edge is iOS's swipe back.
     .hitSlop({left: -GUTTER})
     .activeOffsetX([-10, 10])
@@ -62,18 +63,20 @@ const Slider = memo(function Slider({offset, setOpen}: Slide) {
   );
 });
 
-interface Props extends Action {
+interface Props extends Omit<ListRowProps, 'shortcut'> {
   /** Lists recycle rows, so an open one shuts when it comes to stand for something else. */
   identity: string;
-  action: Action;
+  /** Without one, the row doesn't slide. */
+  action?: Action;
   destructive?: boolean;
-  children: ReactNode;
 }
 
+/** For a `RowList`, whose cell holds the action that lies behind the row. */
 export function SwipeRow({identity, action, destructive, onPress, ...row}: Props) {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const [open, setOpen] = useState(false);
+  const enabled = action !== undefined;
 
   useLayoutEffect(() => {
     if (!open) return;
@@ -81,7 +84,7 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
       offset.set(0);
       setOpen(false);
     };
-  }, [identity, offset, open]);
+  }, [enabled, identity, offset, open]);
 
   const content = (
     <>
@@ -98,8 +101,8 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
     </>
   );
   return (
-    <View>
-      {open && (
+    <>
+      {open && action && (
         <AppPressable
           role="button"
           aria-label={action.label}
@@ -116,9 +119,9 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
         </AppPressable>
       )}
       <Content value={content}>
-        <Slider offset={offset} setOpen={setOpen} />
+        <Slider offset={offset} setOpen={setOpen} enabled={enabled} />
       </Content>
-    </View>
+    </>
   );
 }
 

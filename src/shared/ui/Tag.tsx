@@ -1,15 +1,15 @@
-import {View} from 'react-native';
 import {CORNER_RADIUS, themedStyles} from '../theme';
 import {AppText} from './AppText';
 
 export function Tag({label, urgent}: {label: string; urgent?: boolean}) {
   const styles = useStyles();
   return (
-    <View style={[styles.tag, urgent && styles.urgent]}>
-      <AppText kind="tag" tone={urgent ? 'background' : 'foreground'}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      kind="tag"
+      tone={urgent ? 'background' : 'foreground'}
+      style={[styles.tag, urgent && styles.urgent]}>
+      {label}
+    </AppText>
   );
 }
 
@@ -17,6 +17,8 @@ const useStyles = themedStyles(palette => ({
   tag: {
     paddingHorizontal: 8,
     paddingVertical: 4,
+    flexShrink: 0,
+    overflow: 'hidden',
     borderRadius: CORNER_RADIUS,
     backgroundColor: palette.tag,
   },

@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './AppPressable';
 export * from './AppText';
+export * from './Checkbox';
 export * from './Chips';
 export * from './Dialog';
 export {DoubleTapGuard} from './DoubleTapGuard';

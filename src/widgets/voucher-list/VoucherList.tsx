@@ -1,28 +1,33 @@
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import type {Voucher} from '../../entities/voucher';
-import {RowList, SectionTitle} from '../../shared/ui';
+import {RowList, SectionTitle, type RowListOptions} from '../../shared/ui';
 import {VoucherRow} from './VoucherRow';
 
 /** A voucher, or the heading over those that follow. */
-export type Entry = Voucher | string;
+type Entry = Voucher | string;
 
-const renderEntry = ({item}: {item: Entry}) =>
-  typeof item === 'string' ? (
-    <SectionTitle inset>{item}</SectionTitle>
-  ) : (
-    <VoucherRow voucher={item} />
-  );
 const typeOfEntry = (entry: Entry) => typeof entry;
 
-interface Props {
+interface Props extends RowListOptions {
   entries: Entry[];
-  view?: string;
-  scrollsToTopOn?: unknown;
   header?: ReactElement;
   footer?: ReactElement;
+  /** While this is given, the rows are checkboxes. */
+  selectedIds?: ReadonlySet<string>;
+  /** Lets rows be selected, at first by a long press. */
+  onToggle?(id: string): void;
 }
 
-export function VoucherList({entries, header, footer, ...list}: Props) {
+export function VoucherList({entries, header, footer, selectedIds, onToggle, ...list}: Props) {
+  const renderEntry = useCallback(
+    ({item}: {item: Entry}) =>
+      typeof item === 'string' ? (
+        <SectionTitle inset>{item}</SectionTitle>
+      ) : (
+        <VoucherRow voucher={item} selected={selectedIds?.has(item.id)} onToggle={onToggle} />
+      ),
+    [onToggle, selectedIds],
+  );
   return (
     <RowList
       {...list}

@@ -1,1 +1,1 @@
-export {VoucherList, type Entry} from './VoucherList';
+export {VoucherList} from './VoucherList';

@@ -1,5 +1,4 @@
 export {MAX_PHOTO_MB, PhotoRefused} from './model/importPhoto';
 export type {QueuedPhoto} from './model/photoQueue';
 export {useRegistration} from './model/useRegistration';
-export {AddButton, CLEAR_OF_ADD_BUTTON} from './ui/AddButton';
 export {AddSheet} from './ui/AddSheet';

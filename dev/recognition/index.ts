@@ -7,11 +7,13 @@ let started: Remote<RecognitionWorker> | undefined;
 const worker = () =>
   (started ??= wrap(new Worker(new URL('./worker.ts', import.meta.url), {type: 'module'})));
 
-export const createBrowserRecognizer = (): Recognizer =>
-  recognizerFrom({
+export const createBrowserRecognizer = (): Recognizer => ({
+  ...recognizerFrom({
     readLines: imageUri => worker().readLines(imageUri),
     readBarcodes: imageUri => worker().readBarcodes(imageUri),
-  });
+  }),
+  hasBarcode: imageUri => worker().hasBarcode(imageUri),
+});
 
 /** Starts loading the engines, so that the first photo doesn't wait for them. */
 export function warmUp(): void {

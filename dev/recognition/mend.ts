@@ -1,25 +1,19 @@
 /**
  * The Korean model knows only about 1,100 syllables, chosen from running text. For those that menus
- * need and it lacks or shuns, it gives a neighbour, which the letters around it betray.
+ * need and it lacks or shuns, it gives a neighbour. Only a slip that spells no word is listed.
  */
 const SLIPS: [RegExp, string][] = [
-  [/[팔팝팡팜](?=빵|죽|빙수|앙금)|(?<=[단통])[팔팝]/g, '팥'],
-  [/(?<=(?<!맥)도|코코|헤이즐|피)[넷닛넌넣넘널]/g, '넛'],
-  [/[펠펫펜펙템텝](?=시(?:콜라|제로| |\d|$))/g, '펩'],
-  [/[짱짤잠짜][뿔뽑봉뿐뽀]/g, '짬뽕'],
-  [/[숫숲숨술](?=불)/g, '숯'],
+  [/[팔팝팜](?=빵|죽|빙수|앙금)/g, '팥'],
+  [/(?<=도|코코|헤이즐)[넷닛넌](?![가-힣])|(?<=코코|헤이즐)[넷닛넌넣넘널]/g, '넛'],
+  [/[펠펫펜펙템텝](?=시 ?(?:콜라|제로|1[.,]))/g, '펩'],
+  [/[짱짤짜][뿔뿐]/g, '짬뽕'],
+  [/숫(?=불)/g, '숯'],
   [/(?<=감)[굴균](?= |주스|에이드|$)/g, '귤'],
-  [/[쪽졸쫓](?=면|깃)/g, '쫄'],
-  [/[풍폼풀폰](?=듀|당)/g, '퐁'],
-  [/(?<=모)[둥둘둔]/g, '둠'],
+  [/쫓(?=면|깃)/g, '쫄'],
   [/(?<=레)[글굴균](?=러)/g, '귤'],
-  [/[참찬찰](?=쌀)/g, '찹'],
-  [/[과카](?=트로)/g, '콰'],
-  [/빚(?![은어는])/g, '빛'],
-  [/(?<=[가-힣] ?\()5(?=\))/g, 'S'],
   // The litre sign is one upright stroke to either model.
-  [/(?<=[가-힣)] ?1[.,]2?5)[01lI|ㄴ]/g, 'L'],
-  [/(?<=\d ?m)[1I|\]]/g, 'l'],
+  [/(?<=[가-힣)] ?1[.,]2?5)[lI|ㄴ]|(?<=(?:콜라|사이다|펩시|제로) ?1\.2?5)[01](?![\dL원])/g, 'L'],
+  [/(?<=\d ?m)[1I|](?!\d)|(?<=^[^[]*\d ?m)\]/g, 'l'],
 ];
 
 export const mended = (text: string) =>

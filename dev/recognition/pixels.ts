@@ -53,6 +53,14 @@ export function render(
   return context.getImageData(0, 0, width, height);
 }
 
+/** Undoes the view's scale and margins. What the view made upright and level stays so. */
+export const inPhotoPixels = ({photo, scale, width, height}: View, frame: Frame): Frame => ({
+  left: (frame.left - width / 2) / scale + photo.width / 2,
+  top: (frame.top - height / 2) / scale + photo.height / 2,
+  width: frame.width / scale,
+  height: frame.height / scale,
+});
+
 const channelBy =
   (toneOf: (red: number, green: number, blue: number) => number) =>
   ({data: rgba, width, height}: ImageData): Gray => {

@@ -2,6 +2,7 @@ import type {FoundLine} from './findLines';
 import type {Look} from './lineImage';
 import {mended} from './mend';
 import {confidenceOf, type Piece} from './pieces';
+import {inPhotoPixels} from './pixels';
 import {readScripts} from './readScripts';
 
 interface Verdict {
@@ -106,7 +107,7 @@ export function lineReader(line: FoundLine) {
       if (readings.length && isSettled(readings)) break;
       readings.push(await readScripts(line, look));
     }
-    return {...verdictOn(readings), frame: line.frame};
+    return {...verdictOn(readings), frame: inPhotoPixels(line.view, line.frame)};
   };
 }
 

@@ -33,7 +33,7 @@ async function uprightReaders(photo: ImageBitmap) {
   return {readers: best.readers, hasPrint: best.clear >= ENOUGH_CHARACTERS};
 }
 
-/** Frames are those of the photo once upright, level and scaled. */
+/** Frames are those of the photo once upright and level. */
 export async function readLines(photo: ImageBitmap): Promise<TextLine[]> {
   const {readers, hasPrint} = await uprightReaders(photo);
   const lines = await Promise.all(readers.map(read => read()));

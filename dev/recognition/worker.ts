@@ -1,5 +1,5 @@
 import {expose} from 'comlink';
-import {readBarcodes, scanBarcodes} from './barcodes';
+import {hasBarcode, readBarcodes, scanBarcodes} from './barcodes';
 import {readLines} from './readLines';
 import {loadEngines} from './tesseract';
 
@@ -14,6 +14,7 @@ const fromUri =
 const recognition = {
   readLines: fromUri(readLines),
   readBarcodes: fromUri(readBarcodes),
+  hasBarcode: fromUri(hasBarcode),
   scanBarcodes,
   warmUp: loadEngines,
 };

@@ -3,14 +3,15 @@ import {readFile} from 'node:fs/promises';
 import {dirname, resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {createServer} from 'vite';
+import type {ReaderInput} from '../../src/entities/reading';
 import type {RecognitionResult} from '../../src/shared/device';
 import {chromiumOptions} from '../chromium';
 
-type Case = {today: string; image?: string} & Partial<RecognitionResult>;
+type Case = {today: string; image?: string; text?: string} & Partial<RecognitionResult>;
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-async function recognize(page: Page, image: string): Promise<RecognitionResult> {
+async function recognize(page: Page, image: string): Promise<ReaderInput> {
   try {
     await page.setInputFiles('input', image);
     return await page.evaluate(() => window.reader.recognizeChosenFile());
@@ -40,15 +41,16 @@ try {
   const page = await browser.newPage();
   page.on('pageerror', error => console.error(error));
   await page.goto(server.resolvedUrls!.local[0]!);
-  for (const {today, image, lines = [], barcodes = []} of cases) {
-    const result = image
-      ? await recognize(page, resolve(dirname(casesFile), image))
-      : {lines, barcodes};
-    const reading = await page.evaluate(
-      asked => window.reader.readVoucher(asked.result, {today: asked.today}),
-      {result, today},
+  for (const {today, image, text, lines = [], barcodes = []} of cases) {
+    const given = typeof text === 'string' ? {text} : {lines, barcodes};
+    const input = image ? await recognize(page, resolve(dirname(casesFile), image)) : given;
+    const {isVoucher, readings} = await page.evaluate(
+      asked => window.reader.readVouchers(asked.input, {today: asked.today}),
+      {input, today},
     );
-    console.log(JSON.stringify(reading));
+    const [first, ...further] = readings;
+    const codes = readings.map(({barcodeValue}) => barcodeValue).filter(Boolean);
+    console.log(JSON.stringify({isVoucher, ...first, codes, further}));
   }
 } finally {
   await browser.close();

@@ -1,2 +1,3 @@
-export {readBarcode, readVoucher} from './readVoucher';
-export type {ReadField, Reading} from './readVoucher';
+export {holdsPin} from './barcode/pin';
+export type {Code, ReaderInput, ReaderResult, ReadField, Reading} from './reading';
+export {readVouchers} from './readVouchers';

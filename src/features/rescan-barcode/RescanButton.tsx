@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {readBarcode} from '../../entities/reading';
+import {readVouchers} from '../../entities/reading';
 import type {BarcodeFormat, Photo} from '../../entities/voucher';
 import {recognizeInTime, useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
+import {selectToday, useAppSelector} from '../../shared/store';
 import {LabelledField, Chip, useAsyncPress, Spinner, type FieldNote} from '../../shared/ui';
 
 interface Props {
@@ -13,13 +14,16 @@ interface Props {
 export function RescanButton({photo, onFound}: Props) {
   const {edit, form, review} = useStrings();
   const {photos, recognizer} = useDevice();
+  const today = useAppSelector(selectToday);
   const [outcome, setOutcome] = useState<FieldNote>();
 
   const [rescan, busy] = useAsyncPress(async () => {
-    const found = readBarcode(await recognizeInTime(recognizer, photos.uriOf(photo.name)));
-    if (!found.value) return setOutcome({text: edit.rescanNone, problem: true});
-    onFound(found.value, found.format);
-    setOutcome({text: found.unsure ? form.pleaseCheck : edit.rescanFound});
+    const recognized = await recognizeInTime(recognizer, photos.uriOf(photo.name));
+    const [found, ...others] = readVouchers(recognized, {today}).readings;
+    if (!found.barcodeValue) return setOutcome({text: edit.rescanNone, problem: true});
+    onFound(found.barcodeValue, found.barcodeFormat);
+    const unsure = others.length > 0 || found.unsure.includes('barcodeValue');
+    setOutcome({text: unsure ? form.pleaseCheck : edit.rescanFound});
   });
 
   if (busy) return <Spinner label={review.reading} />;

@@ -1,4 +1,5 @@
 export * from './afterPaint';
+export * from './dateGrammar';
 export * from './day';
 export * from './failure';
 export * from './json';

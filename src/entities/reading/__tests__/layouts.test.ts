@@ -54,8 +54,16 @@ test('a photo with nothing on it gives empty fields', () => {
     expiryDate: '',
     barcodeValue: '',
     barcodeFormat: 'NONE',
+    amount: null,
+    memo: '',
+    looksUsed: false,
+    noExtension: false,
+    crop: null,
     unsure: [],
+    otherCodes: [],
     otherDates: [],
+    otherBrand: null,
+    codeTooLong: false,
   });
 });
 

@@ -1,4 +1,4 @@
-import {KNOWN_BRANDS} from '../brand/knownBrands';
+import {KNOWN_BRANDS} from '../../voucher';
 import {lineAt, read, tableCard} from './read';
 
 describe('the brand', () => {
@@ -10,7 +10,10 @@ describe('the brand', () => {
     ['교환처: (S25', 'GS25'],
     ['교환처: 0U 매장', 'CU'],
     ['교환처: 스타벅', '스타벅스'],
-    ['교환처: 던칸', '던킨'],
+    ['교환처: 백다방', '빽다방'],
+    ['교환처 : GS25r금액권1', 'GS25'],
+    ['교환처: 전국 골목서점 키오스크', '골목서점'],
+    ['교환처: 이마트전용', '이마트'],
     ['교환처: STARBUCKS', '스타벅스'],
     ['고환처: 골목서점 전 매장', '골목서점'],
     ['교환처: 신촌치킨', '신촌치킨'],

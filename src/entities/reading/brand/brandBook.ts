@@ -5,6 +5,8 @@ export interface BrandMatch {
   name: string;
   /** The same for all of one brand's spellings. */
   family: string;
+  /** The one that matched. */
+  spelling: string;
   /** How much of the text had to be taken as misread. */
   cost: number;
 }
@@ -16,6 +18,8 @@ export interface BrandBook {
   resembling(text: string): BrandMatch | undefined;
   /** The first brand that some of the text's words name. */
   within(text: string): BrandMatch | undefined;
+  /** The brand that the text starts with, whatever is glued to it. */
+  opening(text: string): BrandMatch | undefined;
 }
 
 interface Spelling {
@@ -26,6 +30,9 @@ interface Spelling {
 
 const LOOKALIKES: Record<string, string> = {0: 'o', c: 'o', 1: 'i', l: 'i', 5: 's', 6: 'g', 8: 'b'};
 const MOST_WORDS = 3;
+const LONGEST_BRAND = 20;
+/** Lengths of a brand from which it is still known with a whole character wrong, or lost. */
+const LONG = {latin: 7, hangul: 6, toLoseOne: 5};
 
 /** A key in which characters that look alike are equal, so that 6S25 is GS25. */
 const shapeOf = (text: string) => keyOf(text).replace(/[0c1l568]/g, one => LOOKALIKES[one]!);
@@ -50,15 +57,15 @@ function byEnd(spellings: Spelling[]): Map<string, Spelling[]> {
 const KNOWN_BY_END = byEnd(KNOWN);
 
 function allowedCost(shape: string): number {
-  if (!hasHangul(shape)) return shape.length >= 7 ? WHOLE_CHARACTER : 0;
+  if (!hasHangul(shape)) return shape.length >= LONG.latin ? WHOLE_CHARACTER : 0;
   if (shape.length <= 3) return shape.length - 2;
   // Many shops end alike, so the ending says little about which one this is.
   if (shape.length === 4 && /(커피|치킨|피자|마트|통닭|다방|문고)$/.test(shape)) return 2;
-  return shape.length >= 6 ? WHOLE_CHARACTER + 1 : WHOLE_CHARACTER;
+  return shape.length >= LONG.hangul ? WHOLE_CHARACTER + 1 : WHOLE_CHARACTER;
 }
 
 function costOfReading(shape: string, known: string): number {
-  const spareLength = known.length >= 5 ? 1 : 0;
+  const spareLength = known.length >= LONG.toLoseOne ? 1 : 0;
   if (Math.abs(shape.length - known.length) > spareLength) return Infinity;
   const cost = misreadCost(shape, known);
   return cost <= allowedCost(known) ? cost : Infinity;
@@ -85,7 +92,7 @@ export function brandBook(savedBrands: readonly string[], preferKorean: boolean)
     const {text, family} = spelling;
     const usual = preferKorean && !hasHangul(text) ? family : text;
     const name = saved.find(own => own.family === family)?.text ?? usual;
-    return {name, family, cost: misreadCost(shape, spelling.shape)};
+    return {name, family, spelling: text, cost: misreadCost(shape, spelling.shape)};
   }
 
   const exactly = (shape: string) => savedByShape.get(shape) ?? KNOWN_BY_SHAPE.get(shape);
@@ -112,7 +119,14 @@ export function brandBook(savedBrands: readonly string[], preferKorean: boolean)
     return undefined;
   }
 
+  function opening(text: string) {
+    for (let shape = shapeOf(text).slice(0, LONGEST_BRAND); shape; shape = shape.slice(0, -1)) {
+      if (exactly(shape)) return matchOf(exactly(shape), shape);
+    }
+    return undefined;
+  }
+
   const resembling = (text: string) => matchOf(nearly(shapeOf(text), costOfScrap), shapeOf(text));
 
-  return {named, resembling, within};
+  return {named, resembling, within, opening};
 }

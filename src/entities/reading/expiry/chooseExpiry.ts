@@ -1,7 +1,13 @@
 import {addDays, compareText} from '../../../shared/lib';
 import type {Finding, Page} from '../page/page';
-import {findDates} from './findDates';
+import {datesIn} from './datesIn';
 import {mentionsOn, type Evidence, type Mention} from './mentions';
+
+export interface Expiry extends Finding {
+  others: string[];
+  /** The likeliest date in print. */
+  mention?: Mention;
+}
 
 const STRENGTH: Record<Evidence, number> = {label: 2, until: 1, none: 0};
 const YEARS_BACK = 1;
@@ -15,12 +21,13 @@ function isPlausible(day: string, today: string): boolean {
 }
 
 /** "발행일로부터 30일". Issuers differ on whether the first day counts, so both ends are offered. */
-function countedFromIssue({fields}: Page, today: string): string[] {
+function countedFromIssue(page: Page, today: string): string[] {
+  const {fields} = page;
   const period = fields
     .map(({kind, value}) => kind === 'expiry' && PERIOD.exec(value))
     .find(Boolean);
   const issue = fields.find(({kind}) => kind === 'otherDate');
-  const issued = period && issue && findDates(issue.value, today)[0]?.day;
+  const issued = period && issue && datesIn(issue.value, page, today)[0]?.day;
   if (!issued) return [];
   const days = Number(period[1] ?? period[2]);
   return [addDays(issued, days - 1), addDays(issued, days)];
@@ -30,7 +37,7 @@ function countedFromIssue({fields}: Page, today: string): string[] {
 const isOneDigitOff = (a: string, b: string) =>
   [...a].filter((digit, index) => digit !== b[index]).length === 1;
 
-export function chooseExpiry(page: Page, today: string): Finding & {others: string[]} {
+export function chooseExpiry(page: Page, today: string): Expiry {
   const weight = ({evidence, day}: Mention) =>
     2 * STRENGTH[evidence] + Number(isPlausible(day, today));
   const ranked = mentionsOn(page, today)
@@ -38,17 +45,21 @@ export function chooseExpiry(page: Page, today: string): Finding & {others: stri
     .sort((a, b) => weight(b) - weight(a) || compareText(b.day, a.day));
   const [best] = ranked;
   const counted = best?.evidence === 'label' ? [] : countedFromIssue(page, today);
-  const [value = '', ...others] = new Set([...counted, ...ranked.map(({day}) => day)]);
+  const [value = '', ...others] = new Set([
+    ...counted,
+    ...ranked.flatMap(({day, otherDays}) => [day, ...otherDays]),
+  ]);
   const isSure =
     best?.day === value &&
     best.evidence !== 'none' &&
     !best.guessed &&
     // A day already here may be the start of a range whose end went unread.
-    value > today &&
+    (value > today || page.isExact) &&
     isPlausible(value, today) &&
     ranked.every(
       ({day, evidence}) =>
-        day === value || (evidence !== best.evidence && !isOneDigitOff(day, value)),
+        day === value ||
+        (evidence !== best.evidence && (page.isExact || !isOneDigitOff(day, value))),
     );
-  return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS)};
+  return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS), mention: best};
 }

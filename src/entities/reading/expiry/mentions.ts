@@ -1,8 +1,9 @@
+import {TIME_OF_DAY, type FoundDate} from '../../../shared/lib';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {anyOf, digitsOf} from '../page/text';
-import {findDates, type FoundDate} from './findDates';
-import {withItsRest} from './withItsRest';
+import {datesIn} from './datesIn';
+import {joinBrokenDate} from './joinBrokenDate';
 
 /** Why a date may be the expiry: its label, a mark such as ~ or 까지, or only that it is a date. */
 export type Evidence = 'label' | 'until' | 'none';
@@ -11,6 +12,8 @@ export interface Mention {
   day: string;
   evidence: Evidence;
   guessed: boolean;
+  otherDays: string[];
+  line: Line;
 }
 
 const OTHER_SUBJECT = new RegExp(
@@ -23,7 +26,7 @@ const UNTIL_BEFORE = /(?:[~-]|until|thru|through)\s*$/i;
 const UNTIL_AFTER = /까지|까치|까자/;
 const STARTS_RANGE = /^[일. ]*(?:\(.\))? ?(?:\d\d:\d\d)? ?(?:~|부터|- ?(?:$|\d))/;
 const CHAT_STAMP = /요일|오전|오후|\d:\d\d|(?:mon|tues|wednes|thurs|fri|satur|sun)day/i;
-const TIME_OR_REMARK = /\d\d?(?::\d\d)+|\d+ ?[시분초]|[(※*/].*/g;
+const TIME_OR_REMARK = new RegExp(`${TIME_OF_DAY.source}|[(※*/].*`, 'g');
 
 /** Words before a date say what it is; words after it do so only when it has no label of its own. */
 function isAboutSomethingElse(before: string, after: string, labelled: boolean): boolean {
@@ -34,8 +37,13 @@ function isAboutSomethingElse(before: string, after: string, labelled: boolean):
   return OTHER_SUBJECT.test(before) || OTHER_SUBJECT.test(after.replace(TIME_OR_REMARK, ''));
 }
 
-function mentionIn(text: string, dates: FoundDate[], index: number, labelled: boolean): Mention[] {
-  const {day, start, end, guessed} = dates[index]!;
+function mentionIn(
+  text: string,
+  dates: FoundDate[],
+  index: number,
+  labelled: boolean,
+): Omit<Mention, 'line'>[] {
+  const {day, otherDays, start, end, guess} = dates[index]!;
   const previous = dates[index - 1];
   const next = dates[index + 1];
   const after = text.slice(end, next?.start);
@@ -49,7 +57,8 @@ function mentionIn(text: string, dates: FoundDate[], index: number, labelled: bo
 
   const runsBackwards = endsRange && (previous.day ?? '') > day;
   const hasUnreadEnd = !next && digitsOf(after.replace(TIME_OR_REMARK, '')).length > 3;
-  const mention = {day, guessed: guessed || runsBackwards || hasUnreadEnd};
+  const guessed = guess !== undefined || otherDays.length > 0 || runsBackwards || hasUnreadEnd;
+  const mention = {day, otherDays, guessed};
   if (hasLabel || EXPIRY_WORD.test(before)) return [{...mention, evidence: 'label'}];
   if (
     endsRange ||
@@ -75,9 +84,11 @@ export function mentionsOn(page: Page, today: string): Mention[] {
       EXPIRY_WORD.test(opening) ||
       (field.kind !== 'otherDate' && /~|까지/.test(opening));
     if (read.has(line) || !mayHoldExpiry || !/\d\d/.test(opening)) return [];
-    const {text, rest} = withItsRest(opening, line, page, today);
+    const {text, rest} = joinBrokenDate(opening, line, page, today);
     if (rest) read.add(rest);
-    const dates = findDates(text, today);
-    return dates.flatMap((_, index) => mentionIn(text, dates, index, field?.kind === 'expiry'));
+    const dates = datesIn(text, page, today);
+    return dates
+      .flatMap((_, index) => mentionIn(text, dates, index, field?.kind === 'expiry'))
+      .map(mention => ({...mention, line}));
   });
 }

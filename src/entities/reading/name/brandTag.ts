@@ -28,3 +28,11 @@ export function withoutBrandTag(name: string, brand: string, book: BrandBook): s
     : readAlike(keyOf(tag), keyOf(brand));
   return (repeatsBrand && name.replace(TAG, '')) || name;
 }
+
+/** Parts the name from a brand that it runs into, or whose brackets were misread: r던킨1도넛. */
+export function withoutGluedBrand(name: string, brand: string): string {
+  const start = brand ? name.indexOf(brand) : -1;
+  const rest = name.slice(start + brand.length);
+  if (start === 1 && /^[^가-힣]/.test(name)) return rest.replace(/^[1lIJj|)\]}]? ?/, '') || name;
+  return start === 0 && /^[가-힣]{2}/.test(rest) ? `${brand} ${rest}` : name;
+}

@@ -1,5 +1,5 @@
 import type {BrandBook} from '../brand/brandBook';
-import {bottomOf, medianOf, shareColumn, shareRow, typeSize} from '../page/geometry';
+import {bottomOf, shareColumn, shareRow, typeSize} from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {hasHangul, keyOf} from '../page/text';
@@ -13,55 +13,69 @@ export interface Candidate {
   heading?: Line;
 }
 
-interface Scene {
+export interface Scene {
   page: Page;
   book: BrandBook;
-  candidates: Candidate[];
   /** Labels, their values, dates and the printed number. */
-  details: Line[];
-  brandLines: Line[];
+  details: ReadonlySet<Line>;
+  /** The usual size of their type. */
+  detailSize: number;
+  brandLines: ReadonlySet<Line>;
+  /** The first lines of all candidates, and the lines over those. */
+  firstLines: ReadonlySet<Line>;
+  headings: ReadonlySet<Line | undefined>;
 }
 
 type Clue = (candidate: Candidate, scene: Scene) => boolean | number;
 
 /** Leaves room for the bars or a QR code between the name and the number. */
 const MOST_LINES_TO_DETAILS = 10;
+const MOST_DETAILS_ABOVE = 2;
+/** Smaller type than this, beside the name's, is a caption and no rival. */
+const SMALLEST_RIVAL = 0.85;
+/** Sizes of type, beside that of the details. */
+const SIZE = {smallest: 0.75, large: 1.1, largest: 2.4};
+/** The length that earns half of `isLong`. */
+const MIDDLING_LENGTH = 8;
 
-const sizeOf = ({text, frame}: Line) => (frame ? typeSize(text, frame) : 1);
+export const sizeOf = ({text, frame}: Line) => (frame ? typeSize(text, frame) : 1);
 
-function sizeBesideDetails({block}: Candidate, {details, page}: Scene): number {
-  return sizeOf(block[0]!) / medianOf((details.length ? details : page.lines).map(sizeOf));
-}
+const sizeBesideDetails = ({block}: Candidate, {detailSize}: Scene) =>
+  sizeOf(block[0]!) / detailSize;
 
 const standsUnderBrand: Clue = ({heading}, {brandLines}) =>
-  heading !== undefined && brandLines.includes(heading);
+  heading !== undefined && brandLines.has(heading);
 
 const hasHeading: Clue = ({heading}) => heading !== undefined;
 
-const headsAnother: Clue = ({block, text}, {candidates}) =>
-  !soundsLikeProduct(text) && candidates.some(({heading}) => heading === block[0]);
+const headsAnother: Clue = ({block, text}, {headings}) =>
+  !soundsLikeProduct(text) && headings.has(block[0]);
 
-const leadsIntoDetails: Clue = ({block}, {page: {lines}, details, candidates}) => {
+const leadsIntoDetails: Clue = ({block}, {page, details, firstLines}) => {
   const last = block[block.length - 1]!;
   const {frame} = last;
-  const next = lines.slice(lines.indexOf(last) + 1).find(line => {
-    if (details.includes(line)) return true;
-    const isRival = line.key.length > 2 && candidates.some(other => other.block[0] === line);
+  const next = page.after(last).find(line => {
+    if (details.has(line)) return true;
+    const isRival = line.key.length > 2 && firstLines.has(line);
     return (
       isRival &&
       (!frame ||
-        (shareColumn(block[0]!.frame!, line.frame!) && sizeOf(line) > 0.85 * sizeOf(block[0]!)))
+        (shareColumn(block[0]!.frame!, line.frame!) &&
+          sizeOf(line) > SMALLEST_RIVAL * sizeOf(block[0]!)))
     );
   });
-  if (!next || !details.includes(next)) return false;
+  if (!next || !details.has(next)) return false;
   return !frame || next.frame!.top - bottomOf(frame) < MOST_LINES_TO_DETAILS * sizeOf(block[0]!);
 };
 
-const liesAmongDetails: Clue = ({block: [first]}, {page: {lines}, details}) => {
+const liesAmongDetails: Clue = ({block: [first]}, {page, details}) => {
   const {frame} = first!;
-  const above = details.filter(line => lines.indexOf(line) < lines.indexOf(first!));
+  const above = page.before(first!);
   return (
-    above.length > 2 || details.some(line => frame && line.label && shareRow(frame, line.frame!))
+    above.filter(line => details.has(line)).length > MOST_DETAILS_ABOVE ||
+    [...above, ...page.after(first!)].some(
+      line => frame && line.label && shareRow(frame, line.frame!),
+    )
   );
 };
 
@@ -70,11 +84,11 @@ const isTagged: Clue = ({text}, {book}) => {
   return tag !== '' && keyOf(tag) !== keyOf(text) && (book.named(tag) ? 1 : 0.5);
 };
 
-const isLarge: Clue = (candidate, scene) => sizeBesideDetails(candidate, scene) > 1.1;
+const isLarge: Clue = (candidate, scene) => sizeBesideDetails(candidate, scene) > SIZE.large;
 
 const isOutOfScale: Clue = (candidate, scene) => {
   const size = sizeBesideDetails(candidate, scene);
-  return size > 2.4 || size < 0.75;
+  return size > SIZE.largest || size < SIZE.smallest;
 };
 
 const namesProduct: Clue = ({text}) => soundsLikeProduct(text);
@@ -86,7 +100,7 @@ const isForeignLettering: Clue = ({text}, {page}) => page.isKorean && !hasHangul
 const isScrap: Clue = ({text}) => !/[가-힣]{2}|[a-z]{3}|\d원/i.test(text);
 
 /** Settles ties, so that with no other clue the name is the longest line. */
-const isLong: Clue = ({text}) => 1 - 8 / (8 + keyOf(text).length);
+const isLong: Clue = ({text}) => 1 - MIDDLING_LENGTH / (MIDDLING_LENGTH + keyOf(text).length);
 
 const WEIGHTS: [Clue, number][] = [
   [standsUnderBrand, 4],

@@ -1,10 +1,12 @@
 import {bottomOf, middleOf, rightOf, sitsUnder, typeSize, widthInSyllables} from '../page/geometry';
 import type {Line} from '../page/lines';
+import type {Page} from '../page/page';
 import {count, hasHangul} from '../page/text';
-import {isPackaging, isSentence, soundsLikeProduct} from './wording';
+import {isBoilerplate, isSentence, soundsLikeProduct} from './wording';
 
 const MOST_LINES = 3;
 const NARROWEST_COLUMN = 7;
+const STARTS_ITEM = /^[■-◿★☆]|^\W?[가-힣 ]{2,8}: /;
 
 const isLeftOpen = (text: string) =>
   /[+&,/]$|\d\.$/.test(text) || count(text, /[([]/g) > count(text, /[)\]]/g);
@@ -17,9 +19,10 @@ const readsOn = (upper: Line, lower: Line) =>
 
 function wrapsOnto(upper: Line, lower: Line): boolean {
   if (widthInSyllables(upper.text) < NARROWEST_COLUMN && !isLeftOpen(upper.text)) return false;
+  if (STARTS_ITEM.test(lower.text)) return false;
   if (isSentence(lower.text) || (isSentence(upper.text) && !lower.text.startsWith('(')))
     return false;
-  if (isPackaging(lower) && !soundsLikeProduct(lower.text) && !/[()]/.test(lower.text))
+  if (isBoilerplate(lower) && !soundsLikeProduct(lower.text) && !/[()]/.test(lower.text))
     return false;
   const [a, b] = [upper.frame, lower.frame];
   if (!a || !b) return readsOn(upper, lower);
@@ -37,10 +40,10 @@ function wrapsOnto(upper: Line, lower: Line): boolean {
 }
 
 /** A line with the lines that it wraps onto, none of them among the voucher's `details`. */
-export function wrappedFrom(first: Line, lines: Line[], details: Line[]): Line[] {
+export function wrappedFrom(first: Line, page: Page, details: ReadonlySet<Line>): Line[] {
   const block = [first];
-  for (const line of lines.slice(lines.indexOf(first) + 1)) {
-    if (!details.includes(line) && wrapsOnto(block[block.length - 1]!, line)) block.push(line);
+  for (const line of page.after(first)) {
+    if (!details.has(line) && wrapsOnto(block[block.length - 1]!, line)) block.push(line);
     else if (!line.frame) break;
     if (block.length === MOST_LINES) break;
   }

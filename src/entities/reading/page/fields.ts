@@ -1,7 +1,7 @@
 import type {Frame} from '../../../shared/device';
 import {centerOf, middleOf, rightOf, sitsUnder} from './geometry';
 import {withoutSeparator, type LabelKind} from './labels';
-import type {Line} from './lines';
+import type {Line, Neighbours} from './lines';
 import {digitsOf, hasLetters} from './text';
 
 /** A label with its value. `line` holds the value, and may be the label's own line. */
@@ -20,13 +20,17 @@ const DATE_LIKE = /\d ?[년월] ?\d|\d\d ?[.,/-] ?\d\d? ?[.,/-] ?\d|(^|\D)20\d\d
 const COST_OF_NEXT_ROW = 2;
 
 const looksLikeDate = (text: string) => DATE_LIKE.test(text.replace(/O/g, '0'));
-const holdsWords = (kind: LabelKind) => kind === 'brand' || kind === 'name' || kind === 'other';
+const holdsWords = (kind: LabelKind) =>
+  ['brand', 'name', 'amount', 'price', 'person', 'other'].includes(kind);
+/** What a recogniser makes of a logo. */
+const isLogoScrap = ({key}: Line) => /^[a-z]{1,2}$/.test(key);
 
 function fits(kind: LabelKind, {text, label}: Line): boolean {
   if (label) return false;
   if (holdsWords(kind)) return true;
   if (kind === 'expiry' || kind === 'otherDate')
     return looksLikeDate(text) || /\d ?(일|개월)/.test(text);
+  if (kind !== 'otherNumber' && /^\W*(?=.*\d)[A-Z\d]{4,}(?:-[A-Z\d]{3,})*$/.test(text)) return true;
   return digitsOf(text).length >= 6 && !looksLikeDate(text.replace(/\d{4}([ -]\d{4})+/, ''));
 }
 
@@ -39,12 +43,12 @@ function distance(label: Frame, value: Frame): number {
   return sitsUnder(label, value, 1.5) ? COST_OF_NEXT_ROW + drop : Infinity;
 }
 
-function pairByPlace(labels: OpenLabel[], lines: Line[]): Map<Line, OpenLabel> {
+function pairByPlace(labels: OpenLabel[], {before, after}: Neighbours): Map<Line, OpenLabel> {
   const pairs = new Map<Line, OpenLabel>();
   const waiting = new Set(labels);
   labels
     .flatMap(label =>
-      lines
+      [...before(label.line).reverse(), ...after(label.line)]
         .map(line => ({label, line, cost: distance(label.line.frame!, line.frame!)}))
         .filter(({line, cost}) => cost < Infinity && fits(label.kind, line)),
     )
@@ -59,47 +63,56 @@ function pairByPlace(labels: OpenLabel[], lines: Line[]): Map<Line, OpenLabel> {
  * Without frames a table comes as all its labels and then all its values. Dates and numbers are
  * known by their form, and a value in words lies just before the next label's value.
  */
-function pairByOrder(labels: OpenLabel[], lines: Line[]): Map<Line, OpenLabel> {
+function pairByOrder(labels: OpenLabel[], {before, after}: Neighbours): Map<Line, OpenLabel> {
   const pairs = new Map<Line, OpenLabel>();
-  const valueAt = new Map<OpenLabel | undefined, number>();
-  const following = (label: OpenLabel) => lines.slice(lines.indexOf(label.line) + 1);
-  const take = (label: OpenLabel, choices: (Line | undefined)[]) => {
-    const value = choices.find(line => line && !pairs.has(line) && fits(label.kind, line));
+  const values = new Map<OpenLabel | undefined, Line>();
+  const take = (label: OpenLabel, choices: Line[]) => {
+    const value = choices.find(line => !pairs.has(line) && fits(label.kind, line));
     if (!value) return;
     pairs.set(value, label);
-    valueAt.set(label, lines.indexOf(value));
+    values.set(label, value);
   };
   for (const label of labels.filter(({kind}) => !holdsWords(kind))) {
     const isUnderBars = ({text}: Line) => /^\d{4}([ -]+\d{4}){2}/.test(text);
     take(
       label,
-      following(label).filter(line => label.kind === 'code' || !isUnderBars(line)),
+      after(label.line).filter(line => label.kind === 'code' || !isUnderBars(line)),
     );
   }
   labels.forEach((label, index) => {
     if (!holdsWords(label.kind)) return;
-    const next = following(label)[0];
-    const choices = [
-      ...[next, ...lines].filter(line => line?.text.startsWith(':')),
-      next,
-      lines[(valueAt.get(labels[index + 1]) ?? NaN) - 1],
-      lines[(valueAt.get(labels[index - 1]) ?? NaN) + 1],
-    ];
-    take(
-      label,
-      choices.filter(line => line && hasLetters(line.text)),
+    const [earlier, later] = [before(label.line), after(label.line)];
+    const [previousValue, nextValue] = [labels[index - 1], labels[index + 1]].map(one =>
+      values.get(one),
     );
+    const choices = [
+      ...[later[0], ...earlier.reverse(), ...later].filter(line => line?.text.startsWith(':')),
+      later[0],
+      nextValue && before(nextValue)[0],
+      previousValue && after(previousValue)[0],
+    ].filter((line): line is Line => line !== undefined && hasLetters(line.text));
+    take(label, [...choices.filter(line => !isLogoScrap(line)), ...choices]);
   });
   return pairs;
 }
 
-export function fieldsOf(lines: Line[]): Field[] {
+function pairWithNextLine(labels: OpenLabel[], {after}: Neighbours): Map<Line, OpenLabel> {
+  return new Map(
+    labels.flatMap(label => {
+      const [next] = after(label.line);
+      return next && fits(label.kind, next) ? [[next, label] as const] : [];
+    }),
+  );
+}
+
+export function fieldsOf(lines: Line[], neighbours: Neighbours, isExact: boolean): Field[] {
   const open = lines.flatMap(line =>
     line.label && !line.label.rest ? [{kind: line.label.kind, line}] : [],
   );
-  const pairs = lines[0]?.frame ? pairByPlace(open, lines) : pairByOrder(open, lines);
+  const pairInPrint = lines[0]?.frame ? pairByPlace : pairByOrder;
+  const pairs = (isExact ? pairWithNextLine : pairInPrint)(open, neighbours);
   // Where values start with a colon, a lone character in its place is that colon misread.
-  const hasColons = [...pairs.keys()].some(({text}) => text.startsWith(':'));
+  const hasColons = !isExact && [...pairs.keys()].some(({text}) => text.startsWith(':'));
   const valueOf = ({text}: Line) => withoutSeparator(hasColons ? text.replace(/^\w /, '') : text);
   return lines.flatMap(line => {
     if (line.label?.rest) return [{kind: line.label.kind, value: line.label.rest, line}];

@@ -6,10 +6,24 @@ export const bottomOf = (frame: Frame) => frame.top + frame.height;
 export const centerOf = (frame: Frame) => frame.left + frame.width / 2;
 export const middleOf = (frame: Frame) => frame.top + frame.height / 2;
 
+export function boxAround(frames: Frame[]): Frame {
+  const left = Math.min(...frames.map(frame => frame.left));
+  const top = Math.min(...frames.map(frame => frame.top));
+  return {
+    left,
+    top,
+    width: Math.max(...frames.map(rightOf)) - left,
+    height: Math.max(...frames.map(bottomOf)) - top,
+  };
+}
+
 export const medianOf = (values: number[]) =>
   [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ?? 0;
 
 export const shareColumn = (a: Frame, b: Frame) => a.left < rightOf(b) && b.left < rightOf(a);
+
+export const overlap = (a: Frame, b: Frame) =>
+  shareColumn(a, b) && a.top < bottomOf(b) && b.top < bottomOf(a);
 
 export const shareRow = (a: Frame, b: Frame) =>
   Math.abs(middleOf(a) - middleOf(b)) < Math.max(a.height, b.height) / 2;

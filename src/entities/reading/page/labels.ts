@@ -6,15 +6,19 @@ const KOREAN = {
   brand: `교환처 사용처 이용처 사용매장 교환매장 이용매장 사용가능매장 사용가능처 교환장소 사용장소 브랜드
     브랜드명 가맹점 매장명`,
   name: '상품명 상품이름 제품명 쿠폰명 교환상품 교환상품명 상품권명 메뉴명 선물명 품명',
-  code: `쿠폰번호 바코드번호 바코드 교환번호 교환권번호 상품권번호 인증번호 카드번호 핀번호 쿠폰코드 교환코드
-    선물번호`,
+  code: `쿠폰번호 바코드번호 바코드 교환번호 교환권번호 상품권번호 카드번호 쿠폰코드 교환코드 선물번호
+    티켓번호`,
+  pin: '인증번호 핀번호 비밀번호 인증코드',
+  amount: '충전금액 권면금액 상품권금액 액면금액 액면가 남은금액 잔액 권종',
+  price: '금액 상품금액 가격',
+  person: '보낸사람 보낸이 보낸분 받는사람 받는이 받는분 사용자',
   otherDate: `주문일 주문일자 주문일시 선물주문일 발행일 발행일자 발급일 발급일자 구매일 구매일자 구입일 결제일
     결제일시 발송일 발송일자 수신일 받은날짜 받은날 등록일 사용일 사용일시 교환일 교환일시 시작일 제조일 제조일자
     유통기한 소비기한 행사기간 이벤트기간 응모기간 판매기간 환불기간 연장기간`,
   otherNumber: `주문번호 수신번호 발신번호 승인번호 거래번호 전화번호 대표번호 상품번호 상품코드 사업자번호
     계좌번호 송장번호 운송장번호 고객센터 문의내용 문의전화 문의처 연락처 문의`,
-  other: `수량 교환수량 상품수량 금액 상품금액 가격 잔액 쿠폰상태 사용상태 보낸사람 보낸이 받는사람 받는이 발행처
-    발행사 공급자 판매처 사용법 사용자 사용방법 이용안내 사용안내 유의사항 주의사항`,
+  other: `수량 교환수량 상품수량 결제금액 쿠폰상태 사용상태 발행처 발행사 공급자 판매처 사용법
+    사용방법 이용안내 사용안내 유의사항 주의사항`,
 };
 
 export type LabelKind = keyof typeof KOREAN;
@@ -32,10 +36,43 @@ const ENGLISH: [LabelKind, RegExp][] = [
   ],
   ['brand', /^(brand|store|merchant) ?(:|$)|^redeem at\b/i],
   ['name', /^(item|product)( name)? ?(:|$)/i],
-  ['code', /^((coupon|voucher|card|gift|pin) ?(code|number|no\b\.?|번호)|(barcode|code|pin)\b)/i],
+  ['code', /^((coupon|voucher|card|gift) ?(code|number|no\b\.?|번호)|(barcode|code)\b)/i],
+  ['pin', /^pin\b ?(code|number|no\b\.?|번호|코드)?/i],
   ['otherDate', /^(issued|ordered|purchased|valid from|(issue|order|purchase) date)\b( on\b)?/i],
   ['otherNumber', /^(order ?(number|no\b\.?|id\b|#)|(tel|phone)\b)/i],
 ];
+
+/** Senders coin labels of their own. Before a colon, the words' build tells their kind. */
+const COINED: [LabelKind, RegExp][] = [
+  [
+    'otherDate',
+    /(취소|환불|연장|주문|발행|발급|구매|결제|발송|접수)(가능)?(기간|기한|마감|일[자시]?)$/,
+  ],
+  [
+    'expiry',
+    /(유효|사용|이용|교환|등록|관람|입장|수령)(가능)?(기간|기한|마감일?)$|(만료|소멸)(예정)?일[자시]?$/,
+  ],
+  ['pin', /(pin|핀|인증|비밀|스크래치|보안)(번호|코드)$/],
+  [
+    'code',
+    /(쿠폰|바코드|교환|권|카드|티켓|선물|콘|쇼|바우처|등록|리딤|할인|프로모션|시리얼)(번호|코드|no)$/,
+  ],
+  [
+    'brand',
+    /^(쿠폰)?(사용|이용|교환)(가능한?)?(처|매장|장소|지점|점포|브랜드)$|^(업체|시설|가게|상호)명?$/,
+  ],
+  [
+    'name',
+    /^(구매|주문|선물|교환|당첨|예약|이용)?(상품|쿠폰|경품|선물|티켓|이용권|메뉴)(명|이름)?$/,
+  ],
+  ['amount', /(충전|권면|액면|상품권|카드|사용가능)(금액|잔액)$/],
+  [
+    'person',
+    /^(보낸|보내는|보내신|받는|받으시는)(사람|분|이|곳)$|^(발신|수신|예약|구매|주문)[자인]명?$/,
+  ],
+];
+const BEFORE_COLON = /^([^:]{2,24}?)(?: ?\([^():]*\))? ?:(?!\/\/|\d\d\b(?![./년-]))(.*)/;
+const LONGEST_COINED = 10;
 
 const SPELLINGS = (Object.keys(KOREAN) as LabelKind[])
   .flatMap(kind => words(KOREAN[kind]).map(word => ({kind, word})))
@@ -65,16 +102,27 @@ function allowedCost(word: string, rest: string): number {
   return /^[가-힣]/.test(rest) ? 0 : Math.min(word.length - 2, 2);
 }
 
-function koreanLabel(text: string): Label | undefined {
+function koreanLabel(text: string, isExact: boolean): Label | undefined {
   const opening = /^[가-힣 ]*/.exec(text)![0].replace(/ /g, '');
   if (opening.length < 2) return undefined;
   const best = cheapest(SPELLINGS, ({word}) => {
     if (word.length > opening.length) return Infinity;
     if (word[0] !== opening[0] && word[1] !== opening[1] && word[2] !== opening[2]) return Infinity;
     const cost = misreadCost(word, opening.slice(0, word.length));
+    if (isExact && cost > 0) return Infinity;
     return cost <= allowedCost(word, after(text, word.length)) ? cost - word.length : Infinity;
   });
   return best && {kind: best.kind, rest: after(text, best.word.length)};
+}
+
+function coinedLabel(text: string): Label | undefined {
+  const [, head = '', rest = ''] = BEFORE_COLON.exec(text) ?? [];
+  const key = keyOf(head).replace(/^\d+|\d+$/g, '');
+  if (!key || key.length > LONGEST_COINED) return undefined;
+  const kind =
+    SPELLINGS.find(({word}) => word === key)?.kind ??
+    COINED.find(([, pattern]) => pattern.test(key))?.[0];
+  return kind && {kind, rest};
 }
 
 function englishLabel(text: string): Label | undefined {
@@ -82,14 +130,15 @@ function englishLabel(text: string): Label | undefined {
   return found && {kind: found[0], rest: text.replace(found[1], '')};
 }
 
-export const withoutSeparator = (text: string) => text.replace(/^[\s:;|\])>.,·\u1175]+/, '');
+export const withoutSeparator = (text: string) => text.replace(/^[\s:;|\])>】.,·\u1175]+/, '');
 
 /** The label that a line starts with, forgiving a bullet, spaced letters and a misread syllable. */
-export function labelOf(text: string): Label | undefined {
+export function labelOf(text: string, isExact: boolean): Label | undefined {
   const bare = text.replace(BULLET, '');
   const label =
-    koreanLabel(bare) ??
-    (BULLET_AS_SYLLABLE.test(bare) ? koreanLabel(bare.slice(1).trim()) : undefined) ??
+    coinedLabel(bare) ??
+    koreanLabel(bare, isExact) ??
+    (BULLET_AS_SYLLABLE.test(bare) ? koreanLabel(bare.slice(1).trim(), isExact) : undefined) ??
     englishLabel(bare);
   return label && {kind: label.kind, rest: keyOf(label.rest) ? withoutSeparator(label.rest) : ''};
 }

@@ -6,15 +6,18 @@ import {keyOf, tidy} from './text';
 export interface Line extends TextLine {
   key: string;
   label?: Label;
+  /** Where it lies in the picture, while `frame` is levelled. */
+  place?: Frame;
 }
 
 type PlacedLine = Line & {frame: Frame};
 
-const LONGEST_LINE = 300;
+export const LONGEST_LINE = 300;
+const LABELS_FOR_TILT = 12;
 const LEAST_TILT = 0.03;
 const MOST_TILT = 0.35;
 
-function splitAtLabels({text, frame}: TextLine): TextLine[] {
+export function splitAtLabels({text, frame}: TextLine): TextLine[] {
   const starts = [0, ...laterLabelOffsets(text)];
   if (starts.length === 1) return [{text, frame}];
   const span = (part: string) =>
@@ -35,7 +38,10 @@ const liesOnItsSide = (lines: PlacedLine[]) =>
 
 /** In a tilted photo the column of labels leans, and long lines get frames taller than their type. */
 function tiltOf(lines: PlacedLine[]): number {
-  const labels = lines.filter(({label}) => label).map(({frame}) => frame);
+  const labels = lines
+    .filter(({label}) => label)
+    .slice(0, LABELS_FOR_TILT)
+    .map(({frame}) => frame);
   if (labels.length < 3) return 0;
   const lean = medianOf(
     labels
@@ -52,19 +58,46 @@ function tiltOf(lines: PlacedLine[]): number {
   return Math.abs(lean) > LEAST_TILT && swelling > Math.abs(lean) / 2 ? lean : 0;
 }
 
-const topDown = (lines: PlacedLine[]) =>
-  [...lines].sort((a, b) => middleOf(a.frame) - middleOf(b.frame) || a.frame.left - b.frame.left);
+export const topDown = (placed: Line[]) =>
+  [...placed].sort(
+    (a, b) => middleOf(a.frame!) - middleOf(b.frame!) || a.frame!.left - b.frame!.left,
+  );
 
 /** Clean lines: all with level frames and from the top down, or all without and as they came. */
 export function linesOf(recognized: readonly TextLine[]): Line[] {
   const lines: Line[] = recognized
     .flatMap(({text, frame}) => splitAtLabels({text: tidy(text.slice(0, LONGEST_LINE)), frame}))
-    .map(line => ({...line, key: keyOf(line.text), label: labelOf(line.text)}))
+    .map(line => ({...line, key: keyOf(line.text), label: labelOf(line.text, false)}))
     .filter(({key, text}) => key || /^[)\]]$/.test(text));
   const placed = lines.filter(isPlaced);
   if (placed.length < lines.length || liesOnItsSide(placed)) {
     return lines.map(({frame, ...line}) => line);
   }
   const slope = tiltOf(placed);
-  return topDown(placed.map(line => ({...line, frame: levelled(line.frame, slope)})));
+  return topDown(
+    placed.map(line => ({...line, place: line.frame, frame: levelled(line.frame, slope)})),
+  );
+}
+
+/** Lines further apart than this have nothing to do with each other, which keeps long pages quick. */
+const NEARBY_LINES = 24;
+
+export interface Neighbours {
+  /** The nearest first. */
+  before(line: Line): Line[];
+  after(line: Line): Line[];
+}
+
+export function neighboursIn(lines: Line[]): Neighbours {
+  const indexes = new Map(lines.map((line, index) => [line, index]));
+  return {
+    before(line) {
+      const index = indexes.get(line)!;
+      return lines.slice(Math.max(0, index - NEARBY_LINES), index).reverse();
+    },
+    after(line) {
+      const next = indexes.get(line)! + 1;
+      return lines.slice(next, next + NEARBY_LINES);
+    },
+  };
 }

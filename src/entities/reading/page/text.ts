@@ -9,6 +9,7 @@ export const WHOLE_CHARACTER = 3;
 export const tidy = (text: string) =>
   text
     .normalize('NFKC')
+    .replace(/\p{Cf}|\u1160|\ufe0f/gu, '')
     .replace(/[‐-―−]/g, '-')
     .replace(/[∼〜]/g, '~')
     .replace(/\s+/g, ' ')

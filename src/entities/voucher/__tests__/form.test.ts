@@ -25,8 +25,28 @@ test.each([
   '15-MAR-2027',
   '3/15/2027',
   '15.03.2027',
+  '15/03/27',
+  '27 3 15',
+  '2027 Mar 15',
+  '3월 15일',
+  '2027년 3월 15일 23시 59분까지',
+  '유효기간 : 2026.12.01 ~ 2027.03.15',
+  '2026-12-01~03-15',
+  '1월 1일부터 3월 15일까지',
+  '\u202a2027.03.\u200b15\n',
 ])('"%s" is 15 March 2027', expiryDate => {
   expect(check({expiryDate}).details.expiryDate).toBe('2027-03-15');
+});
+
+test.each([
+  ['28년 2월 27일', '2028-02-27'],
+  ['28.02.27까지', '2028-02-27'],
+  ['27.03.28', '2027-03-28'],
+  ['25.12.31', '2025-12-31'],
+  ['1월 7일', '2027-01-07'],
+  ['1월 6일', '2028-01-06'],
+])('"%s" is %s', (expiryDate, day) => {
+  expect(check({expiryDate}).details.expiryDate).toBe(day);
 });
 
 test.each([
@@ -36,7 +56,12 @@ test.each([
   ['28/02/27', 'dateAmbiguous'],
   ['280227', 'dateAmbiguous'],
   ['2207-03-15', 'dateOutOfRange'],
-  ['3월 15일', 'dateUnreadable'],
+  ['12/27', 'dateUnreadable'],
+  ['12027.03.15', 'dateUnreadable'],
+  ['2026.12.01 ~', 'dateUnreadable'],
+  ['2027.03.15 ~ 2026.12.01', 'dateAmbiguous'],
+  ['2027.03.15, 2027.04.01', 'dateAmbiguous'],
+  ['27년 2월 30일', 'dateImpossible'],
   ['2027315', 'dateUnreadable'],
   [' ', 'dateMissing'],
 ])('"%s" is refused as %s', (expiryDate, problem) => {

@@ -1,48 +1,44 @@
-import {dayOf, ENGLISH_MONTHS, type Day} from '../../../shared/lib';
+import {findDates, normalizeLine, TIME_OF_DAY, type Day} from '../../../shared/lib';
 
 type DateProblem =
   'dateMissing' | 'dateUnreadable' | 'dateImpossible' | 'dateAmbiguous' | 'dateOutOfRange';
 
-type Parts = [year: string, month: string, date: string];
+const LONGEST_TYPED = 200;
+const OTHER_CENTURY = /^\D*(?:(?!20)\d{4}\D+\d\d?\D+\d\d?|\d\d?\D+\d\d?\D+(?!20)\d{4})\D*$/;
+const RANGE_SIGN = /[~∼〜‐-―-]|부터|\b(?:to|until)\b/i;
 
-/** 28/02/27 read year first, as Koreans write it, would remind a year after a day-first voucher. */
-function mayBeSoonerDayFirst([first, month, last]: Parts, today: Day): boolean {
-  const dayFirst = dayOf(2000 + Number(last), Number(month), Number(first));
-  return dayFirst !== null && dayFirst >= today && Number(last) < Number(first);
-}
+/** Without its time of day, and with the dots that a typist may skip: 27 3 15, 270315. */
+const asPrinted = (typed: string) =>
+  normalizeLine(
+    typed
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(TIME_OF_DAY, ''),
+  )
+    .replace(/(\d) (?=\d)/g, '$1.')
+    .replace(/\b(\d\d)(\d\d)(\d\d)\b/g, '$1.$2.$3');
 
-function partsOf(text: string): Parts | DateProblem {
-  const numbers = text.match(/\d+/g) ?? [];
-  const [first = '', second = '', third = ''] = numbers;
-  const namedMonth = ENGLISH_MONTHS.findIndex(name => text.includes(name.toLowerCase())) + 1;
-
-  if (namedMonth && numbers.length === 2) {
-    if (first.length === 4) return [first, String(namedMonth), second];
-    return second.length === 4 ? [second, String(namedMonth), first] : 'dateUnreadable';
-  }
-  if (numbers.length === 1 && /^(\d{6}|\d{8})$/.test(first)) {
-    return [first.slice(0, -4), first.slice(-4, -2), first.slice(-2)];
-  }
-  if (numbers.length !== 3) return 'dateUnreadable';
-  if (third.length !== 4) return first.length % 2 ? 'dateUnreadable' : [first, second, third];
-  if (Number(first) > 12) return [third, second, first];
-  const oneReading = Number(second) > 12 || Number(first) === Number(second);
-  return oneReading ? [third, first, second] : 'dateAmbiguous';
-}
-
-/** Reads 2027-03-15, 2027.3.15, 20270315, 27/3/15, 2027년 3월 15일, Mar 15 2027 and the like. */
+/** Reads a date as a voucher may print it. A range gives its end, and 3월 15일 the next such day. */
 export function parseTypedDate(typed: string, today: Day): {day: Day} | {problem: DateProblem} {
-  const text = typed
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\d{1,2}:\d\d(:\d\d)?/, '');
   if (!typed.trim()) return {problem: 'dateMissing'};
+  if (typed.length > LONGEST_TYPED) return {problem: 'dateUnreadable'};
+  const text = asPrinted(typed);
+  if (OTHER_CENTURY.test(text)) return {problem: 'dateOutOfRange'};
 
-  const parts = partsOf(text);
-  if (typeof parts === 'string') return {problem: parts};
-  if (mayBeSoonerDayFirst(parts, today)) return {problem: 'dateAmbiguous'};
-  const year = Number(parts[0]) + (parts[0].length === 2 ? 2000 : 0);
-  if (year < 2000 || year > 2099) return {problem: 'dateOutOfRange'};
-  const day = dayOf(year, Number(parts[1]), Number(parts[2]));
-  return day ? {day} : {problem: 'dateImpossible'};
+  const isKorean = /[가-힣]/.test(text);
+  const dates = findDates(text, {today, isKorean, isExact: true, yearlessFrom: today});
+  const [first, last = first] = dates;
+  if (!first || !last) return {problem: 'dateUnreadable'};
+  const between = text.slice(first.end, last.start);
+  const after = text.slice(last.end);
+  const hasSpareDigits = /\d/.test(text.slice(0, first.start) + between + after);
+  // 12/27 may as well be a month and a year.
+  const isBarePair = last.guess === 'year' && !isKorean;
+  if (hasSpareDigits || isBarePair || /~|부터/.test(after)) return {problem: 'dateUnreadable'};
+
+  if (!first.day || !last.day) return {problem: 'dateImpossible'};
+  const runsForwards = first.guess === 'year' || first.day <= last.day;
+  const isOneDateOrRange = first === last || (RANGE_SIGN.test(between) && runsForwards);
+  if (last.guess === 'order' || !isOneDateOrRange) return {problem: 'dateAmbiguous'};
+  return last.day.startsWith('20') ? {day: last.day} : {problem: 'dateOutOfRange'};
 }

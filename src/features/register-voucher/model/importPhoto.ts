@@ -22,12 +22,17 @@ function storedSizeOf({width, height}: Size): Size {
   return {width: Math.round(width * scale), height: Math.round(height * scale)};
 }
 
-/** Copies a picked image into the app's storage, resized. */
-export async function importPhoto(photos: PhotoFiles, image: PickedImage): Promise<Photo> {
+/** Copies a picked image into the app's storage, resized to `size`. */
+export async function importPhoto(
+  photos: PhotoFiles,
+  image: PickedImage,
+): Promise<{photo: Photo; size: Size}> {
   if ((image.bytes ?? 0) > MAX_PHOTO_MB * 1024 * 1024) throw new PhotoRefused('tooLarge');
-  const size = await photos.measure(image).catch(() => {
+  const original = await photos.measure(image).catch(() => {
     throw new PhotoRefused('notAnImage');
   });
-  const name = await photos.store(image, storedSizeOf(size), nanoid());
-  return {name, aspect: size.width / size.height, crop: null, fingerprint: null};
+  const size = storedSizeOf(original);
+  const name = await photos.store(image, size, nanoid());
+  const aspect = original.width / original.height;
+  return {photo: {name, aspect, crop: null, fingerprint: null}, size};
 }

@@ -1,4 +1,4 @@
-import {readVoucher, type Reading} from '../../../entities/reading';
+import {readVouchers, type Reading} from '../../../entities/reading';
 import {selectSavedBrands, type Photo} from '../../../entities/voucher';
 import {recognizeInTime, type PickedImage, type ScannedBarcode} from '../../../shared/device';
 import {createTaskQueue, fireAndForget} from '../../../shared/lib';
@@ -48,19 +48,18 @@ export const openPhotoQueue =
       const image = images[index];
       if (!image || skipped.has(index)) return;
       try {
-        const photo = await importPhoto(photos, image);
+        const {photo, size} = await importPhoto(photos, image);
         hold(index, photo);
         if (skipped.has(index)) return;
         report(index, {photo});
 
-        const {lines, barcodes} = await recognizeInTime(recognizer, photos.uriOf(photo.name));
+        const recognized = await recognizeInTime(recognizer, photos.uriOf(photo.name));
         const context = {
           today: selectToday(getState()),
           savedBrands: selectSavedBrands(getState()),
         };
-        const live = barcodes.length === 0 && liveBarcodes.length > 0;
-        const reading = readVoucher({lines, barcodes: live ? liveBarcodes : barcodes}, context);
-        report(index, {photo, reading});
+        const [reading] = readVouchers({...recognized, size, liveBarcodes}, context).readings;
+        report(index, {photo: {...photo, crop: reading.crop}, reading});
       } catch (error) {
         report(index, {failure: {error}});
       }

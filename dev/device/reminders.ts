@@ -1,28 +1,41 @@
-import type {ReminderScheduler, ReminderTap, ScheduledReminder} from '../../src/shared/device';
+import type {ReminderEvent, ReminderScheduler, ScheduledReminder} from '../../src/shared/device';
 import {clock} from './clock';
 import {createSignal, phone} from './phone';
 
 const ANDROID_LIMIT = 50;
 
-const taps = createSignal<[ReminderTap]>();
+const taps = createSignal<[ScheduledReminder]>();
+const events = createSignal<[ReminderEvent]>();
 const without = (id: string, list: ScheduledReminder[]) => list.filter(other => other.id !== id);
 
+function deliver(due: ScheduledReminder[]) {
+  if (phone.get().notificationPermission !== 'granted') return;
+  const older = due.reduce((tray, {id}) => without(id, tray), phone.get().delivered);
+  phone.set({delivered: [...due.toReversed(), ...older].slice(0, ANDROID_LIMIT)});
+  due.forEach(reminder => events.emit({type: 'delivered', reminder}));
+}
+
 function deliverDue() {
-  const {pending, delivered, notificationPermission} = phone.get();
+  const {pending} = phone.get();
   const due = pending.filter(reminder => reminder.fireAt <= clock.now());
   if (due.length === 0) return;
-  const shown = notificationPermission === 'granted' ? due.toReversed() : [];
-  phone.set({
-    pending: pending.slice(due.length),
-    delivered: [...shown, ...delivered].slice(0, ANDROID_LIMIT),
-  });
+  phone.set({pending: pending.slice(due.length)});
+  deliver(due);
 }
 deliverDue();
 clock.onTick(deliverDue);
 
+const removeFromTray = (id: string) => phone.set({delivered: without(id, phone.get().delivered)});
+
 export function tapNotification(reminder: ScheduledReminder) {
-  phone.set({delivered: without(reminder.id, phone.get().delivered)});
+  removeFromTray(reminder.id);
   taps.emit(reminder);
+}
+
+/** As on Android, where it opens no screen. */
+export function pressMarkUsed(reminder: ScheduledReminder) {
+  removeFromTray(reminder.id);
+  events.emit({type: 'markUsed', reminder});
 }
 
 export const reminders: ReminderScheduler = {
@@ -38,6 +51,13 @@ export const reminders: ReminderScheduler = {
     return 'scheduled';
   },
   cancel: async id => phone.set({pending: without(id, phone.get().pending)}),
+  deliverNow: async reminder => deliver([reminder]),
+  listDelivered: async () => phone.get().delivered,
+  async updateDelivered(reminder) {
+    const {delivered} = phone.get();
+    phone.set({delivered: delivered.map(shown => (shown.id === reminder.id ? reminder : shown))});
+  },
+  clearDelivered: async id => removeFromTray(id),
   clearAll: async () => phone.set({pending: [], delivered: []}),
   permissionStatus: async () => phone.get().notificationPermission,
   async requestPermission() {
@@ -47,4 +67,5 @@ export const reminders: ReminderScheduler = {
     return phone.get().notificationPermission;
   },
   onTap: taps.on,
+  onEvent: events.on,
 };

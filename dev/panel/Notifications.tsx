@@ -1,5 +1,5 @@
 import type {ScheduledReminder} from '../../src/shared/device';
-import {tapNotification} from '../device/reminders';
+import {pressMarkUsed, tapNotification} from '../device/reminders';
 import {stamp, usePhone} from './parts';
 
 const textOf = ({fireAt, title, body, silent}: ScheduledReminder) =>
@@ -14,6 +14,9 @@ export function Notifications() {
         {delivered.map((reminder, place) => (
           <li key={place}>
             <button onClick={() => tapNotification(reminder)}>{textOf(reminder)}</button>
+            {reminder.voucherId !== null && (
+              <input type="button" value="Mark used" onClick={() => pressMarkUsed(reminder)} />
+            )}
           </li>
         ))}
       </ul>

@@ -1,8 +1,12 @@
-import {expect} from '../app';
+import {expect, voucher} from '../app';
 import {starting, tour} from './tour';
 import {LONG, VOUCHERS} from './vouchers';
 
 tour('reminders', async ({app, page, t, inspect, visit, see}) => {
+  // The panel is hidden at a phone's width.
+  const pressInPanel = text =>
+    page.locator('#panel button:enabled', {hasText: text}).first().dispatchEvent('click');
+
   await app.open();
   await visit('no alerts', t.alerts.title);
   await app.tap(t.common.back);
@@ -11,10 +15,20 @@ tour('reminders', async ({app, page, t, inspect, visit, see}) => {
 
   await app.open(VOUCHERS, {path: '/?samples=4', hibernates: true});
   await see('home', t.home.expiringSoon);
-  await page.clock.setSystemTime(Date.now() + 2 * 86_400_000);
+  await pressInPanel('+1 day');
+  await pressInPanel('+1 day');
   await expect(app.control(t.alerts.title)).toHaveText(/\d/);
   await inspect('home with alerts');
   await app.tap(t.alerts.title);
   await app.swipe(app.control(starting(LONG.name)).first());
   await inspect('alerts');
+
+  // Enough to share notifications.
+  const crowd = Array.from({length: 12}, (_, index) =>
+    voucher({id: `v${index}`, expiryDate: index < 3 ? '2027-01-15' : '2027-06-01'}),
+  );
+  await app.open(crowd);
+  await pressInPanel('To next reminder');
+  await pressInPanel(t.reminders.andMore(2));
+  await see('shared notification', t.dueVouchers.count(3));
 });

@@ -1,14 +1,12 @@
 import {UnreadableData} from '../entities/stored-data';
-import {loadBarcodeDrawing} from '../entities/voucher';
 import {sweepPhotos} from '../features/delete-voucher';
+import {markUsedFromReminder, reportNotMarked, syncRequested} from '../features/remind';
 import {clearOldSharedCopies} from '../features/send-gift';
-import type {Device, Unsubscribe} from '../shared/device';
+import type {Device, ReminderEvent, Unsubscribe} from '../shared/device';
 import {failureOf, fireAndForget} from '../shared/lib';
 import {appResumed, observeEnvironment} from '../shared/store';
 import {loadFailed, loadStarted, loadSucceeded} from './storage/status';
 import {createStore, type AppStore} from './store/createStore';
-
-const AFTER_FIRST_SCREEN_MS = 500;
 
 /** Keeps a loaded store in step with the device. */
 function followDevice({dispatch}: AppStore, device: Device): Unsubscribe[] {
@@ -19,11 +17,9 @@ function followDevice({dispatch}: AppStore, device: Device): Unsubscribe[] {
   }
   resume();
 
-  const preload = setTimeout(() => fireAndForget(loadBarcodeDrawing()), AFTER_FIRST_SCREEN_MS);
   return [
     device.clock.onTick(() => dispatch(observeEnvironment())),
     device.system.onForegroundChange(inForeground => inForeground && resume()),
-    () => clearTimeout(preload),
   ];
 }
 
@@ -32,7 +28,7 @@ function followDevice({dispatch}: AppStore, device: Device): Unsubscribe[] {
  * share it. Until its data has loaded, nothing is written, swept or cancelled.
  */
 export function startApp(device: Device) {
-  const {store, persistence} = createStore(device);
+  const {store, persistence, remindersSynced} = createStore(device);
   const subscriptions = [device.system.onForegroundChange(persistence.setForeground)];
 
   /** `abandonDamaged` goes on without vouchers that have no good copy. */
@@ -46,13 +42,28 @@ export function startApp(device: Device) {
     subscriptions.push(...followDevice(store, device));
     store.dispatch(loadSucceeded(loaded.repairs));
   }
-  void load(false);
+  let loading = load(false);
+
+  /** Android may end the process as soon as this resolves. */
+  async function handleReminderEvent({type, reminder}: ReminderEvent) {
+    await loading;
+    if (store.getState().storage.loaded) {
+      // A process that slept has seen no minutes pass.
+      store.dispatch(observeEnvironment());
+      if (type === 'markUsed') await store.dispatch(markUsedFromReminder(reminder));
+      store.dispatch(syncRequested());
+      await remindersSynced();
+    } else if (type === 'markUsed') {
+      await store.dispatch(reportNotMarked(reminder, ({storage}) => storage.failedTitle));
+    }
+  }
+  subscriptions.push(device.reminders.onEvent(handleReminderEvent));
 
   return {
     device,
     store,
     retryLoad(abandonDamaged: boolean) {
-      if (store.getState().storage.loadFailure) void load(abandonDamaged);
+      if (store.getState().storage.loadFailure) loading = load(abandonDamaged);
     },
     stop: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };

@@ -2,7 +2,7 @@ import {eventSource, type Emit} from './nativeModule';
 import type {OS} from './phone';
 
 const EVENT = 'app.notifee.notification-event';
-export const EVENT_TYPE = {dismissed: 0, press: 1, delivered: 3};
+export const EVENT_TYPE = {dismissed: 0, press: 1, actionPress: 2, delivered: 3};
 
 export function createNotifications(os: OS, emit: Emit, androidVersion: number) {
   const pending = new Map<string, {notification: any; trigger: any}>();
@@ -11,16 +11,18 @@ export function createNotifications(os: OS, emit: Emit, androidVersion: number) 
   const blockedChannels = new Set<string>();
   const headlessTasks = new Map<string, any>();
   const user = {allowed: null as boolean | null, answersPrompt: true};
+  let prompted = false;
 
   async function getNotificationSettings() {
-    // Android has no word for "not asked yet".
-    if (os === 'android') return {authorizationStatus: Number(user.allowed), android: {alarm: 0}};
+    if (os === 'android') {
+      const refused = androidVersion >= 33 && !prompted ? -1 : 0;
+      return {authorizationStatus: user.allowed ? 1 : refused, android: {alarm: 0}};
+    }
     const authorizationStatus = user.allowed === null ? -1 : Number(user.allowed);
     return {authorizationStatus, ios: {authorizationStatus}};
   }
 
   const androidOnly = {
-    ANDROID_API_LEVEL: androidVersion,
     createChannels: async (created: any[]) => created.forEach(one => channels.set(one.id, one)),
     isChannelCreated: async (id: string) => channels.has(id),
     isChannelBlocked: async (id: string) => blockedChannels.has(id),
@@ -29,13 +31,19 @@ export function createNotifications(os: OS, emit: Emit, androidVersion: number) 
       places.forEach(place => ids.forEach(id => place.delete(id)));
     },
   };
-  const iosOnly = {cancelTriggerNotification: async (id: string) => void pending.delete(id)};
+  const iosOnly = {
+    cancelTriggerNotification: async (id: string) => void pending.delete(id),
+    cancelDisplayedNotification: async (id: string) => void shown.delete(id),
+    setNotificationCategories: jest.fn(async () => {}),
+  };
 
   const module = {
     ...eventSource,
     ...(os === 'android' ? androidOnly : iosOnly),
+    getConstants: () => ({ANDROID_API_LEVEL: os === 'android' ? androidVersion : 0}),
     getNotificationSettings,
     requestPermission() {
+      prompted = true;
       user.allowed ??= user.answersPrompt;
       return getNotificationSettings();
     },
@@ -43,6 +51,9 @@ export function createNotifications(os: OS, emit: Emit, androidVersion: number) 
       pending.set(notification.id, {notification, trigger});
     }),
     getTriggerNotifications: async () => [...pending.values()],
+    displayNotification: async (notification: any) => void shown.set(notification.id, notification),
+    getDisplayedNotifications: async () =>
+      [...shown].map(([id, notification]) => ({id, notification, date: String(Date.now())})),
     cancelAllNotifications: async () => [pending, shown].forEach(place => place.clear()),
     getInitialNotification: jest.fn(async (): Promise<object | null> => null),
   };
@@ -61,9 +72,13 @@ export function createNotifications(os: OS, emit: Emit, androidVersion: number) 
       shown.set(id, notification);
       return notification;
     },
-    async report(type: number, notification: object, {fireAndForget = false} = {}) {
-      const event = {type, detail: {notification, pressAction: {id: 'default'}}};
-      if (!fireAndForget) emit(EVENT, event);
+    async report(
+      type: number,
+      notification: object,
+      {inBackground = false, action = 'default'} = {},
+    ) {
+      const event = {type, detail: {notification, pressAction: {id: action}}};
+      if (!inBackground) emit(EVENT, event);
       else if (os === 'ios') emit(`${EVENT}-background`, event);
       else await headlessTasks.get(EVENT)()({...event, headless: true});
     },

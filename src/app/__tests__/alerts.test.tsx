@@ -10,8 +10,10 @@ import {
   tap,
   type,
 } from '../../../test/app';
-import {startHeadless} from '../../../test/headless';
+import {settle, startHeadless} from '../../../test/headless';
 import {deviceWith, picture, voucher} from '../../../test/vouchers';
+import {settingsChanged} from '../../entities/settings';
+import {saveVouchers} from '../../entities/voucher';
 
 const setClock = (device, time) => happen(() => device.phone.setClock(`2027-${time}+09:00`));
 
@@ -24,17 +26,16 @@ async function alerts() {
 
 test('missed alerts appear on start with the time they were due, even without permission', async () => {
   const device = await launchWith([voucher()], {permission: 'denied'});
-  await tap('Not now');
   device.phone.now = Date.parse('2027-01-20T12:00+09:00');
   await restart(device);
   await restart(device);
   expect(within(control('Notifications')).getByText('5')).toBeOnTheScreen();
   expect(await alerts()).toEqual([
-    'Americano, Expired, Jan 18 00:05, Unread',
-    'Americano, Expires today, Jan 17 09:00, Unread',
-    'Americano, Expires in 1 day, Jan 16 09:00, Unread',
-    'Americano, Expires in 3 days, Jan 14 09:00, Unread',
-    'Americano, Expires in 7 days, Jan 10 09:00, Unread',
+    'Americano, Cafe B, Expired, Jan 18 00:05, Unread',
+    'Americano, Cafe B, Expires today, Jan 17 09:00, Unread',
+    'Americano, Cafe B, Expires tomorrow, Jan 16 09:00, Unread',
+    'Americano, Cafe B, Expires in 3 days, Jan 14 09:00, Unread',
+    'Americano, Cafe B, Expires in 7 days, Jan 10 09:00, Unread',
   ]);
 });
 
@@ -63,27 +64,72 @@ test('there is none from before a voucher was added, or from while it was used',
   await tap('Undo used');
   await tap('Back');
   await setClock(device, '01-16T09:00');
-  expect(await alerts()).toEqual(['Americano, Expires in 1 day, Jan 16 09:00, Unread']);
+  expect(await alerts()).toEqual(['Americano, Cafe B, Expires tomorrow, Jan 16 09:00, Unread']);
 });
 
-test('a clock set back repeats no alert, and revives no deleted one', async () => {
-  const device = await launchWith([voucher()]);
-  await setClock(device, '01-14T10:00');
+test('a clock set back within the day repeats no alert, and revives no deleted one', async () => {
+  const device = await launchWith([voucher(), voucher({name: 'Latte'})]);
+  await setClock(device, '01-10T10:00');
   await tap('Notifications');
-  await swipe(/7 days/);
-  await setClock(device, '01-08T10:00');
-  await setClock(device, '01-14T10:00');
-  expect(listedRows()).toEqual(['Americano, Expires in 3 days, Jan 14 09:00, Unread']);
+  await swipe(/Latte/);
+  await setClock(device, '01-10T08:00');
+  await setClock(device, '01-10T10:00');
+  expect(listedRows()).toEqual(['Americano, Cafe B, Expires in 7 days, Jan 10 09:00, Unread']);
+  expect(device.reminders.delivered).toHaveLength(2);
+});
+
+test('a clock set ahead and corrected leaves nothing untrue, and the real alerts still come', async () => {
+  const device = await launchWith([voucher()]);
+  await setClock(device, '03-01T10:00');
+  await tap('Notifications');
+  await swipe(/Expires today/);
+  await tap('Mark all read');
+  await setClock(device, '01-15T10:00');
+  const news = () => listedRows().map(row => row.replace(/Americano, Cafe B, |, Jan[^,]+/g, ''));
+  expect(news()).toEqual(['Expires in 3 days', 'Expires in 7 days']);
+  expect(device.reminders.delivered).toHaveLength(2);
+
+  await setClock(device, '01-17T10:00');
+  expect(news().slice(0, 2)).toEqual(['Expires today, Unread', 'Expires tomorrow, Unread']);
+  expect(device.reminders.delivered.at(-1).body).toBe('Expires today');
+});
+
+test('an alert shows the current name, keeps it after a delete, and is read by it', async () => {
+  const device = await launchWith([voucher()]);
+  await setClock(device, '01-10T10:00');
+  await tap(/Americano/);
+  await tap('Edit');
+  await type('Name', 'Flat white');
+  await tap('Save');
+  await tap('Back');
+  const row = 'Flat white, Cafe B, Expires in 7 days, Jan 10 09:00';
+  expect(await alerts()).toEqual([`${row}, Unread`]);
+  await tap(/Flat white/);
+  await tap('Delete');
+  await tap('Delete');
+  expect(await alerts()).toEqual([row]);
+});
+
+test('old vouchers that are restored with their settings bring no alerts', async () => {
+  const device = await deviceWith([voucher({expiryDate: '2028-01-01'})]);
+  const app = await startHeadless(device);
+  device.phone.setClock('2027-06-01T12:00+09:00');
+  const add = ['02-01', '05-31', '06-01'].map(day => voucher({id: day, expiryDate: `2027-${day}`}));
+  app.dispatch(saveVouchers({add, alongWith: [settingsChanged({remindTime: '08:00'})]}));
+  device.phone.setClock('2027-06-01T12:01+09:00');
+  await settle();
+  expect([...app.getState().alerts.items, ...device.reminders.delivered]).toEqual([]);
+  app.stop();
 });
 
 test("moving the reminder time into the past still gives that day's alert", async () => {
   await launchWith([voucher()], {now: '2027-01-17T08:30+09:00'});
   await tap('Settings', 'tab');
   await tap(/Reminder time/);
-  await type('Hour', '8');
+  await tap('8', 'radio');
   await tap('Save');
   await tap('Home', 'tab');
-  expect(await alerts()).toEqual(['Americano, Expires today, Jan 17 08:00, Unread']);
+  expect(await alerts()).toEqual(['Americano, Cafe B, Expires today, Jan 17 08:00, Unread']);
 });
 
 test('flying east past a reminder time loses no alert', async () => {
@@ -93,7 +139,7 @@ test('flying east past a reminder time loses no alert', async () => {
   });
   Object.assign(device.phone, {now: Date.parse('2027-01-11T05:00+09:00'), timeZone: 'Asia/Seoul'});
   await restart(device);
-  expect(await alerts()).toEqual(['Americano, Expires in 7 days, Jan 10 09:00, Unread']);
+  expect(await alerts()).toEqual(['Americano, Cafe B, Expires in 7 days, Jan 10 09:00, Unread']);
 });
 
 test('an extended voucher is alerted afresh, and its alerts outlive it', async () => {
@@ -108,7 +154,7 @@ test('an extended voucher is alerted afresh, and its alerts outlive it', async (
   await tap('Delete');
   await tap('Notifications');
   expect(listedRows()).toHaveLength(2);
-  await tap(/Americano, Expires in 7 days, Jan 11/);
+  await tap(/Americano, Cafe B, Expires in 7 days, Jan 11/);
   expect(screen.getByText('This voucher was deleted')).toBeOnTheScreen();
 });
 

@@ -44,6 +44,16 @@ test.each([false, true])('version 1 opens whole and unannounced (full disk: %s)'
   expect(screen.getByText('Enjoy!')).toBeOnTheScreen();
 });
 
+test('a GS1-128 that version 1 stored with its mark becomes one', async () => {
+  const device = phoneFromVersionOne();
+  const [cake] = released('vouchers').items;
+  const items = [{...cake, barcodeValue: ']C10108801234567893', barcodeFormat: 'CODE128'}];
+  device.phone.disk.rows.set('vouchers/a/0', JSON.stringify({version: 1, data: {items}}));
+  expect((await storedData(device)).vouchers.items).toMatchObject([
+    {barcodeValue: '0108801234567893', barcodeFormat: 'GS1_128'},
+  ]);
+});
+
 test('killed at any step of its first commit, version 1 reopens before or after it', async () => {
   const outcomes = new Set();
   for (let writes = 0; writes < 16; writes++) {

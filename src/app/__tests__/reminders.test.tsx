@@ -1,14 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   control,
   happen,
   launch,
   launchWith,
+  listedRows,
   pickFromGallery,
   restart,
-  swipe,
   tap,
-  type,
 } from '../../../test/app';
 import {deviceWith, picture, voucher} from '../../../test/vouchers';
 
@@ -24,22 +23,81 @@ test('a voucher gets five reminders that name it, never its code, and the last i
   expect(device.reminders.pending.map(({title, body, silent}) => [title, body, silent])).toEqual([
     ['Cafe B Americano', 'Expires in 7 days', false],
     ['Cafe B Americano', 'Expires in 3 days', false],
-    ['Cafe B Americano', 'Expires in 1 day', false],
+    ['Cafe B Americano', 'Expires tomorrow', false],
     ['Cafe B Americano', 'Expires today', false],
     ['Cafe B Americano', 'Expired', true],
   ]);
 });
 
-test('past 50, reminders at one moment share a notification that opens the centre', async () => {
+test('past 50, reminders at one moment share a notification that lists them', async () => {
   const others = Array.from({length: 11}, (_, index) => voucher({name: `Later ${index}`}));
-  const device = await launchWith([...others, voucher({name: 'Urgent', expiryDate: '2027-01-11'})]);
+  const device = await launchWith([
+    ...others,
+    voucher({name: 'Urgent', expiryDate: '2027-01-11'}),
+    voucher({name: 'Not due', expiryDate: '2027-01-12'}),
+  ]);
   const shared = device.reminders.pending.find(({voucherId}) => voucherId === null);
   expect(shared).toMatchObject({
     title: 'Cafe B Urgent',
-    body: 'Expires in 1 day · 11 more vouchers to check',
+    body: 'Expires tomorrow · 11 more vouchers to check',
   });
   await happen(() => device.reminders.tap(shared));
-  expect(screen.getByRole('heading', {name: 'Notifications'})).toBeOnTheScreen();
+  expect(screen.getByText('12 vouchers')).toBeOnTheScreen();
+  expect(
+    listedRows()
+      .map(row => row.split(',')[0])
+      .slice(0, 2),
+  ).toEqual(['Urgent', 'Later 0']);
+});
+
+test('a reminder about a money voucher says what is left', async () => {
+  const spends = [{id: 'lunch', amount: 12_700, spentAt: '2027-01-05T03:00:00.000Z'}];
+  const device = await launchWith([voucher({amount: 20_000, spends})], {language: 'ko-KR'});
+  expect(device.reminders.pending[2].body).toBe('내일까지예요 · 7,300원 남음');
+});
+
+test('"30 days before" is off until it is switched on, and the voucher lists what is to come', async () => {
+  const device = await launchWith([voucher({expiryDate: '2027-03-01'})]);
+  expect(times(device)[0]).toBe('02-22 09:00');
+  await tap('Settings', 'tab');
+  await tap('30 days before', 'switch');
+  expect(times(device)[0]).toBe('01-30 09:00');
+  await happen(() => device.reminders.tap(device.reminders.pending[0]));
+  expect(
+    screen.getByText('30, 7, 3 and 1 days before and on the last day, at 9:00 AM'),
+  ).toBeOnTheScreen();
+});
+
+describe('the reminder time', () => {
+  async function pick(...choices) {
+    const device = await launchWith([voucher()]);
+    await tap('Settings', 'tab');
+    await tap('Reminder time, 9:00 AM');
+    for (const choice of choices) await tap(choice, 'radio');
+    return device;
+  }
+
+  test.each([
+    ['AM', '00:30'],
+    ['PM', '12:30'],
+  ])('12:30 %s is stored as shown, also after a notification covered it', async (period, time) => {
+    const device = await pick(period, '12', '30');
+    await happen(() => device.reminders.tap(device.reminders.pending[0]));
+    await tap('Back');
+    expect(screen.getByText(`12:30 ${period}`)).toBeOnTheScreen();
+    await tap('Save');
+    expect(control(`Reminder time, 12:30 ${period}`)).toBeOnTheScreen();
+    expect(times(device)[0]).toBe(`01-10 ${time}`);
+  });
+
+  test('goes back on a full disk, and says why', async () => {
+    const device = await pick('PM');
+    device.phone.disk.full = true;
+    await tap('Save');
+    expect(screen.getByText(/Not saved. Your phone's storage is full/)).toBeOnTheScreen();
+    expect(control('Reminder time, 9:00 AM')).toBeOnTheScreen();
+    expect(times(device)).toEqual(FIVE);
+  });
 });
 
 test('the toggles and the time reshape the plan, and with all off nothing is pending', async () => {
@@ -48,10 +106,7 @@ test('the toggles and the time reshape the plan, and with all off nothing is pen
   await tap('Expiry-day alert', 'switch');
   await tap('3 days before', 'switch');
   await tap(/Reminder time/);
-  await type('Hour', '24');
-  expect(control('Save')).toBeDisabled();
-  await type('Hour', '20');
-  await type('Minute', '5');
+  for (const choice of ['PM', '8', '05']) await tap(choice, 'radio');
   await tap('Save');
   expect(times(device)).toEqual(['01-10 20:05', '01-16 20:05']);
 
@@ -77,41 +132,34 @@ test('a new time zone or language is followed on return', async () => {
   expect(control('Americano, Cafe B, 1월 17일, D-11')).toBeOnTheScreen();
 });
 
-test('one failure does not stop the rest, and is tried again', async () => {
+test.each([
+  ['fails', () => Promise.reject(new Error('Refused'))],
+  ['never returns', () => new Promise(() => {})],
+])('a call that %s stops no other, is shown, and is tried again', async (_, misbehave) => {
   const device = await deviceWith([voucher()]);
   const schedule = device.reminders.schedule.getMockImplementation();
-  device.reminders.schedule.mockImplementation(async reminder => {
-    if (reminder.body.includes('7')) throw new Error('Refused');
-    return schedule(reminder);
-  });
+  device.reminders.schedule.mockImplementation(reminder =>
+    reminder.body.includes('7') ? misbehave() : schedule(reminder),
+  );
   await launch(device);
   expect(times(device)).toEqual(FIVE.slice(1));
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
+
   device.reminders.schedule.mockImplementation(schedule);
   await happen(() => device.phone.setClock(device.phone.now + 60_000));
   expect(times(device)).toEqual(FIVE);
+  expect(screen.queryByText('Reminders are off')).toBeNull();
 });
 
-describe('a reminder that is due but not delivered', () => {
-  async function dozingPhone() {
-    const device = await launchWith([voucher()]);
-    device.reminders.dozing = true;
-    await happen(() => device.phone.setClock('2027-01-10T09:05+09:00'));
-    return device;
-  }
-
-  test('keeps its place until its voucher is used', async () => {
-    const device = await dozingPhone();
-    expect(times(device)).toEqual(FIVE);
-    await tap('Vouchers', 'tab');
-    await swipe(/Americano/);
-    expect(times(device)).toEqual([]);
-  });
-
-  test('gives its place up after a day', async () => {
-    const device = await dozingPhone();
-    await happen(() => device.phone.setClock('2027-01-11T09:05+09:00'));
-    expect(times(device)).toEqual(FIVE.slice(1));
-  });
+test('while the phone does not list its notifications, Retry asks it again', async () => {
+  const device = await deviceWith([voucher()]);
+  const list = jest.spyOn(device.reminders, 'list').mockReturnValue(new Promise(() => {}));
+  await launch(device);
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  list.mockRestore();
+  await tap('Retry');
+  expect(times(device)).toEqual(FIVE);
 });
 
 test('the tap that started the app opens its voucher, exactly once', async () => {
@@ -169,6 +217,12 @@ describe('permission', () => {
     await happen(device.phone.comeBack);
     expect(screen.queryByText('Reminders are off')).toBeNull();
     expect(times(device)).toEqual(FIVE);
+  });
+
+  test('is not asked for when it is already denied', async () => {
+    await launchWith([voucher()], {permission: 'denied'});
+    expect(screen.queryByText('Allow notifications?')).toBeNull();
+    expect(control('Open settings')).toBeOnTheScreen();
   });
 
   test('is asked for once, and after "Not now" the banner can ask again', async () => {

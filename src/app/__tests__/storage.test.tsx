@@ -129,7 +129,7 @@ describe('loading', () => {
     await restart(device);
     await tap('OK');
     await tap('Settings', 'tab');
-    expect(control('Reminder time, 09:00')).toBeOnTheScreen();
+    expect(control('Reminder time, 9:00 AM')).toBeOnTheScreen();
     expect(control('Dark', 'radio')).toBeChecked();
   });
 

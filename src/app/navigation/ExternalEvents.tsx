@@ -14,9 +14,10 @@ export function ExternalEvents({navigation}: {navigation: NavigationContainerRef
   useEffect(
     () =>
       dispatch(
-        followReminderTaps(id =>
-          id ? navigation.navigate('Voucher', {id}) : navigation.navigate('Alerts'),
-        ),
+        followReminderTaps({
+          openVoucher: id => navigation.navigate('Voucher', {id}),
+          openList: ids => navigation.navigate('DueVouchers', {ids}),
+        }),
       ),
     [dispatch, navigation],
   );

@@ -1,5 +1,5 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
-import {syncReminders} from '../../features/remind';
+import {createReminderSync} from '../../features/remind';
 import type {Device} from '../../shared/device';
 import type {AppDispatch, RootState, Services} from '../../shared/store';
 import {createPersistence} from '../storage/persistence';
@@ -10,6 +10,7 @@ export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export function createStore(device: Device) {
   const persistence = createPersistence(device, rootReducer);
+  const reminderSync = createReminderSync();
   const services: Services = {device, persistence};
   const store: AppStore = configureStore({
     reducer: persistence.reducer,
@@ -19,7 +20,7 @@ export function createStore(device: Device) {
         thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(recordAlerts, syncReminders),
+      }).concat(recordAlerts, reminderSync.middleware),
   });
-  return {store, persistence};
+  return {store, persistence, remindersSynced: reminderSync.finished};
 }

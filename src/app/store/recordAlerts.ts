@@ -1,21 +1,27 @@
 import {isAnyOf, type Middleware} from '@reduxjs/toolkit';
-import {catchUpAlerts} from '../../entities/alert';
-import {settingsChanged} from '../../entities/settings';
-import {vouchersDeleted, vouchersSaved} from '../../entities/voucher';
-import {environmentObserved, type AppDispatch} from '../../shared/store';
+import {catchUpAlerts, updateAlertsAfterChange} from '../../entities/alert';
+import {
+  allDataDeleted,
+  environmentObserved,
+  type AppDispatch,
+  type RootState,
+} from '../../shared/store';
 import {rolledBack} from '../storage/status';
 
-const changesWhatIsDue = isAnyOf(vouchersSaved, vouchersDeleted, settingsChanged);
+const mayHaveMissedAlerts = isAnyOf(environmentObserved, rolledBack);
 
-export const recordAlerts: Middleware<object, unknown, AppDispatch> =
-  ({dispatch}) =>
+/** Goes by what changed in the state, so that no way of changing a voucher can leave alerts out. */
+export const recordAlerts: Middleware<object, RootState, AppDispatch> =
+  ({dispatch, getState}) =>
   next =>
   action => {
-    if (changesWhatIsDue(action)) dispatch(catchUpAlerts({beforeChange: true}));
+    const before = getState();
     const result = next(action);
-    if (isAnyOf(environmentObserved, rolledBack)(action)) dispatch(catchUpAlerts());
-    if (settingsChanged.match(action) && action.payload.remindTime) {
-      dispatch(catchUpAlerts({allOfToday: true}));
+    const {vouchers, settings, storage} = getState();
+    const changed = vouchers !== before.vouchers || settings !== before.settings;
+    if (mayHaveMissedAlerts(action)) dispatch(catchUpAlerts());
+    else if (changed && storage.loaded && !allDataDeleted.match(action)) {
+      dispatch(updateAlertsAfterChange(before));
     }
     return result;
   };

@@ -3,7 +3,7 @@ import {alertsReducer} from '../../entities/alert';
 import {giftsReducer} from '../../entities/gift';
 import {settingsReducer} from '../../entities/settings';
 import {vouchersReducer} from '../../entities/voucher';
-import {permissionReducer} from '../../features/remind';
+import {reminderStatusReducer} from '../../features/remind';
 import {sentQuestionReducer} from '../../features/send-gift';
 import {environmentReducer, type RootState} from '../../shared/store';
 import {storageReducer} from '../storage/status';
@@ -14,7 +14,7 @@ export const rootReducer: Reducer<RootState> = combineReducers({
   alerts: alertsReducer,
   gifts: giftsReducer,
   environment: environmentReducer,
-  permission: permissionReducer,
+  reminderStatus: reminderStatusReducer,
   sentQuestion: sentQuestionReducer,
   storage: storageReducer,
 });

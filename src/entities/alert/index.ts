@@ -1,2 +1,3 @@
+export {alertIdOf} from './model/alertId';
 export * from './model/catchUp';
 export * from './model/slice';

@@ -15,6 +15,12 @@ const upgrade = (value: unknown, step: (fields: Fields) => Fields) =>
 const upgradeEach = (list: unknown, step: (fields: Fields) => Fields) =>
   Array.isArray(list) ? list.map(item => upgrade(item, step)) : list;
 
+/** Version 1 had no GS1-128 format, and kept the scanner's mark for it as part of the number. */
+const markedAsGs1 = ({barcodeValue}: Fields) =>
+  typeof barcodeValue === 'string' && barcodeValue.startsWith(']C1')
+    ? {barcodeValue: barcodeValue.slice(3), barcodeFormat: 'GS1_128'}
+    : {};
+
 /** A released step is never edited, and takes no default from code that may change. */
 const MIGRATIONS: Migration[] = [
   {
@@ -23,6 +29,7 @@ const MIGRATIONS: Migration[] = [
       vouchers: ({items}) => ({
         items: upgradeEach(items, voucher => ({
           ...voucher,
+          ...markedAsGs1(voucher),
           photo: upgrade(voucher.photo, photo => ({...photo, crop: null, fingerprint: null})),
           amount: null,
           spends: [],
@@ -37,6 +44,10 @@ const MIGRATIONS: Migration[] = [
         findNewPhotos: false,
         politeGifts: false,
         lastBackupAt: null,
+      }),
+      alerts: alerts => ({
+        ...alerts,
+        items: upgradeEach(alerts.items, alert => ({...alert, voucherBrand: ''})),
       }),
       gifts: gifts => ({
         ...gifts,

@@ -48,9 +48,28 @@ describe.each(PLATFORMS)('reminders on %s', os => {
     expect(notifications.pending.size + notifications.shown.size).toBe(0);
   });
 
+  it('shows, corrects without a sound and clears a notification, among others in the tray', async () => {
+    const {device, notifications} = await phoneWith(os);
+    notifications.shown.set('group', {id: '2147483647', data: {}});
+    const [first, corrected] = [reminder(), reminder({body: 'Corrected'})];
+    const sounds = () => {
+      const {android, ios} = notifications.shown.get(first.id);
+      return os === 'ios' ? ios.sound !== undefined : !android.onlyAlertOnce;
+    };
+    await device.reminders.deliverNow(first);
+    expect(sounds()).toBe(true);
+    await device.reminders.updateDelivered(corrected);
+    expect(sounds()).toBe(false);
+    expect(await device.reminders.listDelivered()).toEqual([corrected]);
+    await device.reminders.clearDelivered(first.id);
+    expect(await device.reminders.listDelivered()).toEqual([]);
+  });
+
   it('rejects a time that has passed', async () => {
     const {device} = await phoneWith(os);
-    await expect(device.reminders.schedule(reminder({fireAt: 1000}))).rejects.toThrow('future');
+    await expect(device.reminders.schedule(reminder({fireAt: Date.now() - HOUR}))).rejects.toThrow(
+      'future',
+    );
   });
 
   it.each([
@@ -70,25 +89,25 @@ describe.each(PLATFORMS)('reminders on %s', os => {
   });
 
   describe('a tap', () => {
-    const tap = {id: 'latte:3', voucherId: 'latte'};
+    const tap = reminder();
 
-    it.each([false, true])('is reported (in the background: %s)', async fireAndForget => {
-      const {device, notifications} = await phoneWith(os, reminder());
+    it.each([false, true])('is reported (in the background: %s)', async inBackground => {
+      const {device, notifications} = await phoneWith(os, tap);
       const listener = jest.fn();
       device.reminders.onTap(listener);
       const delivered = notifications.deliver(tap.id);
-      for (const type of Object.values(EVENT_TYPE)) {
-        await notifications.report(type, delivered, {fireAndForget});
+      for (const type of [EVENT_TYPE.delivered, EVENT_TYPE.press, EVENT_TYPE.dismissed]) {
+        await notifications.report(type, delivered, {inBackground});
       }
       expect(listener.mock.calls).toEqual([[tap]]);
     });
 
     it('waits for the next listener while there is none, and reaches no later one', async () => {
-      const {device, notifications} = await phoneWith(os, reminder());
+      const {device, notifications} = await phoneWith(os, tap);
       const [gone, next, later] = [jest.fn(), jest.fn(), jest.fn()];
       device.reminders.onTap(gone)();
       await notifications.report(EVENT_TYPE.press, notifications.deliver(tap.id), {
-        fireAndForget: true,
+        inBackground: true,
       });
       device.reminders.onTap(next)();
       device.reminders.onTap(later);
@@ -96,7 +115,7 @@ describe.each(PLATFORMS)('reminders on %s', os => {
     });
 
     it('that started the app is not reported again when the screens are mounted anew', async () => {
-      const notification = (await phoneWith(os, reminder())).notifications.deliver(tap.id);
+      const notification = (await phoneWith(os, tap)).notifications.deliver(tap.id);
       bootPhone(os).native.NotifeeApiModule.getInitialNotification.mockResolvedValue({
         notification,
       });
@@ -112,6 +131,18 @@ describe.each(PLATFORMS)('reminders on %s', os => {
 });
 
 describe('on iOS', () => {
+  it('offers "Mark used", which opens the app, for one voucher and not for several', async () => {
+    const {notifications} = await phoneWith(
+      'ios',
+      reminder(),
+      reminder({id: 'b', voucherId: null}),
+    );
+    const [[category]] = notifications.module.setNotificationCategories.mock.lastCall;
+    expect(category.actions).toMatchObject([{title: 'Mark used', foreground: true}]);
+    expect(notifications.deliver('latte:3').ios.categoryId).toBe(category.id);
+    expect(notifications.deliver('b').ios.categoryId).toBeUndefined();
+  });
+
   it('sounds unless the reminder is silent, and shows the text as it is', async () => {
     const {notifications} = await phoneWith(
       'ios',
@@ -131,7 +162,7 @@ describe('on Android', () => {
   it('sets an inexact alarm that wakes an idle phone, for a notification that opens the app', async () => {
     const planned = reminder();
     const {notifications} = await phoneWith('android', planned);
-    const {AlarmType} = require('@notifee/react-native');
+    const {AlarmType} = require('react-native-notify-kit');
     expect(notifications.pending.get(planned.id)).toMatchObject({
       trigger: {
         timestamp: planned.fireAt,
@@ -141,6 +172,30 @@ describe('on Android', () => {
         android: {smallIcon: 'ic_notification', pressAction: {launchActivity: 'default'}},
       },
     });
+  });
+
+  it('takes no alarm for a silent notice', async () => {
+    const {notifications} = await phoneWith('android', reminder({silent: true}));
+    expect(notifications.pending.get('latte:3').trigger).not.toHaveProperty('alarmManager');
+  });
+
+  it('offers "Mark used", which opens nothing, for one voucher and not for several', async () => {
+    const {notifications} = await phoneWith(
+      'android',
+      reminder(),
+      reminder({id: 'b', voucherId: null}),
+    );
+    expect(notifications.deliver('latte:3').android.actions).toEqual([
+      {title: 'Mark used', pressAction: {id: 'mark-used'}},
+    ]);
+    expect(notifications.deliver('b').android.actions).toBeUndefined();
+  });
+
+  it('is denied when version 1.0 was refused, though the library has never asked', async () => {
+    const {device, notifications} = startPhone('android');
+    notifications.user.allowed = false;
+    notifications.channels.set('reminders', {});
+    expect(await device.reminders.permissionStatus()).toBe('denied');
   });
 
   it('keeps a name from being read as HTML', async () => {

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {alertDeleted, alertRead, type Alert} from '../../entities/alert';
+import {selectVoucher} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
 import {wallClock} from '../../shared/lib';
 import {useAppNavigation} from '../../shared/routes';
@@ -20,9 +21,11 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
   const today = useAppSelector(selectToday);
   const {day, time} = wallClock(Date.parse(alert.firedAt), useAppSelector(selectTimeZone));
 
+  const voucher = useAppSelector(state => selectVoucher(state, alert.voucherId));
+  const {name, brand} = voucher ?? {name: alert.voucherName, brand: alert.voucherBrand};
   const news = reminders.daysLeft(alert.type === 'expired' ? -1 : alert.offsetDays);
   const when = `${dates.brief(day, today)} ${time}`;
-  const spoken = [alert.voucherName, news, when, !alert.read && alerts.unread];
+  const spoken = [name, brand, news, when, !alert.read && alerts.unread];
 
   function open() {
     dispatch(alertRead(alert.id));
@@ -38,8 +41,13 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
       onPress={open}>
       <Icon name={ICONS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
       <View style={layout.fill}>
+        {brand !== '' && (
+          <AppText kind="small" tone="secondary" numberOfLines={1}>
+            {brand}
+          </AppText>
+        )}
         <AppText kind={alert.read ? 'plain' : 'strong'} numberOfLines={1}>
-          {alert.voucherName}
+          {name}
         </AppText>
         <View style={styles.facts}>
           <AppText kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">

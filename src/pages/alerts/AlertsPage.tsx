@@ -25,7 +25,7 @@ export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
   return (
     <Page title={strings.title} onBack={navigation.goBack} footer={footer}>
       {alerts.length > 0 ? (
-        <RowList data={alerts} renderItem={renderAlert} />
+        <RowList scrollsToTopOn={alerts[0]?.firedAt} data={alerts} renderItem={renderAlert} />
       ) : (
         <EmptyState icon="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
       )}

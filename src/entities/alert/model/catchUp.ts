@@ -1,8 +1,9 @@
 import {instantOf} from '../../../shared/lib';
-import {selectTimeZone, selectToday, type AppThunk} from '../../../shared/store';
-import {remindersDue, selectSettings, type DueReminder} from '../../settings';
-import {selectHasVouchers, selectNotUsedByDay, type ExpiryGroup} from '../../voucher';
-import {alertsCaughtUp, type Alert} from './slice';
+import {selectTimeZone, selectToday, type AppThunk, type RootState} from '../../../shared/store';
+import {remindersDue, selectSettings} from '../../settings';
+import {selectHasVouchers, selectNotUsedByDay, selectVouchers, type Voucher} from '../../voucher';
+import {alertIdOf} from './alertId';
+import {alertsAnswered, alertsCaughtUp, type Alert} from './slice';
 
 const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
 
@@ -11,48 +12,86 @@ function typeOf(daysLeft: number): Alert['type'] {
   return daysLeft === 0 ? 'today' : 'soon';
 }
 
-function alertsOf(
-  {dueAt, daysLeft, group}: DueReminder<ExpiryGroup>,
-  alertedUpTo: number,
-): Alert[] {
-  const firedAt = new Date(dueAt).toISOString();
-  // Time already passed over counts only for vouchers known to have been the same then.
-  const vouchers = group.vouchers.filter(
-    ({updatedAt}) => dueAt > alertedUpTo || updatedAt <= firedAt,
+function alertsBetween(state: RootState, after: number, now: number, timeZone: string): Alert[] {
+  const present = new Date(now).toISOString();
+  const span = {timeZone, after, until: now};
+  return remindersDue(selectNotUsedByDay(state), selectSettings(state), span).flatMap(
+    ({dueAt, daysLeft, group}) => {
+      const firedAt = new Date(dueAt).toISOString();
+      // One that was added or changed since is not known to have been due then.
+      const unchanged = group.vouchers.filter(
+        ({updatedAt}) => updatedAt <= firedAt || updatedAt > present,
+      );
+      return unchanged.map(voucher => ({
+        id: alertIdOf(voucher, daysLeft),
+        voucherId: voucher.id,
+        voucherName: voucher.name,
+        voucherBrand: voucher.brand,
+        type: typeOf(daysLeft),
+        offsetDays: Math.max(daysLeft, 0),
+        firedAt,
+        read: false,
+      }));
+    },
   );
-  return vouchers.map(voucher => ({
-    id: `${voucher.id}.${group.day}.${daysLeft}`,
-    voucherId: voucher.id,
-    voucherName: voucher.name,
-    type: typeOf(daysLeft),
-    offsetDays: Math.max(daysLeft, 0),
-    firedAt,
-    read: false,
-  }));
 }
 
-/**
- * Appends what fell due since the last call. It must also run before each change to vouchers or
- * settings, so that every stretch of time is judged by the state that held during it.
- * `allOfToday` is for when today's reminder time has itself moved into the past.
- */
+function missedAlerts(state: RootState, now: number): Alert[] {
+  const timeZone = selectTimeZone(state);
+  const after = state.alerts.alertedUpTo ?? now;
+  const lastZone = state.alerts.timeZone ?? timeZone;
+  const missed = alertsBetween(state, after, now, lastZone);
+  if (lastZone === timeZone) return missed;
+  // In a new zone, a reminder time that was still to come may lie before `alertedUpTo`.
+  return [...missed, ...alertsBetween(state, after - WIDEST_ZONE_GAP_MS, now, timeZone)];
+}
+
+/** Appends what fell due since the last call. */
 export const catchUpAlerts =
-  ({beforeChange = false, allOfToday = false} = {}): AppThunk =>
+  (): AppThunk =>
   (dispatch, getState, {device}) => {
     const state = getState();
     const now = device.clock.now();
     const timeZone = selectTimeZone(state);
-    const alertedUpTo = state.alerts.alertedUpTo ?? now;
-    // In a new zone, a reminder time that was still to come may lie before `alertedUpTo`.
-    const overlap = (state.alerts.timeZone ?? timeZone) === timeZone ? 0 : WIDEST_ZONE_GAP_MS;
-    const midnight = allOfToday ? instantOf(selectToday(state), '00:00', timeZone) - 1 : now;
-    const due = remindersDue(selectNotUsedByDay(state), selectSettings(state), {
-      timeZone,
-      after: Math.min(alertedUpTo - overlap, midnight),
-      until: now,
-    });
+    const due = missedAlerts(state, now);
     // While nothing falls due, the stored mark can stay behind, so an idle app writes nothing.
-    const markHolds = state.alerts.timeZone === timeZone && alertedUpTo <= now;
-    if (due.length === 0 && !beforeChange && (markHolds || !selectHasVouchers(state))) return;
-    dispatch(alertsCaughtUp({due: due.flatMap(one => alertsOf(one, alertedUpTo)), now, timeZone}));
+    const {alertedUpTo, timeZone: lastZone} = state.alerts;
+    const markHolds =
+      alertedUpTo === null
+        ? !selectHasVouchers(state)
+        : lastZone === timeZone && alertedUpTo <= now;
+    if (due.length > 0 || !markHolds) dispatch(alertsCaughtUp({due, now, timeZone}));
+  };
+
+/** Today's alerts, when the reminder time has moved from the future into the past. */
+function skippedAlerts(before: RootState, after: RootState, now: number): Alert[] {
+  const timeZone = selectTimeZone(after);
+  const timeIn = (state: RootState) =>
+    instantOf(selectToday(after), selectSettings(state).remindTime, timeZone);
+  const skipped = timeIn(before) > now && timeIn(after) <= now;
+  return skipped ? alertsBetween(after, timeIn(after) - 1, now, timeZone) : [];
+}
+
+function usedExtendedOrDeleted(before: Voucher[], after: Voucher[]): Voucher[] {
+  const current = new Map(after.map(voucher => [voucher.id, voucher]));
+  return before.filter(({id, expiryDate, usedAt}) => {
+    const voucher = current.get(id);
+    return voucher?.expiryDate !== expiryDate || (voucher.usedAt !== null && usedAt === null);
+  });
+}
+
+/**
+ * Follows any change to vouchers or settings. The time up to it is judged by the state that held
+ * `before`, so a voucher that is added, restored or unmarked brings no alerts from its past.
+ */
+export const updateAlertsAfterChange =
+  (before: RootState): AppThunk =>
+  (dispatch, getState, {device}) => {
+    const after = getState();
+    const now = device.clock.now();
+    const due = [...missedAlerts(before, now), ...skippedAlerts(before, after, now)];
+    dispatch(alertsCaughtUp({due, now, timeZone: selectTimeZone(after)}));
+
+    const answered = usedExtendedOrDeleted(selectVouchers(before), selectVouchers(after));
+    if (answered.length > 0) dispatch(alertsAnswered(answered));
   };

@@ -2,6 +2,7 @@ import {addDays, instantOf, wallClock, type Day} from '../../../shared/lib';
 import type {Settings} from './settings';
 
 export const REMINDER_TOGGLES = [
+  {setting: 'remind30', daysLeft: 30},
   {setting: 'remind7', daysLeft: 7},
   {setting: 'remind3', daysLeft: 3},
   {setting: 'remind1', daysLeft: 1},
@@ -10,13 +11,16 @@ export const REMINDER_TOGGLES = [
 
 const JUST_EXPIRED = {daysLeft: -1, time: '00:05'};
 
-function rulesOf(settings: Settings) {
-  const chosen = REMINDER_TOGGLES.filter(({setting}) => settings[setting]).map(({daysLeft}) => ({
-    daysLeft,
-    time: settings.remindTime,
-  }));
-  return settings.remindToday ? [...chosen, JUST_EXPIRED] : chosen;
+/** The days left on which the settings call for a reminder, most first. */
+export function offsetsOf(settings: Settings): number[] {
+  const chosen = REMINDER_TOGGLES.flatMap(({setting, daysLeft}) =>
+    settings[setting] ? daysLeft : [],
+  );
+  return settings.remindToday ? [...chosen, JUST_EXPIRED.daysLeft] : chosen;
 }
+
+export const reminderTimeOf = (settings: Settings, {expired}: {expired: boolean}): string =>
+  expired ? JUST_EXPIRED.time : settings.remindTime;
 
 export interface DueReminder<Group> {
   dueAt: number;
@@ -40,7 +44,8 @@ export function remindersDue<Group extends {day: Day}>(
   {timeZone, after, until = Infinity, soonest = Infinity}: Span,
 ): DueReminder<Group>[] {
   const firstDay = wallClock(after, timeZone).day;
-  const due = rulesOf(settings).flatMap(({daysLeft, time}) => {
+  const due = offsetsOf(settings).flatMap(daysLeft => {
+    const time = reminderTimeOf(settings, {expired: daysLeft < 0});
     const firstExpiry = addDays(firstDay, daysLeft);
     const found: DueReminder<Group>[] = [];
     for (const group of groups) {

@@ -1,65 +1,76 @@
-import {selectSettings} from '../../../entities/settings';
-import {selectNotUsedByDay, selectVoucher} from '../../../entities/voucher';
 import type {ScheduledReminder} from '../../../shared/device';
-import {DAY_MS} from '../../../shared/lib';
-import {selectLanguage, selectTimeZone, type AppThunk, type RootState} from '../../../shared/store';
-import {permissionObserved} from './permission';
-import {MAX_PENDING, planReminders} from './plan';
-import {namedVoucherId} from './wording';
+import type {AppThunk} from '../../../shared/store';
+import {MAX_PENDING, planFor} from './plan';
+import {reviseDelivered, reviseOverdue} from './revise';
+import {statusObserved} from './status';
 
-export const planFor = (state: RootState, now: number, places?: number): ScheduledReminder[] =>
-  planReminders(
-    {
-      groups: selectNotUsedByDay(state),
-      settings: selectSettings(state),
-      timeZone: selectTimeZone(state),
-      language: selectLanguage(state),
-      now,
-    },
-    places,
-  );
+// Two runs of three steps each still end within the minute that Android gives a background task.
+const CALL_TIMEOUT_MS = 5000;
 
-/**
- * Android may deliver late. After a day, though, the alarm is gone (a force stop drops alarms and
- * keeps their rows), and it would hold its place for ever.
- */
-function isOnItsWay(reminder: ScheduledReminder, state: RootState, now: number): boolean {
-  if (reminder.fireAt > now || reminder.fireAt <= now - DAY_MS) return false;
-  return selectVoucher(state, namedVoucherId(reminder))?.usedAt === null;
+function withTimeout<Result>(call: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No answer from the phone')), CALL_TIMEOUT_MS);
+    void call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
-const contentOf = ({id, voucherId, fireAt, title, body, silent}: ScheduledReminder) =>
-  JSON.stringify([id, voucherId, fireAt, title, body, silent]);
-
-function missingFrom(others: ScheduledReminder[], reminders: ScheduledReminder[]) {
-  const present = new Set(others.map(contentOf));
-  return reminders.filter(reminder => !present.has(contentOf(reminder)));
+/** Makes the calls side by side, so that none holds up another. Resolves to how many failed. */
+async function tryEach(
+  reminders: ScheduledReminder[],
+  call: (reminder: ScheduledReminder) => Promise<unknown>,
+) {
+  let succeeded = 0;
+  const calls = reminders.map(async reminder => call(reminder).then(() => succeeded++));
+  await withTimeout(Promise.allSettled(calls)).catch(() => {});
+  return reminders.length - succeeded;
 }
 
-async function countFailures<Item>(items: Item[], attempt: (item: Item) => Promise<unknown>) {
-  let failures = 0;
-  for (const item of items) await attempt(item).catch(() => failures++);
-  return failures;
+const idOf = ({id}: ScheduledReminder) => id;
+const contentOf = (reminder: ScheduledReminder) => JSON.stringify(reminder);
+
+function without(reminders: ScheduledReminder[], others: ScheduledReminder[], keyOf = contentOf) {
+  const keys = new Set(others.map(keyOf));
+  return reminders.filter(reminder => !keys.has(keyOf(reminder)));
 }
 
-/** Brings the device in line with the plan. Resolves to whether nothing is left to do. */
+/** `waiting` means that the phone has yet to deliver a reminder that is due. */
+export type SyncOutcome = 'done' | 'waiting' | 'failed';
+
+/** Brings the device's pending and delivered notifications in line with the state. */
 export const applyPlan =
-  (): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, {device: {reminders, clock}}) => {
-    const permission = await reminders.permissionStatus();
-    dispatch(permissionObserved(permission));
+  (): AppThunk<Promise<SyncOutcome>> =>
+  async (dispatch, getState, {device: {reminders, clock}, persistence}) => {
+    // A cleared notification can't be brought back, so a change must first be stored or refused.
+    await persistence.flush().catch(() => {});
+    const [permission, pending, delivered] = await withTimeout(
+      Promise.all([reminders.permissionStatus(), reminders.list(), reminders.listDelivered()]),
+    );
+    dispatch(statusObserved({permission}));
+    const ifAllowed = (wanted: ScheduledReminder[]) => (permission === 'granted' ? wanted : []);
 
-    const held = await reminders.list();
+    const state = getState();
     const now = clock.now();
-    const onTheirWay = held.filter(reminder => isOnItsWay(reminder, getState(), now));
-    const plan = planFor(getState(), now, MAX_PENDING - onTheirWay.length);
+    // Android still lists a reminder as pending for a moment after delivering it.
+    const {toKeep, toDeliver} = reviseOverdue(without(pending, delivered, idOf), state, now);
+    const {toUpdate, toClear} = reviseDelivered(delivered, state, now);
+    const plan = planFor(state, now, Math.max(0, MAX_PENDING - toKeep.length));
+    const stale = without(pending, [...plan, ...toKeep]);
 
-    const stale = missingFrom([...plan, ...onTheirWay], held);
-    const stuck = await countFailures(stale, ({id}) => reminders.cancel(id));
+    const [notCancelled, notDelivered, ...trayFailures] = await Promise.all([
+      tryEach(without(stale, ifAllowed(toDeliver), idOf), ({id}) => reminders.cancel(id)),
+      // Its row goes only once it is shown, so that a failure is tried again.
+      tryEach(ifAllowed(toDeliver), reminder =>
+        reminders.deliverNow(reminder).then(() => reminders.cancel(reminder.id)),
+      ),
+      tryEach(ifAllowed(toUpdate), reminder => reminders.updateDelivered(reminder)),
+      tryEach(toClear, ({id}) => reminders.clearDelivered(id)),
+    ]);
 
-    const room = Math.max(0, MAX_PENDING - (held.length - stale.length + stuck));
-    const wanted = permission === 'granted' ? missingFrom(held, plan).slice(0, room) : [];
-    const refused = await countFailures(wanted, reminder => reminders.schedule(reminder));
+    const stuck = notCancelled + notDelivered;
+    const room = Math.max(0, MAX_PENDING - (pending.length - stale.length + stuck));
+    const missing = ifAllowed(without(plan, pending).slice(0, room));
+    const refused = await tryEach(missing, reminder => reminders.schedule(reminder));
 
-    return stuck + refused + onTheirWay.length === 0;
+    if ([stuck, refused, ...trayFailures].some(failures => failures > 0)) return 'failed';
+    return toKeep.length > 0 ? 'waiting' : 'done';
   };

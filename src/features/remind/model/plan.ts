@@ -1,111 +1,90 @@
-import {remindersDue, type DueReminder, type Settings} from '../../../entities/settings';
-import type {ExpiryGroup} from '../../../entities/voucher';
+import {offsetsOf, selectSettings} from '../../../entities/settings';
+import {selectNotUsedByDay} from '../../../entities/voucher';
 import type {ScheduledReminder} from '../../../shared/device';
-import type {Language} from '../../../shared/i18n';
-import {addDays, instantOf, wallClock, type Day} from '../../../shared/lib';
-import {countVouchers, exactReminder, lookAheadNotice, type Occasion} from './wording';
+import {addDays, addMonths, daysBetween, instantOf, wallClock, type Day} from '../../../shared/lib';
+import {selectTimeZone, type RootState} from '../../../shared/store';
+import {createSummaryPlanner, type SummarySpan} from './summaries';
+import {upcomingReminders} from './upcoming';
+import {askingToOpen, hasAny, isSilent, putIntoWords, type Reminder} from './wording';
 
 /** Android's limit. iOS keeps 64. */
 export const MAX_PENDING = 50;
+/** Enough for an app that is opened once a week. */
 const EXACT_DAYS = 8;
-const LOOK_AHEAD = {from: 3, to: 13};
+const SUMMARY_WARNING_DAYS = 3;
 
-interface PlanInput {
-  /** Vouchers not yet used, by expiry day, soonest first. */
-  groups: ExpiryGroup[];
-  settings: Settings;
-  now: number;
-  timeZone: string;
-  language: Language;
-}
-
-type Due = DueReminder<ExpiryGroup>;
-/** Everything due at one instant, most urgent first. */
-type Moment = [Due, ...Due[]];
-
-// A voucher that can still be used matters more than one that just expired.
-const urgency = ({daysLeft}: Due) => (daysLeft < 0 ? Number.MAX_VALUE : daysLeft);
-
-function momentsOf(due: Due[]): Moment[] {
-  const moments: Moment[] = [];
-  for (const reminder of [...due].sort((a, b) => a.dueAt - b.dueAt || urgency(a) - urgency(b))) {
-    const last = moments.at(-1);
-    if (last?.[0].dueAt === reminder.dueAt) last.push(reminder);
-    else moments.push([reminder]);
-  }
-  return moments;
-}
-
-function sharedOccasion(moment: Moment): Occasion {
-  const [{dueAt, daysLeft, group}] = moment;
-  const count = countVouchers(moment.map(reminder => reminder.group));
-  return {dueAt, daysLeft, voucher: group.vouchers[0], count};
-}
-
-interface Stretch {
-  first: ExpiryGroup;
-  groups: ExpiryGroup[];
+interface Year {
+  today: Day;
   lastDay: Day;
 }
 
-/** Splits the expiries after `announcedUpTo` into as few look-ahead notices as will cover them. */
-function stretchesAfter(announcedUpTo: Day, groups: ExpiryGroup[]): Stretch[] {
-  const stretches: Stretch[] = [];
-  let reach = announcedUpTo;
-  for (const group of groups) {
-    const last = stretches.at(-1);
-    if (group.day > reach) {
-      if (stretches.length > MAX_PENDING) break;
-      stretches.push({first: group, groups: [group], lastDay: group.day});
-      reach = addDays(group.day, LOOK_AHEAD.to - LOOK_AHEAD.from);
-    } else if (last) {
-      last.groups.push(group);
-      last.lastDay = group.day;
-    }
-  }
-  return stretches;
+/** One for each voucher if all fit, or else if the coming year's do. Otherwise they stay shared. */
+function separateIfRoom(shared: Reminder[], {lastDay}: Year, places: number): Reminder[] {
+  const fits = (reminders: Reminder[]) =>
+    reminders.reduce((sum, {vouchers}) => sum + vouchers.length, 0) <= places;
+  const toSeparate = [shared, shared.filter(({day}) => day <= lastDay)].find(fits) ?? [];
+  const separate = toSeparate.flatMap(reminder =>
+    reminder.vouchers.map((voucher): Reminder => ({...reminder, vouchers: [voucher]})),
+  );
+  return [...separate, ...shared.slice(toSeparate.length)];
 }
 
-/** The longest exact run that leaves room to announce the rest, and never less than 8 days. */
-function rationPlaces(moments: Moment[], {groups, now, timeZone}: PlanInput, places: number) {
-  const {day: today, time} = wallClock(now, timeZone);
-  const exactUntil = instantOf(addDays(today, EXACT_DAYS), time, timeZone);
-  const laterDay = (day: Day, {group}: Due) => (group.day > day ? group.day : day);
-  const shortest = moments.filter(([{dueAt}]) => dueAt <= exactUntil).length;
+/** The longest run of exact reminders that leaves room for summaries of the rest of the year. */
+function fitIntoPlaces(upcoming: Reminder[], state: RootState, year: Year, places: number) {
+  const settings = selectSettings(state);
+  const groups = selectNotUsedByDay(state);
+  const numberOf = (day: Day) => daysBetween(year.today, day);
+  const summariesAfter = createSummaryPlanner(
+    groups.map(({day}) => numberOf(day)),
+    offsetsOf(settings),
+    numberOf(year.lastDay),
+  );
 
-  for (let length = places; ;) {
-    const exact = moments.slice(0, length);
-    const announcedUpTo = exact.flat().reduce(laterDay, addDays(today, EXACT_DAYS - 1));
-    const stretches = stretchesAfter(announcedUpTo, groups);
-    const affordable = Math.max(shortest, places - stretches.length);
-    if (length <= affordable) return {exact, stretches: stretches.slice(0, places - length)};
-    length = affordable;
+  function longestRun(warning: number) {
+    for (let length = places; ; length--) {
+      const exact = upcoming.slice(0, length);
+      const sounding = exact.filter(reminder => !isSilent(reminder));
+      const rest = summariesAfter(numberOf(sounding.at(-1)?.day ?? year.today), warning);
+      if (length + rest.spans.length <= places || sounding.length <= 1) return {exact, ...rest};
+    }
   }
+
+  function summaryOf({from, to}: SummarySpan): Reminder[] {
+    const [day, lastDay] = [addDays(year.today, from), addDays(year.today, to)];
+    const vouchers = groups
+      .filter(group => group.day >= day && group.day <= lastDay)
+      .flatMap(group => group.vouchers);
+    const fireAt = instantOf(day, settings.remindTime, selectTimeZone(state));
+    return hasAny(vouchers) ? [{fireAt, day, vouchers, summary: true}] : [];
+  }
+
+  // Summaries that give no warning reach further, so fewer are needed.
+  const withWarning = longestRun(SUMMARY_WARNING_DAYS);
+  const nearest = upcoming.filter(({day}) => numberOf(day) < EXACT_DAYS);
+  const {exact, spans, coversAll} =
+    withWarning.exact.length >= Math.max(nearest.length, EXACT_DAYS) ? withWarning : longestRun(0);
+  const reminders = [...exact, ...spans.flatMap(summaryOf)];
+  return {
+    reminders: reminders.slice(0, places),
+    coversAll: coversAll && reminders.length <= places,
+  };
 }
 
 /** The notifications that should be pending, soonest first. */
-export function planReminders(input: PlanInput, places = MAX_PENDING): ScheduledReminder[] {
-  const {groups, settings, now, timeZone, language} = input;
-  const due = remindersDue(groups, settings, {timeZone, after: now, soonest: places + 1});
+export function planFor(state: RootState, now: number, places = MAX_PENDING): ScheduledReminder[] {
+  const today = wallClock(now, selectTimeZone(state)).day;
+  const year = {today, lastDay: addMonths(today, 12)};
+  const upcoming = separateIfRoom(upcomingReminders(state, now, places + 1), year, places);
+  const {reminders, coversAll} =
+    upcoming.length <= places
+      ? {reminders: upcoming, coversAll: true}
+      : fitIntoPlaces(upcoming, state, year, places);
 
-  if (countVouchers(due.map(reminder => reminder.group)) <= places) {
-    return due.flatMap(({dueAt, daysLeft, group}) =>
-      group.vouchers.map(voucher => exactReminder({dueAt, daysLeft, voucher, count: 1}, language)),
-    );
-  }
-
-  const moments = momentsOf(due);
-  const {exact, stretches} =
-    moments.length <= places
-      ? {exact: moments, stretches: []}
-      : rationPlaces(moments, input, places);
-  const notices = stretches.map(({first, groups: covered, lastDay}) => {
-    const daysLeft = LOOK_AHEAD.from;
-    const dueAt = instantOf(addDays(first.day, -daysLeft), settings.remindTime, timeZone);
-    const count = countVouchers(covered);
-    return lookAheadNotice({dueAt, daysLeft, voucher: first.vouchers[0], count, lastDay}, language);
-  });
-  return [...exact.map(moment => exactReminder(sharedOccasion(moment), language)), ...notices].sort(
-    (a, b) => a.fireAt - b.fireAt,
+  const plan = reminders.map(reminder => putIntoWords(reminder, state));
+  if (coversAll) return plan;
+  // A silent one is easily missed, so the last one with a sound asks too.
+  const askFrom = plan.map(({silent}) => silent).lastIndexOf(false);
+  return plan.map((reminder, place) =>
+    place < askFrom ? reminder : askingToOpen(reminder, state),
   );
 }

@@ -1,4 +1,4 @@
-import {isAnyOf, type Middleware} from '@reduxjs/toolkit';
+import {createAction, isAnyOf, type Middleware} from '@reduxjs/toolkit';
 import {afterPaint} from '../../../shared/lib';
 import {
   appResumed,
@@ -6,37 +6,50 @@ import {
   type AppDispatch,
   type RootState,
 } from '../../../shared/store';
-import {applyPlan} from './applyPlan';
-import {permissionAnswered} from './permission';
+import {applyPlan, type SyncOutcome} from './applyPlan';
+import {statusObserved} from './status';
+
+/** The device may differ from the plan, though nothing in the state has changed. */
+export const syncRequested = createAction('reminders/syncRequested');
 
 const PLAN_INPUTS = ['vouchers', 'settings', 'environment'] as const;
-const deviceMayDiffer = isAnyOf(appResumed, permissionAnswered);
+const deviceMayDiffer = isAnyOf(appResumed, syncRequested);
 
-/** The one caller of the scheduler: no screen schedules or cancels, so none can forget to. */
-export const syncReminders: Middleware<object, RootState, AppDispatch> = ({dispatch, getState}) => {
-  let running = false;
+/** Applies the plan, one run at a time. No screen schedules or cancels, so none can forget to. */
+export function createReminderSync() {
+  let running: Promise<void> | undefined;
   let outdated = false;
-  let settled = true;
+  let outcome: SyncOutcome = 'done';
 
-  async function run() {
-    running = true;
+  async function run(dispatch: AppDispatch) {
     while (outdated) {
       await afterPaint();
       outdated = false;
-      settled = await dispatch(applyPlan()).catch(() => false);
+      const failedBefore = outcome === 'failed';
+      outcome = await dispatch(applyPlan()).catch(() => 'failed' as const);
+      const failed = outcome === 'failed';
+      // A first failure is tried again at once. Only a second is worth telling the user.
+      outdated ||= failed && !failedBefore;
+      dispatch(statusObserved({failing: failed && failedBefore}));
     }
-    running = false;
+    running = undefined;
   }
 
-  return next => action => {
-    const before = getState();
-    const result = next(action);
-    const after = getState();
-    const retry = !settled && environmentObserved.match(action);
-    if (retry || deviceMayDiffer(action) || PLAN_INPUTS.some(key => before[key] !== after[key])) {
-      outdated = true;
-      if (!running) void run();
-    }
-    return result;
-  };
-};
+  const middleware: Middleware<object, RootState, AppDispatch> =
+    ({dispatch, getState}) =>
+    next =>
+    action => {
+      const before = getState();
+      const result = next(action);
+      const after = getState();
+      const retry = outcome !== 'done' && environmentObserved.match(action);
+      if (retry || deviceMayDiffer(action) || PLAN_INPUTS.some(key => before[key] !== after[key])) {
+        outdated = true;
+        running ??= run(dispatch);
+      }
+      return result;
+    };
+
+  /** `finished` resolves once every change so far has been applied, or has failed to be. */
+  return {middleware, finished: async () => running};
+}

@@ -1,47 +1,63 @@
-import {titleOf, type ExpiryGroup, type Voucher} from '../../../entities/voucher';
+import {offsetsOf, selectSettings} from '../../../entities/settings';
+import {balanceOf, titleOf, type Voucher} from '../../../entities/voucher';
 import type {ScheduledReminder} from '../../../shared/device';
-import {datesFor, dictionaryFor, type Language} from '../../../shared/i18n';
+import {datesFor, dictionaryFor} from '../../../shared/i18n';
+import {daysBetween, type Day} from '../../../shared/lib';
+import {selectLanguage, type RootState} from '../../../shared/store';
 
-/** What one notification is about: the voucher it names, and how many it stands for. */
-export interface Occasion {
-  dueAt: number;
-  voucher: Voucher;
-  daysLeft: number;
-  count: number;
+/** A notification before it is put into words. */
+export interface Reminder {
+  fireAt: number;
+  day: Day;
+  /** Most urgent first. It names that one, and counts the rest. */
+  vouchers: [Voucher, ...Voucher[]];
+  summary: boolean;
 }
 
-const idOf = (kind: string, {dueAt, voucher}: Occasion) => `${kind}.${dueAt}.${voucher.id}`;
+export const hasAny = (vouchers: Voucher[]): vouchers is Reminder['vouchers'] =>
+  vouchers.length > 0;
 
-export const namedVoucherId = ({id}: ScheduledReminder): string => id.replace(/^\w+\.\d+\./, '');
+export const isSilent = ({day, vouchers}: Reminder): boolean => vouchers[0].expiryDate < day;
 
-export const countVouchers = (groups: ExpiryGroup[]): number =>
-  groups.reduce((sum, group) => sum + group.vouchers.length, 0);
+const joined = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 
-export function exactReminder(occasion: Occasion, language: Language): ScheduledReminder {
-  const {dueAt, voucher, daysLeft, count} = occasion;
-  const {reminders} = dictionaryFor(language);
-  const rest = count > 1 ? ` · ${reminders.andMore(count - 1)}` : '';
+function textOf({day, vouchers, summary}: Reminder, state: RootState) {
+  const language = selectLanguage(state);
+  const {reminders, voucher: voucherStrings} = dictionaryFor(language);
+  const [named] = vouchers;
+  const others = vouchers.length - 1;
+  const daysLeft = daysBetween(day, named.expiryDate);
+  const balance = balanceOf(named);
+  const left = balance !== null && voucherStrings.left(balance);
+
+  if (!summary || others === 0) {
+    const more = others > 0 && reminders.andMore(others);
+    return {title: titleOf(named), body: joined(reminders.daysLeft(daysLeft), left, more)};
+  }
+  const dateOf = ({expiryDate}: Voucher) => datesFor(language).format(expiryDate, 'long');
+  // A count of days would read like a reminder that the user has switched off.
+  const when = offsetsOf(selectSettings(state)).includes(daysLeft)
+    ? reminders.daysLeft(daysLeft)
+    : reminders.expiresOn(dateOf(named));
   return {
-    id: idOf('due', occasion),
-    voucherId: count > 1 ? null : voucher.id,
-    fireAt: dueAt,
-    title: titleOf(voucher),
-    body: reminders.daysLeft(daysLeft) + rest,
-    silent: daysLeft < 0,
+    title: reminders.summary(vouchers.length, dateOf(vouchers.at(-1) ?? named)),
+    body: joined(titleOf(named), when, left),
   };
 }
 
-export function lookAheadNotice(
-  occasion: Occasion & {lastDay: string},
-  language: Language,
-): ScheduledReminder {
-  const first = {...exactReminder({...occasion, count: 1}, language), id: idOf('ahead', occasion)};
-  if (occasion.count === 1) return first;
-  const lastDay = datesFor(language).format(occasion.lastDay, 'long');
+export function putIntoWords(reminder: Reminder, state: RootState): ScheduledReminder {
+  const {fireAt, day, vouchers, summary} = reminder;
   return {
-    ...first,
-    voucherId: null,
-    title: dictionaryFor(language).reminders.lookAhead(occasion.count, lastDay),
-    body: `${first.title} · ${first.body}`,
+    id: `${fireAt}.${vouchers[0].id}`,
+    voucherId: vouchers.length > 1 ? null : vouchers[0].id,
+    fireAt,
+    ...textOf(reminder, state),
+    silent: isSilent(reminder),
+    subject: {day, expiryDates: [...new Set(vouchers.map(({expiryDate}) => expiryDate))], summary},
   };
 }
+
+export const askingToOpen = (reminder: ScheduledReminder, state: RootState): ScheduledReminder => ({
+  ...reminder,
+  body: joined(reminder.body, dictionaryFor(selectLanguage(state)).reminders.openApp),
+});

@@ -4,12 +4,13 @@ import {selectHasVouchers} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector, type RootState} from '../../../shared/store';
 import {Dialog} from '../../../shared/ui';
-import {askToNotify, selectPermission} from '../model/permission';
+import {askToNotify} from '../model/permission';
+import {selectReminderStatus} from '../model/status';
 
 const selectTimeToAsk = (state: RootState) =>
   selectHasVouchers(state) &&
   !selectSettings(state).askedToNotify &&
-  (selectPermission(state) ?? 'granted') !== 'granted';
+  selectReminderStatus(state).permission === 'undetermined';
 
 /** Asks once, after the first voucher has given the user a reason to say yes. */
 export function PermissionDialog() {

@@ -3,7 +3,9 @@ import {REMINDER_TOGGLES, selectSettings, settingsChanged} from '../../../entiti
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
 import {ToggleRow, useCommit, ValueRow} from '../../../shared/ui';
-import {changePermission, selectPermission} from '../model/permission';
+import {changePermission} from '../model/permission';
+import {selectReminderStatus} from '../model/status';
+import {timeLabel} from '../model/twelveHourTime';
 import {TimePickerDialog} from './TimePickerDialog';
 
 export function ReminderSettings() {
@@ -11,7 +13,7 @@ export function ReminderSettings() {
   const dispatch = useAppDispatch();
   const commit = useCommit();
   const settings = useAppSelector(selectSettings);
-  const permission = useAppSelector(selectPermission);
+  const {permission} = useAppSelector(selectReminderStatus);
   const [choosingTime, setChoosingTime] = useState(false);
 
   return (
@@ -26,7 +28,7 @@ export function ReminderSettings() {
       ))}
       <ValueRow
         label={strings.time}
-        value={settings.remindTime}
+        value={timeLabel(settings.remindTime, strings)}
         onPress={() => setChoosingTime(true)}
       />
       <ValueRow

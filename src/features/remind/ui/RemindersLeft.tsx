@@ -1,31 +1,38 @@
+import {shallowEqual} from 'react-redux';
+import {alertIdOf, selectAlertedIds} from '../../../entities/alert';
 import {remindersDue, selectSettings} from '../../../entities/settings';
-import {dDayLabel} from '../../../entities/voucher';
+import type {Voucher} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
-import type {Day} from '../../../shared/lib';
 import {selectTimeZone, useAppSelector, type RootState} from '../../../shared/store';
 import {AppText} from '../../../shared/ui';
-import {selectPermission} from '../model/permission';
+import {selectReminderStatus} from '../model/status';
+import {timeLabel} from '../model/twelveHourTime';
 
-const selectOffsetsLeft = (state: RootState, day: Day) =>
-  remindersDue([{day}], selectSettings(state), {
+type Props = Pick<Voucher, 'id' | 'expiryDate'>;
+
+const selectOffsetsLeft = (state: RootState, voucher: Props) =>
+  remindersDue([{day: voucher.expiryDate}], selectSettings(state), {
     timeZone: selectTimeZone(state),
     after: state.alerts.alertedUpTo ?? 0,
   })
-    .flatMap(({daysLeft}) => (daysLeft < 0 ? [] : dDayLabel(daysLeft)))
-    .join(' · ');
+    .map(({daysLeft}) => daysLeft)
+    .filter(
+      daysLeft => daysLeft >= 0 && !selectAlertedIds(state).has(alertIdOf(voucher, daysLeft)),
+    );
 
 /** The reminders still to come for an unused voucher. */
-export function RemindersLeft({expiryDate}: {expiryDate: Day}) {
-  const {detail, reminders} = useStrings();
-  const offsets = useAppSelector(state => selectOffsetsLeft(state, expiryDate));
+export function RemindersLeft({id = '', expiryDate}: {id?: string; expiryDate: string}) {
+  const voucher = {id, expiryDate};
+  const {reminders, reminderSettings} = useStrings();
+  const offsets = useAppSelector(state => selectOffsetsLeft(state, voucher), shallowEqual);
   const time = useAppSelector(state => selectSettings(state).remindTime);
-  const allowed = (useAppSelector(selectPermission) ?? 'granted') === 'granted';
+  const {permission, failing} = useAppSelector(selectReminderStatus);
 
-  if (!offsets) return <AppText tone="secondary">{detail.noReminders}</AppText>;
+  if (offsets.length === 0) return <AppText tone="secondary">{reminders.noneLeft}</AppText>;
   return (
     <>
-      <AppText>{detail.remindersAt(offsets, time)}</AppText>
-      {!allowed && (
+      <AppText>{reminders.stillToCome(offsets, timeLabel(time, reminderSettings))}</AppText>
+      {(failing || (permission ?? 'granted') !== 'granted') && (
         <AppText kind="small" tone="danger">
           {reminders.off}
         </AppText>

@@ -6,12 +6,20 @@ export const reminders: typeof en = {
     silentChannel: '만료된 쿠폰',
     daysLeft: days => {
       if (days < 0) return '만료됐어요';
-      return days === 0 ? '오늘까지예요' : `${days}일 남았어요`;
+      return ['오늘까지예요', '내일까지예요'][days] ?? `${days}일 남았어요`;
     },
+    expiresOn: date => `${date}까지예요`,
     andMore: count => `확인할 쿠폰이 ${count}장 더 있어요`,
-    lookAhead: (count, date) => `${date}까지 쿠폰 ${count}장이 만료돼요`,
+    summary: (count, date) => `${date}까지 쿠폰 ${count}장이 만료돼요`,
+    openApp: '알림을 계속 받으려면 앱을 열어 주세요',
+    stillToCome: (offsets, time) => {
+      const days = offsets.map(offset => ['당일', '하루 전'][offset] ?? `${offset}일 전`);
+      return `만료 ${days.join(', ')} ${time}에 알려 드려요`;
+    },
+    noneLeft: '이 쿠폰에 남은 알림이 없어요.',
     off: '알림이 꺼져 있어요',
     offHint: '알림을 허용하면 만료 전에 알려 드려요.',
+    failingHint: '휴대폰에 알림을 예약하지 못하고 있어요. 계속되면 휴대폰을 다시 켜 주세요.',
     hibernation: '알림이 멈추지 않게 해 주세요',
     hibernationHint:
       '몇 달 동안 앱을 열지 않으면 Android가 알림을 멈춰요. "사용하지 않을 때 앱 활동 일시중지"를 꺼 주세요.',
@@ -26,9 +34,17 @@ export const reminders: typeof en = {
     time: '알림 시각',
     hour: '시',
     minute: '분',
-    upTo: most => `0부터 ${most}까지`,
+    period: '오전 또는 오후',
+    periods: {am: '오전', pm: '오후'},
+    timeOfDay: (time, period) => `${period} ${time}`,
     permission: '알림 권한',
     permissionStatus: {granted: '허용됨', denied: '거부됨', undetermined: '설정 안 함'},
+  },
+  dueVouchers: {
+    title: '확인할 쿠폰',
+    count: count => `쿠폰 ${count}장`,
+    emptyTitle: '다 확인했어요',
+    emptyHint: '이 알림의 쿠폰은 모두 사용했거나 연장, 삭제했어요.',
   },
   alerts: {
     title: '알림',

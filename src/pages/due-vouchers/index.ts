@@ -1,0 +1,1 @@
+export {DueVouchersPage} from './DueVouchersPage';

@@ -4,6 +4,7 @@ const UNTRANSPILED = [
   '@gorhom',
   '@react-navigation',
   '@reduxjs',
+  '@sayem314',
   '@shopify',
   'immer',
   'nanoid',

@@ -8,7 +8,6 @@ import typescript from 'typescript-eslint';
 const NATIVE_LIBRARIES = [
   '@adrianso/react-native-device-brightness',
   '@dr.pogodin/react-native-fs',
-  '@notifee/react-native',
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
   '@react-native-community/*',

@@ -1,14 +1,11 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {XMLParser} from 'fast-xml-parser';
-import {strFromU8, unzipSync} from 'fflate';
 import {name as appName} from '../../../app.json';
 import {dependencies} from '../../../package.json';
 import {PALETTES} from '../../../src/shared/theme';
 import {inProject, readText} from '../projectFiles';
 
 const SOURCES = 'android/app/src';
-const NOTIFEE_CORE =
-  'node_modules/@notifee/react-native/android/libs/app/notifee/core/202108261754/core-202108261754.aar';
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -22,12 +19,10 @@ const all = elements => [elements ?? []].flat();
 const {manifest} = xml(`${SOURCES}/main/AndroidManifest.xml`);
 
 function libraryManifests() {
-  const fromSource = Object.keys(dependencies)
+  return Object.keys(dependencies)
     .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
     .filter(path => existsSync(inProject(path)))
     .map(xml);
-  const notifeeCore = unzipSync(readFileSync(inProject(NOTIFEE_CORE)))['AndroidManifest.xml'];
-  return [...fromSource, parser.parse(strFromU8(notifeeCore))];
 }
 
 /** As Gradle merges them, less the libraries that it fetches from Maven. */
@@ -44,10 +39,7 @@ function permissionsOf(buildType: string) {
 it('has no internet permission in a release, nor any that it has no use for', () => {
   expect(permissionsOf('release')).toEqual([
     'ACCESS_NETWORK_STATE',
-    'ACCESS_NOTIFICATION_POLICY',
-    'BROADCAST_CLOSE_SYSTEM_DIALOGS',
     'CAMERA',
-    'FOREGROUND_SERVICE',
     'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',
     'READ_MEDIA_IMAGES',

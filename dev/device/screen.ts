@@ -5,6 +5,7 @@ const prefersDark = matchMedia('(prefers-color-scheme: dark)');
 
 export const screen: DeviceScreen = {
   setFullBrightness: async fullBrightness => phone.set({fullBrightness}),
+  setKeepAwake: keptAwake => phone.set({keptAwake}),
   systemScheme: () => (prefersDark.matches ? 'dark' : 'light'),
   onSystemSchemeChange(listener) {
     // A query of its own: reading `matches` on one swallows its next change event.

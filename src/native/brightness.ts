@@ -20,5 +20,8 @@ async function change(full: boolean): Promise<void> {
   }
 }
 
-/** One change at a time, or full brightness could be saved as the user's level. */
+/**
+ * One change at a time, or full brightness could be saved as the user's level. On iOS a write only
+ * joins a queue, so the library is patched to read from the same one.
+ */
 export const setFullBrightness = (full: boolean): Promise<void> => inTurn(() => change(full));

@@ -1,3 +1,4 @@
+import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {Appearance, Platform, Settings, StatusBar} from 'react-native';
 import type {DeviceScreen} from '../shared/device';
 import {setFullBrightness} from './brightness';
@@ -5,6 +6,7 @@ import WindowTheme from './specs/NativeWindowThemeAndroid';
 
 export const screen: DeviceScreen = {
   setFullBrightness,
+  setKeepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
   systemScheme: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
   onSystemSchemeChange(listener) {
     const subscription = Appearance.addChangeListener(listener);

@@ -6,6 +6,7 @@ export type ThemeChoice = 'system' | ColorScheme;
 export interface DeviceScreen {
   /** `false` gives back the brightness that the user had. */
   setFullBrightness(full: boolean): Promise<void>;
+  setKeepAwake(awake: boolean): void;
   /** Meaningful only while the choice is System: an override hides the system's value. */
   systemScheme(): ColorScheme;
   onSystemSchemeChange(listener: () => void): Unsubscribe;

@@ -2,6 +2,7 @@ export * from './model/balance';
 export * from './model/barcode';
 export * from './model/brand';
 export * from './model/changes';
+export * from './model/extension';
 export * from './model/form';
 export * from './model/knownBrands';
 export * from './model/selectors';

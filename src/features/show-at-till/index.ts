@@ -1,1 +1,1 @@
-export {useFullBrightness} from './useFullBrightness';
+export {useTillMode} from './useTillMode';

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {PhotoView} from '../../entities/voucher';
-import {useFullBrightness} from '../../features/show-at-till';
+import {useTillMode} from '../../features/show-at-till';
 import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
 import {themedStyles} from '../../shared/theme';
@@ -21,7 +21,7 @@ export function PhotoPage({route, navigation}: RouteProps<'Photo'>) {
   // size, is laid out with its short side as wide as the screen, and is fitted by a transform.
   const decodedWidth = room.width * Math.max(1, photo.aspect);
   const {gesture, style, zoomBy} = useZoom({width, height: width / photo.aspect}, room);
-  useFullBrightness(atTill);
+  useTillMode(atTill ? photo.name : null);
 
   const tools = (
     <>

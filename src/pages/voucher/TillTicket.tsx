@@ -1,49 +1,85 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Barcode, drawnFormatOf, groupDigits, type Voucher} from '../../entities/voucher';
+import {
+  Barcode,
+  drawnFormatOf,
+  groupDigits,
+  GS1_SEPARATOR,
+  type Voucher,
+} from '../../entities/voucher';
+import {useDevice, type Size} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {PRINT} from '../../shared/theme';
-import {AppText, layout, Notice, Ticket} from '../../shared/ui';
+import {BORDER_WIDTH, PRINT, TOUCH_TARGET} from '../../shared/theme';
+import {AppPressable, AppText, layout, Notice, Ticket, useToast} from '../../shared/ui';
 import {PhotoButton} from './PhotoButton';
+import {Stamp} from './Stamp';
 
 // What fits on one line of the largest digits, on a 320 px screen.
 const LARGE_DIGITS = 17;
 
-/** What the cashier scans or types in. */
-export function TillTicket({voucher}: {voucher: Voucher}) {
+function CopyableNumber({voucher: {barcodeValue, name}}: {voucher: Voucher}) {
   const {detail} = useStrings();
-  const {barcodeValue, photo} = voucher;
-  const format = drawnFormatOf(voucher);
+  const {clipboard} = useDevice();
+  const toast = useToast();
   const digits = groupDigits(barcodeValue);
-
-  if (!barcodeValue && !photo) return <Notice icon="coupon" text={detail.noBarcode} />;
+  const copy = () =>
+    clipboard.copy(barcodeValue.replaceAll(GS1_SEPARATOR, '')).then(
+      () => toast(detail.copied, undefined, name),
+      () => toast(detail.notCopied, undefined, name),
+    );
   return (
-    <View style={layout.stack}>
-      {!format && photo && <PhotoButton photo={photo} large />}
-      {barcodeValue !== '' && (
-        <Ticket>
-          <View style={styles.paper}>
-            {format && <Barcode value={barcodeValue} format={format} maxWidth={272} />}
-            <AppText
-              selectable
-              centered
-              kind={digits.length > LARGE_DIGITS ? 'heading' : 'digits'}
-              style={styles.digits}>
-              {digits}
-            </AppText>
-          </View>
-        </Ticket>
-      )}
-    </View>
+    <AppPressable
+      role="button"
+      aria-label={digits}
+      accessibilityHint={detail.copyHint}
+      onPress={copy}
+      style={({pressed}) => [styles.number, pressed && styles.pressed]}>
+      <AppText
+        centered
+        kind={digits.length > LARGE_DIGITS ? 'heading' : 'digits'}
+        style={styles.digits}>
+        {digits}
+      </AppText>
+    </AppPressable>
   );
 }
 
+/** What the cashier scans or types in. The size is the most that can be in view at once. */
+export const TillTicket = memo(function TillTicket({
+  voucher,
+  width,
+  height,
+}: {voucher: Voucher} & Size) {
+  const {detail} = useStrings();
+  const {barcodeValue, photo} = voucher;
+  const format = drawnFormatOf(voucher);
+  return (
+    <View style={layout.stack}>
+      <Stamp voucher={voucher} />
+      {barcodeValue !== '' && (
+        <Ticket>
+          <View style={styles.paper}>
+            {format && (
+              <Barcode
+                value={barcodeValue}
+                format={format}
+                maxWidth={width - 2 * BORDER_WIDTH}
+                maxHeight={height - 2 * BORDER_WIDTH}
+              />
+            )}
+            <CopyableNumber voucher={voucher} />
+          </View>
+        </Ticket>
+      )}
+      {!format && photo && <PhotoButton photo={photo} large />}
+      {!barcodeValue && !photo && <Notice icon="coupon" text={detail.noBarcode} />}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  paper: {
-    gap: 8,
-    paddingTop: 24,
-    paddingBottom: 16,
-    paddingHorizontal: 2,
-    backgroundColor: PRINT.white,
-  },
-  digits: {paddingHorizontal: 8, color: PRINT.black},
+  paper: {backgroundColor: PRINT.white},
+  number: {minHeight: TOUCH_TARGET, paddingHorizontal: 8, paddingVertical: 12},
+  pressed: {opacity: 0.5},
+  digits: {color: PRINT.black},
 });

@@ -1,47 +1,18 @@
-import {useRef, useState} from 'react';
-import {View} from 'react-native';
+import {Fragment} from 'react';
 import {drawnFormatOf, statusOf, type Voucher} from '../../entities/voucher';
-import {DeleteButton} from '../../features/delete-voucher';
 import {useStatusActions} from '../../features/change-status';
+import {DeleteButton} from '../../features/delete-voucher';
 import {RemindersLeft} from '../../features/remind';
-import {useFullBrightness} from '../../features/show-at-till';
+import {Balance, SpendList} from '../../features/spend-part';
 import {useStrings} from '../../shared/i18n';
-import {useAppNavigation, type RouteProps} from '../../shared/routes';
+import type {RouteProps} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {
-  ActionButton,
-  AppText,
-  ButtonRow,
-  IconOnlyButton,
-  Page,
-  PageScrollView,
-  SectionTitle,
-} from '../../shared/ui';
+import {AppText, IconOnlyButton, Page, SectionTitle} from '../../shared/ui';
 import {RequireVoucher} from '../../widgets/require-voucher';
-import {ExtendOffer} from './ExtendOffer';
-import {Heading} from './Heading';
+import {IssuerNotice, MoreMenu} from './IssuerOptions';
+import {MainActions} from './MainActions';
 import {PhotoButton} from './PhotoButton';
-import {TillTicket} from './TillTicket';
-
-function Actions({voucher}: {voucher: Voucher}) {
-  const {gift, usage} = useStrings();
-  const navigation = useAppNavigation();
-  const statusActions = useStatusActions();
-  const used = voucher.usedAt !== null;
-  return (
-    <ButtonRow>
-      <ActionButton
-        label={gift.title}
-        onPress={() => navigation.navigate('Gift', {id: voucher.id})}
-      />
-      <ActionButton
-        kind="primary"
-        label={used ? usage.undoUsed : usage.markUsed}
-        onPress={() => (used ? statusActions.undoUsed(voucher) : statusActions.markUsed(voucher))}
-      />
-    </ButtonRow>
-  );
-}
+import {TillScrollView} from './TillScrollView';
 
 function Passage({title, text}: {title: string; text: string | null}) {
   if (!text) return null;
@@ -53,63 +24,65 @@ function Passage({title, text}: {title: string; text: string | null}) {
   );
 }
 
+/** All that lies under the ticket. */
 function Details({voucher}: {voucher: Voucher}) {
   const {detail, form} = useStrings();
-  const navigation = useAppNavigation();
+  const {change, offerUndo} = useStatusActions();
   const status = statusOf(voucher, useAppSelector(selectToday));
-  const ticketEnd = useRef(Infinity);
-  const [ticketInView, setTicketInView] = useState(true);
-  const drawn = drawnFormatOf(voucher) !== null;
-  useFullBrightness(ticketInView && (drawn || voucher.photo !== null));
-
-  const tools = (
-    <>
-      <IconOnlyButton
-        icon="pencil"
-        label={detail.edit}
-        onPress={() => navigation.navigate('Edit', {id: voucher.id})}
-      />
-      <DeleteButton voucher={voucher} onDelete={navigation.goBack} />
-    </>
-  );
   return (
-    <Page
-      title={detail.title}
-      onBack={navigation.goBack}
-      tools={tools}
-      footer={<Actions voucher={voucher} />}>
-      <PageScrollView
-        scrollEventThrottle={16}
-        onScroll={event => setTicketInView(event.nativeEvent.contentOffset.y < ticketEnd.current)}>
-        <Heading voucher={voucher} />
-        <View
-          onLayout={({nativeEvent: {layout}}) => (ticketEnd.current = layout.y + layout.height)}>
-          <TillTicket voucher={voucher} />
-        </View>
-        {status === 'expired' && <ExtendOffer voucher={voucher} />}
-        <Passage title={detail.giftMessage} text={voucher.giftMessage} />
-        <Passage title={form.memo} text={voucher.memo} />
-        {status === 'unused' && (
-          <>
-            <SectionTitle>{detail.reminders}</SectionTitle>
-            <RemindersLeft expiryDate={voucher.expiryDate} />
-          </>
-        )}
-        {drawn && voucher.photo && (
-          <>
-            <SectionTitle>{detail.photo}</SectionTitle>
-            <PhotoButton photo={voucher.photo} />
-          </>
-        )}
-      </PageScrollView>
-    </Page>
+    <>
+      <Balance voucher={voucher} onSpent={offerUndo} />
+      <SpendList
+        spends={voucher.spends}
+        onUndo={(changes, message) => change([voucher], changes, message)}
+      />
+      <Passage title={detail.giftMessage} text={voucher.giftMessage} />
+      <Passage title={form.memo} text={voucher.memo} />
+      {status === 'unused' && (
+        <>
+          <SectionTitle>{detail.reminders}</SectionTitle>
+          <RemindersLeft {...voucher} />
+        </>
+      )}
+      <IssuerNotice voucher={voucher} />
+      {drawnFormatOf(voucher) && voucher.photo && (
+        <>
+          <SectionTitle>{detail.photo}</SectionTitle>
+          <PhotoButton photo={voucher.photo} />
+        </>
+      )}
+    </>
   );
 }
 
-export function VoucherPage({route: {params}}: RouteProps<'Voucher'>) {
+export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
+  const {detail} = useStrings();
+  const {id} = route.params;
+  // A step to another voucher keeps the frame, so that its arrows keep the focus and take every
+  // tap. The keys give the rest a fresh start, with no dialog left open about the last voucher.
   return (
-    <RequireVoucher id={params.id}>
-      {voucher => <Details key={params.id} voucher={voucher} />}
+    <RequireVoucher id={id}>
+      {voucher => (
+        <Page
+          title={detail.title}
+          onBack={navigation.goBack}
+          tools={
+            <Fragment key={id}>
+              <IconOnlyButton
+                icon="pencil"
+                label={detail.edit}
+                onPress={() => navigation.navigate('Edit', {id})}
+              />
+              <DeleteButton voucher={voucher} onDelete={navigation.goBack} />
+              <MoreMenu voucher={voucher} />
+            </Fragment>
+          }
+          footer={<MainActions key={id} voucher={voucher} />}>
+          <TillScrollView voucher={voucher}>
+            <Details key={`${id} details`} voucher={voucher} />
+          </TillScrollView>
+        </Page>
+      )}
     </RequireVoucher>
   );
 }

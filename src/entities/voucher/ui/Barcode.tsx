@@ -36,23 +36,19 @@ export const Barcode = memo(function Barcode({value, format, maxWidth, maxHeight
     if (!drawing) fireAndForget(loadBarcodeDrawing().then(setDrawing));
   }, [drawing]);
 
-  const picture = useMemo(() => {
-    if (!drawing) return null;
-    const code = drawing.drawBarcode(value, format);
-    const room = {width: maxWidth, height: maxHeight, density: PixelRatio.get()};
-    const fit = (isBars(format) ? fitBars : fitSquare)(code, room);
-    return {...fit, xml: (fit.turned ? drawing.drawBarcode(value, format, fit) : code).xml};
-  }, [drawing, value, format, maxWidth, maxHeight]);
+  const level = useMemo(() => drawing?.drawBarcode(value, format), [drawing, value, format]);
+  if (!drawing || !level) return <View style={[styles.level, styles.pending]} />;
 
-  if (!picture) return <View style={[styles.level, styles.pending]} />;
-  const {turned, ...svg} = picture;
+  const room = {width: maxWidth, height: maxHeight, density: PixelRatio.get()};
+  const {turned, ...size} = (isBars(format) ? fitBars : fitSquare)(level, room);
+  const {xml} = turned ? drawing.drawBarcode(value, format, {turned}) : level;
   return (
     <View
       accessible
       role="img"
       aria-label={detail.barcode}
       style={[styles.picture, !turned && styles.level]}>
-      <SvgXml {...svg} preserveAspectRatio="none" />
+      <SvgXml xml={xml} {...size} preserveAspectRatio="none" />
     </View>
   );
 });

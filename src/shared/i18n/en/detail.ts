@@ -1,5 +1,7 @@
 import {groupThousands} from '../../lib';
 
+const won = (amount: number) => `₩${groupThousands(amount)}`;
+
 export const detail = {
   voucher: {
     status: {
@@ -15,8 +17,8 @@ export const detail = {
       refunded: (date: string) => `Refunded ${date}`,
     },
     expiredAgo: (days: number) => `Expired ${days === 1 ? 'yesterday' : `${days} days ago`}`,
-    won: (won: number) => `₩${groupThousands(won)}`,
-    left: (won: number) => `₩${groupThousands(won)} left`,
+    won,
+    left: (balance: number) => `${won(balance)} left`,
     amountProblems: {
       missing: 'Enter an amount',
       unreadable: 'Type the amount like 22,700',
@@ -33,13 +35,18 @@ export const detail = {
     title: 'Voucher',
     until: (date: string) => `until ${date}`,
     barcode: 'Barcode',
+    copyHint: 'Copies the number',
+    copied: 'Number copied',
+    notCopied: "The number couldn't be copied",
+    previous: 'Previous voucher',
+    next: 'Next voucher',
+    position: (place: number, count: number) => `${place} of ${count}`,
     noBarcode: 'No barcode. Add one with Edit.',
     reminders: 'Reminders',
-    remindersAt: (offsets: string, time: string) => `${offsets} at ${time}`,
-    noReminders: 'No reminders left for this voucher.',
     photo: 'Photo',
     giftMessage: 'Your message',
     edit: 'Edit',
+    more: 'More',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     deleteTitle: (count: number) => `Delete ${count === 1 ? 'this voucher' : `${count} vouchers`}?`,
@@ -53,9 +60,29 @@ export const detail = {
   usage: {
     markUsed: 'Mark used',
     undoUsed: 'Undo used',
+    showNext: 'Show next',
     movedTo: (tab: string) => `Moved to ${tab}`,
     extendedTo: (date: string) => `Extended to ${date}`,
     mayExtend: 'The issuer may extend or refund it.',
-    newDate: 'Set new date',
+    noExtension: "Its small print says that it can't be extended or refunded.",
+    extended: 'Extended',
+    refunded: 'Refunded',
+    extendTitle: 'Extended by how long?',
+    threeMonths: '3 months',
+    threeMonthsHint: (date: string) => `Three months makes it ${date}.`,
+    anotherDate: 'Another date',
+    newDate: 'New expiry date',
+  },
+  money: {
+    balance: 'Balance',
+    outOf: (amount: number) => `of ${won(amount)}`,
+    usePart: 'Use part',
+    amountSpent: 'Amount spent',
+    allOfIt: 'All of it',
+    overBalance: (balance: number) => `That is more than the balance of ${won(balance)}`,
+    spent: (amount: number, balance: number) => `Spent ${won(amount)}, leaving ${won(balance)}`,
+    spends: 'Spent so far',
+    putBack: (amount: number) => `${won(amount)} put back`,
+    mayRefundRest: 'The shop may refund the rest.',
   },
 };

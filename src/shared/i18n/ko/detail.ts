@@ -1,6 +1,8 @@
 import {groupThousands} from '../../lib';
 import type {detail as en} from '../en/detail';
 
+const won = (amount: number) => `${groupThousands(amount)}원`;
+
 export const detail: typeof en = {
   voucher: {
     status: {
@@ -16,8 +18,8 @@ export const detail: typeof en = {
       refunded: date => `${date} 환불`,
     },
     expiredAgo: days => (days === 1 ? '어제 만료' : `${days}일 전 만료`),
-    won: won => `${groupThousands(won)}원`,
-    left: won => `${groupThousands(won)}원 남음`,
+    won,
+    left: balance => `${won(balance)} 남음`,
     amountProblems: {
       missing: '금액을 입력해 주세요',
       unreadable: '22,700처럼 입력해 주세요',
@@ -34,13 +36,18 @@ export const detail: typeof en = {
     title: '쿠폰',
     until: date => `${date}까지`,
     barcode: '바코드',
+    copyHint: '번호를 복사해요',
+    copied: '번호를 복사했어요',
+    notCopied: '번호를 복사하지 못했어요',
+    previous: '이전 쿠폰',
+    next: '다음 쿠폰',
+    position: (place, count) => `${place} / ${count}`,
     noBarcode: '바코드가 없어요. 수정에서 넣을 수 있어요.',
     reminders: '알림',
-    remindersAt: (offsets, time) => `${offsets} ${time}에 알려 드려요`,
-    noReminders: '이 쿠폰에 남은 알림이 없어요.',
     photo: '사진',
     giftMessage: '보낸 메시지',
     edit: '수정',
+    more: '더 보기',
     zoomIn: '확대',
     zoomOut: '축소',
     deleteTitle: count => `${count === 1 ? '이 쿠폰' : `쿠폰 ${count}장`}을 삭제할까요?`,
@@ -51,9 +58,29 @@ export const detail: typeof en = {
   usage: {
     markUsed: '다 썼어요',
     undoUsed: '되돌리기',
+    showNext: '다음 쿠폰 보기',
     movedTo: tab => `${tab} 탭으로 옮겼어요`,
     extendedTo: date => `${date}까지 연장했어요`,
     mayExtend: '발행처에서 연장이나 환불을 받을 수도 있어요.',
-    newDate: '새 날짜 입력',
+    noExtension: '연장과 환불이 안 된다고 적힌 쿠폰이에요.',
+    extended: '연장했어요',
+    refunded: '환불받았어요',
+    extendTitle: '얼마나 연장했나요?',
+    threeMonths: '3개월',
+    threeMonthsHint: date => `3개월이면 ${date}까지예요.`,
+    anotherDate: '다른 날짜 고르기',
+    newDate: '새 유효기간',
+  },
+  money: {
+    balance: '잔액',
+    outOf: amount => `전체 ${won(amount)}`,
+    usePart: '일부 사용',
+    amountSpent: '사용한 금액',
+    allOfIt: '전액 사용',
+    overBalance: balance => `잔액 ${won(balance)}보다 많아요`,
+    spent: (amount, balance) => `${won(amount)} 쓰고 ${won(balance)} 남았어요`,
+    spends: '사용 내역',
+    putBack: amount => `${won(amount)}을 되돌렸어요`,
+    mayRefundRest: '잔액은 매장에서 환불받을 수도 있어요.',
   },
 };

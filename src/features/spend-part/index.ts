@@ -1,0 +1,2 @@
+export {Balance} from './Balance';
+export {SpendList} from './SpendList';

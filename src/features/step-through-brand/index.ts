@@ -1,0 +1,3 @@
+export {BrandStepper} from './BrandStepper';
+export {BrandSwipe} from './BrandSwipe';
+export {useBrandSteps} from './useBrandSteps';

@@ -1,0 +1,47 @@
+import {useRef, useState, type ReactNode} from 'react';
+import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
+import {drawnFormatOf, type Voucher} from '../../entities/voucher';
+import {useTillMode} from '../../features/show-at-till';
+import {BrandSwipe} from '../../features/step-through-brand';
+import {GUTTER, SHADOW_OFFSET} from '../../shared/theme';
+import {layout, PageScrollView, useMeasuredSize} from '../../shared/ui';
+import {Heading} from './Heading';
+import {TillTicket} from './TillTicket';
+
+/**
+ * The heading and the ticket, with `children` under them. It opens with the code wholly in view,
+ * and is in till mode until that scrolls away.
+ */
+export function TillScrollView({voucher, children}: {voucher: Voucher; children: ReactNode}) {
+  const [size, measured] = useMeasuredSize();
+  const room = size && {width: size.width - 2 * GUTTER, height: size.height - SHADOW_OFFSET};
+  const scroller = useRef<ScrollView>(null);
+  const ticketEnd = useRef(Infinity);
+  const [inView, setInView] = useState(true);
+  useTillMode(inView && (voucher.barcodeValue || voucher.photo) ? voucher.id : null);
+
+  function revealTicket(event: LayoutChangeEvent) {
+    const {y, height} = event.nativeEvent.layout;
+    ticketEnd.current = y + height;
+    // A photo that stands in for the bars is taller than any screen, and leaves the name in view.
+    const overhang = room && drawnFormatOf(voucher) ? y + height - room.height : 0;
+    scroller.current?.scrollTo({y: Math.max(0, Math.min(y, overhang)), animated: false});
+  }
+
+  return (
+    <View {...measured} style={layout.fill}>
+      <PageScrollView
+        ref={scroller}
+        scrollEventThrottle={16}
+        onScroll={event => setInView(event.nativeEvent.contentOffset.y < ticketEnd.current)}>
+        <BrandSwipe voucher={voucher}>
+          <Heading voucher={voucher} />
+          <View key={voucher.id} onLayout={revealTicket}>
+            {room && <TillTicket voucher={voucher} {...room} />}
+          </View>
+          {children}
+        </BrandSwipe>
+      </PageScrollView>
+    </View>
+  );
+}

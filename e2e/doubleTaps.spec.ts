@@ -73,6 +73,16 @@ test('on what opens a date picker, it picks no day', async ({app, page}) => {
   await expect(app.field('Expiry date')).toHaveValue('2027-01-17');
 });
 
+test('on "Extended" or "Another date", it stores no date', async ({app, page}) => {
+  await app.open([voucher()]);
+  await app.rows().click();
+  await doubleTap(page, app.control('Extended'));
+  await doubleTap(page, app.control('Another date'));
+  await expect(app.control('Next month')).toBeVisible();
+  await app.tap('Cancel');
+  await expect(app.text('until Sun, Jan 17, 2027')).toBeVisible();
+});
+
 test('it presses neither the next screen, the next dialog nor a changed button', async ({
   app,
   page,

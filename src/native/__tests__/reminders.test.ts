@@ -169,7 +169,11 @@ describe('on Android', () => {
         alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
       },
       notification: {
-        android: {smallIcon: 'ic_notification', pressAction: {launchActivity: 'default'}},
+        android: {
+          timestamp: planned.fireAt,
+          smallIcon: 'ic_notification',
+          pressAction: {launchActivity: 'default'},
+        },
       },
     });
   });

@@ -50,6 +50,8 @@ export function toNotification(reminder: ScheduledReminder, {isUpdate = false} =
       smallIcon: 'ic_notification',
       pressAction: {id: 'default'},
       onlyAlertOnce: isUpdate,
+      // "Today" and "tomorrow" count from when it was due, however late it is shown.
+      timestamp: reminder.fireAt,
       showTimestamp: true,
       style: {type: AndroidStyle.BIGTEXT, text: body},
       ...(aboutOne && {actions: [{title: strings().usage.markUsed, pressAction: {id: MARK_USED}}]}),

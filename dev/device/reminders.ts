@@ -4,6 +4,9 @@ import {createSignal, phone} from './phone';
 
 const ANDROID_LIMIT = 50;
 
+/** Ways in which a phone can let reminders down. They last until the page is reloaded. */
+export const faults = {holdsBack: false, refuses: false};
+
 const taps = createSignal<[ScheduledReminder]>();
 const events = createSignal<[ReminderEvent]>();
 const without = (id: string, list: ScheduledReminder[]) => list.filter(other => other.id !== id);
@@ -18,12 +21,17 @@ function deliver(due: ScheduledReminder[]) {
 function deliverDue() {
   const {pending} = phone.get();
   const due = pending.filter(reminder => reminder.fireAt <= clock.now());
-  if (due.length === 0) return;
+  if (due.length === 0 || faults.holdsBack) return;
   phone.set({pending: pending.slice(due.length)});
   deliver(due);
 }
 deliverDue();
 clock.onTick(deliverDue);
+
+export function setFault(fault: keyof typeof faults, on: boolean) {
+  faults[fault] = on;
+  deliverDue();
+}
 
 const removeFromTray = (id: string) => phone.set({delivered: without(id, phone.get().delivered)});
 
@@ -45,6 +53,7 @@ export const reminders: ReminderScheduler = {
   },
   async schedule(reminder) {
     if (phone.get().notificationPermission !== 'granted') return 'denied';
+    if (faults.refuses) throw new Error('Refused');
     const others = without(reminder.id, phone.get().pending);
     if (others.length >= ANDROID_LIMIT) throw new Error('Too many pending notifications');
     phone.set({pending: [...others, reminder].sort((a, b) => a.fireAt - b.fireAt)});

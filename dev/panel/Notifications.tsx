@@ -1,6 +1,11 @@
 import type {ScheduledReminder} from '../../src/shared/device';
-import {pressMarkUsed, tapNotification} from '../device/reminders';
+import {faults, pressMarkUsed, setFault, tapNotification} from '../device/reminders';
 import {stamp, usePhone} from './parts';
+
+const FAULTS = [
+  ['holdsBack', 'Holds deliveries back'],
+  ['refuses', 'Refuses to schedule'],
+] as const;
 
 const textOf = ({fireAt, title, body, silent}: ScheduledReminder) =>
   `${stamp(fireAt)} ${title}: ${body}${silent ? ' (silent)' : ''}`;
@@ -9,13 +14,25 @@ export function Notifications() {
   const {pending, delivered} = usePhone();
   return (
     <>
+      <p>
+        {FAULTS.map(([fault, label]) => (
+          <label key={fault}>
+            <input
+              type="checkbox"
+              defaultChecked={faults[fault]}
+              onChange={({target}) => setFault(fault, target.checked)}
+            />
+            {label}
+          </label>
+        ))}
+      </p>
       <h2>Delivered notifications ({delivered.length})</h2>
       <ul aria-label="Delivered notifications">
         {delivered.map((reminder, place) => (
           <li key={place}>
-            <button onClick={() => tapNotification(reminder)}>{textOf(reminder)}</button>
+            <button onClick={() => tapNotification(reminder)}>{textOf(reminder)}</button>{' '}
             {reminder.voucherId !== null && (
-              <input type="button" value="Mark used" onClick={() => pressMarkUsed(reminder)} />
+              <button onClick={() => pressMarkUsed(reminder)}>Mark used</button>
             )}
           </li>
         ))}

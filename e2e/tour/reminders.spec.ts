@@ -3,9 +3,12 @@ import {starting, tour} from './tour';
 import {LONG, VOUCHERS} from './vouchers';
 
 tour('reminders', async ({app, page, t, inspect, visit, see}) => {
-  // The panel is hidden at a phone's width.
-  const pressInPanel = text =>
-    page.locator('#panel button:enabled', {hasText: text}).first().dispatchEvent('click');
+  async function pressInPanel(name, role = 'button') {
+    const phoneSize = page.viewportSize();
+    await page.setViewportSize({width: 1100, height: 880});
+    await app.panel.getByRole(role, {name}).click();
+    await page.setViewportSize(phoneSize);
+  }
 
   await app.open();
   await visit('no alerts', t.alerts.title);
@@ -31,4 +34,12 @@ tour('reminders', async ({app, page, t, inspect, visit, see}) => {
   await pressInPanel('To next reminder');
   await pressInPanel(t.reminders.andMore(2));
   await see('shared notification', t.dueVouchers.count(3));
+  await visit('reminders left', starting(crowd[0].name));
+  await app.tap(t.common.back);
+  await app.tap(t.common.back);
+
+  await pressInPanel('Refuses to schedule', 'checkbox');
+  await app.tap(t.tabs.Settings, 'tab');
+  await app.tap(t.reminderSettings.daysBefore(30), 'switch');
+  await see('scheduling fails', t.reminders.failingHint);
 });

@@ -1,11 +1,9 @@
 import {useState} from 'react';
-import {useDevice, type PickedImage} from '../../../shared/device';
+import {MAX_PHOTOS_AT_ONCE, useDevice, type PickedImage} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {failureOf} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/routes';
 import {useAsyncPress} from '../../../shared/ui';
-
-export const MAX_PHOTOS_AT_ONCE = 30;
 
 /** The three ways to begin a voucher. `onLeave` is called as one of them opens its screen. */
 export function useAddSources(onLeave: () => void) {

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {LIMITS, selectIsFull} from '../../../entities/voucher';
-import {useDevice} from '../../../shared/device';
+import {MAX_PHOTOS_AT_ONCE, useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {fireAndForget} from '../../../shared/lib';
 import {useAppSelector} from '../../../shared/store';
 import {Chip, layout, MenuRow, Notice, Sheet} from '../../../shared/ui';
-import {MAX_PHOTOS_AT_ONCE, useAddSources} from '../model/useAddSources';
+import {useAddSources} from '../model/useAddSources';
 
 export function AddSheet({onClose}: {onClose(): void}) {
   const {add, common} = useStrings();

@@ -1,17 +1,34 @@
-import {prepareZXingModule, readBarcodes as decode} from 'zxing-wasm/reader';
+import {prepareZXingModule, readBarcodes as decode, type ReaderOptions} from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 import type {ScannedBarcode, Size} from '../../src/shared/device';
 import {levelView} from './findLines';
 import {inPhotoPixels, render, viewOf, type View} from './pixels';
-import {barcodeOf, READER_OPTIONS} from './zxingResult';
+import {barcodeOf} from './zxingResult';
 
+type Formats = NonNullable<ReaderOptions['formats']>;
+
+// Extended Code 39 would turn +C into c, which is not what a till reads. UPC-A comes as EAN-13.
+const BAR_FORMATS: Formats = [
+  'Codabar',
+  'Code39Std',
+  'Code93',
+  'Code128',
+  'EAN8',
+  'EAN13',
+  'ITF',
+  'UPCE',
+];
+const SQUARE_FORMATS: Formats = ['Aztec', 'DataMatrix', 'PDF417', 'QRCode'];
+const PIXELS_FOR_SQUARES = 600_000;
 // In a photo wider than this, no bar is as thin as a pixel.
 const WIDEST_WITH_THIN_BARS = 600;
 
 prepareZXingModule({overrides: {locateFile: () => wasmUrl}});
 
 export const scanBarcodes = async (image: ImageData) =>
-  (await decode(image, READER_OPTIONS)).map(barcodeOf);
+  (await decode(image, {textMode: 'Plain', formats: [...BAR_FORMATS, ...SQUARE_FORMATS]})).map(
+    barcodeOf,
+  );
 
 const widened = ({width, height}: Size) => ({width: 3 * width, height});
 
@@ -43,12 +60,19 @@ export async function readBarcodes(photo: ImageBitmap): Promise<ScannedBarcode[]
   return [];
 }
 
-/** Leaves out the levelling, which costs many times more than a scan. */
+/**
+ * Bars are cheap to look for, and need every pixel of width. Square codes cost several times more,
+ * but have coarse cells. Nothing is levelled, which would cost more than both.
+ */
 export async function hasBarcode(photo: ImageBitmap): Promise<boolean> {
-  const sizes = photo.width > WIDEST_WITH_THIN_BARS ? [photo] : [photo, widened(photo)];
-  for (const size of sizes) {
-    const options = {...READER_OPTIONS, maxNumberOfSymbols: 1, tryInvert: false};
-    if ((await decode(render(viewOf(photo), undefined, size), options)).length) return true;
-  }
-  return false;
+  const shows = async (formats: Formats, size: Size) => {
+    const options = {formats, maxNumberOfSymbols: 1, tryInvert: false};
+    return (await decode(render(viewOf(photo), undefined, size), options)).length > 0;
+  };
+  const scale = Math.min(1, Math.sqrt(PIXELS_FOR_SQUARES / (photo.width * photo.height)));
+  const coarse = {width: Math.ceil(scale * photo.width), height: Math.ceil(scale * photo.height)};
+  return (
+    (await shows(BAR_FORMATS, photo.width > WIDEST_WITH_THIN_BARS ? photo : widened(photo))) ||
+    shows(SQUARE_FORMATS, coarse)
+  );
 }

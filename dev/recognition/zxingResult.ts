@@ -1,4 +1,4 @@
-import type {ReaderOptions, ReadResult} from 'zxing-wasm/reader';
+import type {ReadResult} from 'zxing-wasm/reader';
 import type {ScannedBarcode, ScannedFormat} from '../../src/shared/device';
 
 const FORMATS: Partial<Record<ReadResult['format'], ScannedFormat>> = {
@@ -16,12 +16,6 @@ const FORMATS: Partial<Record<ReadResult['format'], ScannedFormat>> = {
   QRCode: 'QR',
   UPCE: 'UPC_E',
 };
-
-export const READER_OPTIONS = {
-  textMode: 'Plain',
-  // Extended Code 39 turns +C into c, which is not what a till reads.
-  formats: Object.keys(FORMATS).map(format => (format === 'Code39' ? 'Code39Std' : format)),
-} as ReaderOptions;
 
 export function barcodeOf(result: ReadResult): Required<ScannedBarcode> {
   const {text, format, symbology, symbologyIdentifier, extra, position} = result;

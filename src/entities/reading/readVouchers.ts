@@ -1,10 +1,11 @@
 import {LIMITS} from '../voucher';
 import {chooseCodes, type ChosenCode} from './barcode/chooseCodes';
-import {findCodes} from './barcode/findCodes';
+import {findCodes, isVoucherBars} from './barcode/findCodes';
 import {pinMemos} from './barcode/pin';
 import {brandBook} from './brand/brandBook';
 import {cropOf} from './layout/crop';
-import {splitVouchers} from './layout/splitVouchers';
+import {pictureOf} from './layout/picture';
+import {splitVouchers, type Part} from './layout/splitVouchers';
 import {linesOf} from './page/lines';
 import {messageLinesOf} from './page/messageLines';
 import {pageOf} from './page/page';
@@ -91,26 +92,17 @@ export function readVouchers(
   const {page, size, codes, hasLongCode} = contentOf(input);
   const book = brandBook(savedBrands, page.isKorean);
   const parts = splitVouchers(page, codes, today);
-  const vouchers = shareMissingFields(
-    parts.map(part =>
-      readFields(
-        parts.length > 1 ? pageOf(part.lines, page.isExact) : page,
-        part.codes,
-        book,
-        today,
-      ),
-    ),
-  ).map((fields, index) => ({
+  const pageOfPart = ({lines}: Part) => (parts.length > 1 ? pageOf(lines, page.isExact) : page);
+  const ownFields = parts.map(part => readFields(pageOfPart(part), part.codes, book, today));
+  const vouchers = shareMissingFields(ownFields).map((fields, index) => ({
     fields,
     chosen: chooseCodes(parts[index]!.codes, fields.page),
     verdict: voucherVerdict(fields, parts[index]!.codes, today),
   }));
 
-  const picture = size && {
-    size,
-    page,
-    codes: vouchers.flatMap(({chosen}) => chosen.map(({code}) => code)),
-  };
+  const chosenCodes = vouchers.flatMap(({chosen}) => chosen.map(({code}) => code));
+  const voucherCodes = [...chosenCodes, ...codes.filter(isVoucherBars)];
+  const picture = size && page.lines[0]?.place && pictureOf(size, page, voucherCodes);
   const [first, ...rest] = vouchers.flatMap(({fields, chosen, verdict}) =>
     readingsOf(fields, chosen, verdict !== 'yes').map(({code, ...reading}): Reading => ({
       ...reading,

@@ -2,7 +2,7 @@ import type {Day} from '../../shared/lib';
 import {isAside} from './barcode/chooseCodes';
 import {isRetail, isSquare, type FoundCode} from './barcode/findCodes';
 import {datesIn} from './expiry/datesIn';
-import {isIssuerMark, soundsLikeProduct} from './name/wording';
+import {isIssuerMark, namesDish} from './name/wording';
 import {count} from './page/text';
 import type {Fields} from './readFields';
 
@@ -15,7 +15,7 @@ interface Subject extends Fields {
 type Sign = (subject: Subject) => boolean;
 
 const VOUCHER_WORD =
-  /(?:쿠폰|(?:교환|상품|금액|이용|관람|할인|식사|입장|예매|원)권|기프티콘|기프트 ?카드|바우처)(?!함| ?할인|\W*\d[\d,]*[장개]?$)|voucher|coupon|gift ?(?:card|certificate)|redeem/i;
+  /(?:쿠폰|(?:교환|상품|금액|이용|관람|할인|식사|입장|예매|원)권|기프티콘|기프트 ?카드|바우처)(?!함| ?할인|[ :(-]*\d[\d,]{0,5}[장개]?\)?$)|voucher|coupon|gift ?(?:card|certificate)|redeem/i;
 /** With fewer words than this read, nothing says what the bars are. */
 const FEWEST_WORDS = 3;
 const SCORE = {doubtful: 3, sure: 4};
@@ -28,30 +28,29 @@ const hasBarsOrLabelledCode: Sign = ({codes}) =>
 const hasDeadline: Sign = ({expiry: {value, mention}, today}) =>
   value > today || (mention !== undefined && mention.evidence !== 'none');
 
-const labelsItsExpiry: Sign = subject =>
-  subject.expiry.mention?.evidence === 'label' ||
-  (hasCode(subject) && subject.page.lines.some(({label}) => label?.kind === 'expiry'));
+const labelsItsExpiry: Sign = ({expiry, page}) =>
+  expiry.mention?.evidence === 'label' || page.lines.some(({label}) => label?.kind === 'expiry');
 
 /** 가맹점 and 매장명 say only where something was bought. */
 const saysWhereToSpend: Sign = ({page}) =>
   page.lines.some(
     ({label, key}) =>
       label?.kind === 'brand' &&
-      !/^(?:가맹점|매장명|브랜드|상호|업체|store|merchant|brand)/.test(key),
+      !/^(?:가맹점|매장|브랜드|상호|업체|store|merchant|brand)/.test(key),
   );
 
 const callsItselfVoucher: Sign = ({page}) => page.lines.some(({text}) => VOUCHER_WORD.test(text));
 
-const hasIssuerMark: Sign = subject =>
-  hasCode(subject) &&
-  subject.page.lines.some(line => isIssuerMark(line) && !line.key.includes('발신'));
+/** A marketplace puts its mark on parcels too. */
+const hasIssuerMark: Sign = ({page}) =>
+  page.lines.some(line => isIssuerMark(line) && !/11번가|g마켓/.test(line.key));
 
-/** A receipt names a brand's products too, but is dated in the past. */
-const promisesProduct: Sign = subject => {
+/** A receipt names a brand's dishes too, but is dated in the past. */
+const promisesDish: Sign = subject => {
   const {page, book, name, brand, today} = subject;
   return (
-    hasCode(subject) &&
-    soundsLikeProduct(name.value) &&
+    (hasCode(subject) || !brand.unsure) &&
+    namesDish(name.value) &&
     book.named(brand.value) !== undefined &&
     !page.lines.some(({text}) =>
       datesIn(text, page, today).some(({day, guess}) => day && !guess && day <= today),
@@ -72,7 +71,7 @@ const WEIGHTS: [Sign, number][] = [
   [hasDeadline, 1],
   [callsItselfVoucher, 1],
   [hasIssuerMark, 1],
-  [promisesProduct, 1],
+  [promisesDish, 1],
   [isIllegible, 1],
 ];
 

@@ -35,6 +35,8 @@ const DOT = ' ?[.,/·-]{1,2} ?';
 // With a full year in front, 년 and 월 may be misread or a dot lost.
 const LOOSE = '(?: ?[^\\d\\s~]{1,2} ?| )';
 const BEFORE_TIME = '(?=\\d\\d:\\d\\d)';
+// The middle of 15.12.2026-10.03.2027 is no date.
+const NOT_BEFORE_YEAR = '(?![./]20\\d\\d(?![./년-]))';
 
 export const TIME_OF_DAY = /\d\d?(?::\d\d)+(?:\.\d{3})?(?:\+\d\d:\d\d)?|\d+ ?[시분초]/g;
 
@@ -93,7 +95,7 @@ const misreading = (source: string, interpret: Interpret) => spelling(source, in
 
 /** Fuller spellings come first: text that one has taken is not offered to the next. */
 const SPELLINGS = [
-  spelling(`((?:19|20)\\d\\d)${LOOSE}(\\d\\d?)${LOOSE}(\\d\\d?)(?!/20\\d\\d(?![./-]))`, yearFirst),
+  spelling(`((?:19|20)\\d\\d)${LOOSE}(\\d\\d?)${LOOSE}(\\d\\d?)${NOT_BEFORE_YEAR}`, yearFirst),
   spelling(`${MONTH}[ /-]?${ORDINAL}[,. /-]+(20\\d\\d)`, yearLast),
   spelling(`${ORDINAL}(?: of |[. /-]*)${MONTH}[, /-]*(20\\d\\d)`, yearLast),
   spelling(`(20\\d\\d)[,. /-]*${MONTH}[ /-]?${ORDINAL}`, yearFirst),

@@ -93,6 +93,7 @@ describe('bars beside print', () => {
 
   test.each([
     ['the print differs', ['5108 3117 9037'], [bars(code)], other],
+    ['they scan in two ways', ['5108 2264 9037'], [bars(other), bars(code)], other],
     ['one digit differs', ['5108 2264 9087'], [bars(code)], '510822649087'],
     ['they are only a part of the print', ['5108 2264 9037 44'], [bars(code, 'ITF')], `${code}44`],
     [
@@ -102,6 +103,12 @@ describe('bars beside print', () => {
       product.value,
     ],
     ['only the product code scans', ['쿠폰번호 5108 2264 9037'], [product], product.value],
+    [
+      'a product code scans over its own digits',
+      ['8801234567893', '쿠폰번호 5108 2264 9037'],
+      [product],
+      product.value,
+    ],
     ['only a link scans', ['5108 2264 9037'], [link], link.value],
   ])('need a check, and offer the other, when %s', (_, lines, barcodes, offered) => {
     const reading = read(lines, {barcodes});

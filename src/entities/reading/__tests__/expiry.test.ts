@@ -20,14 +20,21 @@ test.each(
     ['EXPIRES Mar 15, 2027'],
     ['Valid until 15th March 2027'],
     ['Expires 15/03/2027'],
+    ['Expires 15/03/27'],
+    ['Exp 3/15/27'],
     ['유효기간 2026.12.01 ~ 2027.03.15'],
     ['유효기간 2026.12.01 2027.03.15'],
     ['사용기간 2026.12.01~03.15'],
+    ['유효기간 2027-02-01 00:00:00 ~ 2027-03-15 23:59:59'],
+    ['유효기간 2027년 2월 1일(월요일) 오전 10시 ~ 3월 15일'],
+    ['유효기간 구매일(2027.01.15)로부터 60일, 2027.03.15까지'],
     ['2026년 12월 1일부터 2027년 3월 15일까지'],
     ['유효기간 2026.12.01 ~', '2027.03.15'],
     ['■ 교환기간 : 2026-12-30 ~ 2027-', '03-15'],
     ['수량: 1개 유효기간: 2027.03.15'],
     ['유효기간: 2027.03.15 (기간 연장 및 환불 불가)'],
+    ['유효기간 2027.03.15까지 (환불은 2031.03.15까지)'],
+    ['Valid 15.12.2026-15.03.2027'],
     ['만료일', '2027.03.15'],
     ['유효기간 2027.03.15', '유효기간 만료 후 2031.03.15까지 환불 가능'],
     ['유효기간 2027.03.15', '유효기간 연장은 2027.02.13부터 가능'],
@@ -60,6 +67,14 @@ test.each([
   ['has no year', ['유효기간 3월 15일까지'], '2027-03-15'],
   ['has no year and has just passed', ['유효기간 12월 31일까지'], '2026-12-31'],
   ['could be day or month first', ['Expires 03/04/2027'], '2027-03-04'],
+  ['could have its year at either end', ['Valid until 28/02/27'], '2027-02-28'],
+  ['is foreign, inside a Korean app', ['받은 선물함', 'Expires 28/02/27'], '2027-02-28'],
+  [
+    'shares its label with another',
+    ['유효기간 평일 2027.03.15, 주말 2027.02.15까지'],
+    '2027-03-15',
+  ],
+  ['is counted from a day beside it', ['유효기간 2027.02.01로부터 30일'], '2027-03-02'],
   ['has lost a dot', ['기간 : 2706.05 까지'], '2027-06-05'],
   ['seems to have lost a digit', ['유효기간 2027.03.1'], '2027-03-01'],
   ['has passed, as the start of a range would have', ['유효기간 2026.12.30'], '2026-12-30'],
@@ -75,6 +90,14 @@ test.each([
   const {expiryDate, unsure} = read(lines);
   expect(expiryDate).toBe(day);
   expect(unsure).toContain('expiryDate');
+});
+
+test('reads a short Korean date year first, and offers the other order of a foreign one', () => {
+  expect(read(['교환처 CU', '유효기간 28/02/27'])).toMatchObject({
+    expiryDate: '2028-02-27',
+    unsure: [],
+  });
+  expect(read(['Valid until 28/02/27']).otherDates).toEqual(['2028-02-27']);
 });
 
 test('takes the latest of unlabelled dates and offers the next three', () => {

@@ -22,6 +22,30 @@ describe('the brand', () => {
     expect(read([text]).brand).toBe(brand);
   });
 
+  test.each([
+    ['커피인', '커피빈'],
+    ['던칸', '던킨'],
+    ['메기커피', '메가커피'],
+  ])('labelled %j stays so, with %j on offer', (brand, otherBrand) => {
+    expect(read([`교환처: ${brand}`])).toMatchObject({brand, otherBrand, unsure: ['brand']});
+    expect(read(tableCard({heading: brand}))).toMatchObject({brand, otherBrand});
+  });
+
+  test('is mended where the page names the known brand too', () => {
+    expect(read(['COFFEE BEAN', '상품명: 라떼', '교환처: 커피인'])).toMatchObject({
+      brand: '커피빈',
+      otherBrand: '커피인',
+    });
+  });
+
+  test('needs a check when it holds stray signs', () => {
+    expect(read(['교환처: 골목r서점'])).toMatchObject({brand: '골목r서점', unsure: ['brand']});
+  });
+
+  test('is not the scrap of a logo that follows its label', () => {
+    expect(read(['교환처', 'Gm', '유효기간', '골목서점', '2027.03.15']).brand).toBe('골목서점');
+  });
+
   test('is known in each of its spellings, for 150 brands or more', () => {
     expect(KNOWN_BRANDS.length).toBeGreaterThanOrEqual(150);
     for (const spellings of KNOWN_BRANDS) {
@@ -73,6 +97,10 @@ describe('the name', () => {
     [['오늘도 수고했어요'], '오늘도 수고했어요'],
     [['[선물하기 단독] 립밤'], '[선물하기 단독] 립밤'],
     [['치즈떡볶이'], '치즈떡볶이'],
+    [['r골목식당1치즈떡볶이'], '치즈떡볶이'],
+    [['[골목식탕치즈떡볶이'], '치즈떡볶이'],
+    [['골목식당치즈떡볶이'], '골목식당 치즈떡볶이'],
+    [['[골목식당 단독] 치즈떡볶이'], '[골목식당 단독] 치즈떡볶이'],
   ])('printed as %j is %j', (name, whole) => {
     expect(read(tableCard({heading: '골목식당', name}))).toMatchObject({
       name: whole,
@@ -94,6 +122,67 @@ describe('the name', () => {
       name: '겨울 한정 손뜨개 목도리',
       unsure: ['name'],
     });
+  });
+
+  test('needs a check when it holds stray signs', () => {
+    expect(read(['상품명: 치즈|떡볶이']).unsure).toEqual(['name']);
+    expect(read(['상품명: 롯데)초코바 [1+1]']).unsure).toEqual([]);
+  });
+
+  const DATE = '유효기간 2027.03.15';
+  const apart = (...rows) => rows.map(([size, text], row) => lineAt(80, 1000 * row, size, text));
+
+  // In each case the other clues favour another line.
+  test.each([
+    [
+      'it stands under the brand',
+      ['겨울 한정 신상', '1', '다이소', '수세미', '정성 가득한 우유'],
+      '수세미',
+    ],
+    [
+      'it leads into the details',
+      [
+        lineAt(80, 0, 30, '포근한 겨울 나기'),
+        lineAt(80, 900, 30, '목도리'),
+        lineAt(80, 1000, 30, DATE),
+      ],
+      '목도리',
+    ],
+    ['it has a tag', apart([30, '포근하고 따뜻한 겨울 나기'], [30, '[다이소] 수세미']), '수세미'],
+    ['it is long', apart([30, '겨울'], [30, '손뜨개 목도리']), '손뜨개 목도리'],
+    ['it names a product', apart([30, '포근한 겨울 나기'], [30, '카페 라떼']), '카페 라떼'],
+    ['it is large', apart([30, '포근한 겨울 나기'], [40, '목도리'], [30, DATE]), '목도리'],
+    [
+      'it has a heading',
+      [
+        lineAt(80, 0, 30, '포근한 겨울 나기'),
+        lineAt(80, 860, 30, '솔숲공방'),
+        lineAt(80, 900, 30, '목도리'),
+      ],
+      '목도리',
+    ],
+    [
+      'its rival heads another line',
+      [lineAt(80, 0, 30, '솔숲 공방'), lineAt(80, 40, 30, 'No.1'), lineAt(80, 900, 30, '목도리')],
+      '목도리',
+    ],
+    ['its rival is out of scale', apart([90, '겨울 나기'], [40, '목도리'], [30, DATE]), '목도리'],
+    [
+      'its rival lies among the details',
+      apart(
+        [30, '목도리'],
+        [30, DATE],
+        [30, '수량 1개'],
+        [30, '주문일 2026.12.20'],
+        [30, '포근한 겨울 나기'],
+      ),
+      '목도리',
+    ],
+    ['its rival is foreign lettering', apart([30, 'WINTER COLLECTION'], [30, '목도리']), '목도리'],
+    ['its rival is a greeting', apart([30, '따뜻한 겨울 보내세요'], [30, '목도리']), '목도리'],
+    ['its rival is a scrap', apart([30, '가 1 나 2 다 3'], [30, '목도리']), '목도리'],
+  ])('is told by the clue that %s', (_, lines, name) => {
+    expect(read(lines).name).toBe(name);
   });
 
   test('is never the status bar, a slogan or a button', () => {

@@ -1,3 +1,4 @@
+import {overlap} from '../page/geometry';
 import type {Page} from '../page/page';
 import {misreadCost, WHOLE_CHARACTER} from '../page/text';
 import type {Code} from '../reading';
@@ -20,13 +21,17 @@ const isConfirmed = ({source, lines, contradiction}: FoundCode) =>
 export const isAside = (code: FoundCode) =>
   isShortPin(code) || (!isConfirmed(code) && (isLink(code) || code.source === 'live'));
 
-/** Each test settles what those before it leave equal. */
-const PREFERENCES: ((code: FoundCode) => boolean | number)[] = [
+type Preference = (code: FoundCode, isAnyLabelled: boolean) => boolean | number;
+
+/** Each settles what those before it leave equal. */
+const PREFERENCES: Preference[] = [
   code => !isAside(code),
   code => isConfirmed(code) && code.label === 'code',
-  code => code.label === 'code',
+  // A product's digits are printed under its bars too, so only a label outweighs them.
+  (code, isAnyLabelled) => !isAnyLabelled || !isRetail(code),
   isConfirmed,
   code => code.source === 'scan',
+  code => code.label === 'code',
   code => !isSquare(code),
   code => !isRetail(code),
   code => code.format === 'QR',
@@ -34,12 +39,21 @@ const PREFERENCES: ((code: FoundCode) => boolean | number)[] = [
   code => code.source === 'scan' && !isSquare(code) && code.value.length,
 ];
 
-function byPreference(a: FoundCode, b: FoundCode): number {
-  const deciding = PREFERENCES.find(test => Number(test(a)) !== Number(test(b)));
-  return deciding ? Number(deciding(b)) - Number(deciding(a)) : 0;
+export function likeliestFirst(codes: FoundCode[]): FoundCode[] {
+  const isAnyLabelled = codes.some(({label}) => label === 'code');
+  const leads = (a: FoundCode, b: FoundCode) =>
+    PREFERENCES.map(prefer => Number(prefer(b, isAnyLabelled)) - Number(prefer(a, isAnyLabelled)));
+  return [...codes].sort((a, b) => leads(a, b).find(Boolean) ?? 0);
 }
 
-export const likeliestFirst = (codes: FoundCode[]) => [...codes].sort(byPreference);
+/** Print, or blurred bars, may be read twice with different digits. */
+function mayBeSecondReading(code: FoundCode, best: FoundCode): boolean {
+  if (code.source === 'print') {
+    return misreadCost(code.value, best.value) <= MOST_MISREAD_DIGITS * WHOLE_CHARACTER;
+  }
+  if (code.lines.length > 0) return false;
+  return code.frame && best.frame ? overlap(code.frame, best.frame) : isConfirmed(best);
+}
 
 /** Whether `code` is built like `best`, as two from one issuer are. */
 export function isSibling(code: FoundCode, best: FoundCode, {isExact}: Page): boolean {
@@ -50,8 +64,7 @@ export function isSibling(code: FoundCode, best: FoundCode, {isExact}: Page): bo
     code.label !== 'other' &&
     code.value.length === best.value.length &&
     (code.format === best.format || code.source === 'print');
-  if (!isAlike || isExact || code.source !== 'print') return isAlike;
-  return misreadCost(code.value, best.value) > MOST_MISREAD_DIGITS * WHOLE_CHARACTER;
+  return isAlike && (isExact || !mayBeSecondReading(code, best));
 }
 
 /** Whether `other` could as well be the voucher's code. */
@@ -60,12 +73,13 @@ function rivals(other: FoundCode, code: FoundCode): boolean {
   if (code.label === 'code') return other.label === 'code';
   if (!isConfirmed(code)) return other.label !== 'pin' || code.source === 'print';
   return other.source === 'print'
-    ? other.label === 'code' || other.value.length === code.value.length
-    : isConfirmed(other) || !isSquare(other);
+    ? other.label === 'code' || isRetail(code) || other.value.length === code.value.length
+    : isConfirmed(other) || !isSquare(other) || isRetail(code);
 }
 
-function isDoubtful(code: FoundCode, {isExact}: Page): boolean {
-  if (isAside(code) || code.contradiction) return true;
+function isDoubtful(code: FoundCode, best: FoundCode, {isExact}: Page): boolean {
+  const lacksItsPrint = isConfirmed(best) && !isConfirmed(code);
+  if (isAside(code) || code.contradiction || lacksItsPrint) return true;
   return code.source === 'print' && (!isExact || code.label === 'other');
 }
 
@@ -83,7 +97,8 @@ export function chooseCodes(codes: FoundCode[], page: Page): ChosenCode[] {
     pack.size > 1 && [...pack].some(isUnplaced) ? [...pack].slice(0, MOST_OTHERS + 1) : [];
   return [...pack].map(code => ({
     code,
-    unsure: mixedUp.length > 0 || isDoubtful(code, page) || rest.some(other => rivals(other, code)),
+    unsure:
+      mixedUp.length > 0 || isDoubtful(code, best, page) || rest.some(other => rivals(other, code)),
     others: [code.contradiction ?? [], mixedUp, rest.filter(other => !isShortPin(other))]
       .flat()
       .filter(other => other !== code)

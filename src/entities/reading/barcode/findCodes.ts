@@ -26,6 +26,10 @@ export const isSquare = ({format}: Code) => format !== 'NONE' && !isBars(format)
 export const isRetail = ({format}: Code) => RETAIL_FORMATS.includes(format);
 export const isLink = ({value}: {value: string}) => /^(?:[a-z]+:\/\/|www\.|wifi:)/i.test(value);
 
+/** Scanned bars of the kind that nearly every voucher has. */
+export const isVoucherBars = (code: FoundCode) =>
+  code.source === 'scan' && isBars(code.format) && !isRetail(code);
+
 function codeOfScan({value, format}: ScannedBarcode): Code {
   const isDrawable = format !== 'UNKNOWN' && !barcodeProblem(value, format);
   return {value, format: isDrawable ? format : 'NONE'};

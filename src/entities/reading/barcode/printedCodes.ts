@@ -11,8 +11,9 @@ export interface PrintedCode {
 
 const LABELLED_CODE = /[A-Z0-9]{2,}(?:(?: ?- ?| )[A-Z0-9]+)*/;
 const EXACT_CODE = /^\W*([A-Za-z0-9]{10,}(?:-[A-Za-z0-9]+)*|[A-Za-z0-9-]{6,}(?![\w-]| [\dA-Z-]))/;
-/** A count, a date or a PIN after the number. */
-const AFTER_CODE = /[ (](?:pin|핀|인증|비밀|\d\d?[매장개명인회]|20\d\d(?:년|[./-]\d\d?[./-])).*/i;
+/** A count, a date, a PIN or a help line after the number. */
+const AFTER_CODE =
+  /[ (](?:pin|핀|인증|비밀|문의|고객|\d\d?[매장개명인회]|20\d\d(?:년|[./-]\d\d?[./-])).*/i;
 const CODE_ALONE = /^[A-Z0-9]{2,}(?:-[A-Z0-9]+)*$/;
 const DIGIT_GROUPS = /(?:^|[^\w.,/:=+])(\d{3,}(?:(?: ?- ?| )\d+)*)(?![\w.,/:원])/;
 const PHONE_NUMBER = /^(?:0\d\d?|050\d)[ -]+\d{3,4}[ -]+\d{4}$/;

@@ -56,11 +56,14 @@ function byEnd(spellings: Spelling[]): Map<string, Spelling[]> {
 
 const KNOWN_BY_END = byEnd(KNOWN);
 
+/** Many shops share these words, which say nothing about which one this is. */
+export const withoutTrade = (brand: string) =>
+  brand.replace(/커피|카페|치킨|피자|마트|통닭|다방|문고/g, '');
+
 function allowedCost(shape: string): number {
   if (!hasHangul(shape)) return shape.length >= LONG.latin ? WHOLE_CHARACTER : 0;
   if (shape.length <= 3) return shape.length - 2;
-  // Many shops end alike, so the ending says little about which one this is.
-  if (shape.length === 4 && /(커피|치킨|피자|마트|통닭|다방|문고)$/.test(shape)) return 2;
+  if (shape.length === 4 && withoutTrade(shape) !== shape) return 2;
   return shape.length >= LONG.hangul ? WHOLE_CHARACTER + 1 : WHOLE_CHARACTER;
 }
 

@@ -32,6 +32,10 @@ const MOST_GARBLED_A_CHARACTER = WHOLE_CHARACTER / 2;
 /** A logo often comes back as this many letters. */
 const LONGEST_SCRAP = 2;
 
+/** A shorter brand starts too many other words. */
+const SHORTEST_GLUED = 3;
+const GLUED_EXTRA = /[r1lI|{]?(?:모바일)?(?:금액권|교환권|상품권).*/;
+
 const isScrap = (text: string) => keyOf(text).length <= LONGEST_SCRAP && /^\w*$/.test(keyOf(text));
 
 const mayBeGarbled = (text: string, brand: string) =>
@@ -90,8 +94,8 @@ const knownBrand: TextRule = (text, {page, book, labelled}) => {
 
 /** GS25[금액권] with its brackets misread or left out. */
 const knownBrandWithExtraGluedOn: TextRule = (text, {book}) => {
-  const match = isCampaign(text) ? book.opening(text) : undefined;
-  return match && {value: match.name, unsure: false};
+  const match = GLUED_EXTRA.test(text) && book.named(text.replace(GLUED_EXTRA, ''));
+  return match && match.cost === 0 ? {value: match.name, unsure: false} : undefined;
 };
 
 const TEXT_RULES = [
@@ -146,6 +150,13 @@ const guessFromTitle: Rule = ({book, name, printed}) => {
   return value ? {value, unsure: true} : undefined;
 };
 
+const gluedToName: Rule = ({book, name}) => {
+  const match = book.opening(name);
+  return match && match.spelling.length >= SHORTEST_GLUED
+    ? {value: match.name, unsure: true}
+    : undefined;
+};
+
 /** The first rule that gives a brand decides. */
 const RULES = [
   whereBrandsArePrinted,
@@ -155,6 +166,7 @@ const RULES = [
   logoOrMention,
   labelAsPrinted,
   guessFromTitle,
+  gluedToName,
 ];
 
 export function chooseBrand(page: Page, book: BrandBook, {name, heading}: Title): Brand {

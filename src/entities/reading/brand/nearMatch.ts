@@ -1,9 +1,7 @@
 import type {Page} from '../page/page';
 import {hasHangul, keyOf, WHOLE_CHARACTER} from '../page/text';
-import type {BrandBook, BrandMatch} from './brandBook';
+import {withoutTrade, type BrandBook, type BrandMatch} from './brandBook';
 
-/** Words in the names of many shops, which say nothing about which one this is. */
-const TRADE = /커피|카페|치킨|피자|버거|마트|통닭|다방|문고/g;
 /** Three syllables with one part misread: no other shop's name comes that close by chance. */
 const FEWEST_MATCHING_PARTS = 3 * WHOLE_CHARACTER - 1;
 /** Parts of a syllable that small print blurs into one another. */
@@ -25,7 +23,7 @@ export function isMisreadingOf(
 ): boolean {
   if (match.cost === 0) return true;
   if (page.isExact) return false;
-  const ownParts = WHOLE_CHARACTER * keyOf(match.spelling).replace(TRADE, '').length;
+  const ownParts = WHOLE_CHARACTER * withoutTrade(keyOf(match.spelling)).length;
   const isNamedElsewhere = () =>
     page.lines.some(
       ({text, key}) =>

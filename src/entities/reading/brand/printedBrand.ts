@@ -1,10 +1,15 @@
 import {isCategory} from '../name/wording';
 import type {Page} from '../page/page';
-import {hasLetters} from '../page/text';
+import {anyOf, hasLetters} from '../page/text';
 
 const REMARK = /(.)[[(].*$|\d{2,4}-\d{3,4}(-\d{4})?/g;
-const WHERE =
-  /^전국 ?|(?:^| )(?:전국|전 ?지?점|모든|오프라인|온라인|편의점|매표소|홈페이지|고객센터|콜센터|앱)(?= |$).*| ?(?:전 ?)?(?:매[장잠]|가맹점|키오스크).*$| ?전용$/g;
+const PLACE_WORD =
+  anyOf(`전국 전\\s?지?점 모든 일부 해당 가까운 현장 공식 오프라인 온라인 편의점 매표소 홈페이지
+  고객센터 콜센터 앱`);
+const WHERE = new RegExp(
+  `^전국 ?|(?:^| )${PLACE_WORD}(?=[ /,]|$).*| ?(?:전 ?)?(?:매[장잠]|가맹점|키오스크).*$| ?(?:전용|편의점)$`,
+  'g',
+);
 const STRAY_MARKS = /^[1li] (?=[가-힣])|^[^0-9a-z가-힣]+|[^0-9a-zà-ÿ가-힣]+$/gi;
 /** A message names its sender within its first lines. */
 const OPENING_LINES = 3;

@@ -23,10 +23,9 @@ function isPlausible(day: string, today: string): boolean {
 /** "발행일로부터 30일". Issuers differ on whether the first day counts, so both ends are offered. */
 function countedFromIssue(page: Page, today: string): string[] {
   const {fields} = page;
-  const period = fields
-    .map(({kind, value}) => kind === 'expiry' && PERIOD.exec(value))
-    .find(Boolean);
-  const issue = fields.find(({kind}) => kind === 'otherDate');
+  const counted = fields.find(({kind, value}) => kind === 'expiry' && PERIOD.test(value));
+  const period = counted && PERIOD.exec(counted.value);
+  const issue = fields.find(({kind}) => kind === 'otherDate') ?? counted;
   const issued = period && issue && datesIn(issue.value, page, today)[0]?.day;
   if (!issued) return [];
   const days = Number(period[1] ?? period[2]);
@@ -36,6 +35,12 @@ function countedFromIssue(page: Page, today: string): string[] {
 /** Two such dates are likely one date read twice, and nothing says which reading is right. */
 const isOneDigitOff = (a: string, b: string) =>
   [...a].filter((digit, index) => digit !== b[index]).length === 1;
+
+const rivals = (other: Mention, best: Mention, {isExact}: Page) =>
+  other.day !== best.day &&
+  (other.evidence === best.evidence ||
+    other.line === best.line ||
+    (!isExact && isOneDigitOff(other.day, best.day)));
 
 export function chooseExpiry(page: Page, today: string): Expiry {
   const weight = ({evidence, day}: Mention) =>
@@ -56,10 +61,6 @@ export function chooseExpiry(page: Page, today: string): Expiry {
     // A day already here may be the start of a range whose end went unread.
     (value > today || page.isExact) &&
     isPlausible(value, today) &&
-    ranked.every(
-      ({day, evidence}) =>
-        day === value ||
-        (evidence !== best.evidence && (page.isExact || !isOneDigitOff(day, value))),
-    );
+    !ranked.some(other => rivals(other, best, page));
   return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS), mention: best};
 }

@@ -18,15 +18,23 @@ export interface Mention {
 
 const OTHER_SUBJECT = new RegExp(
   anyOf(`환불 연장 취소 이벤트 행사 응모 추첨 발표 주문 발행 발급 구매 구입 결제 발송 배송 수신 받은 제조 유통 소비기
-    사용완료 refund exten[ds] event promotion order issue purchase since sent\\b`),
+    납부 반품 사용완료 refund exten[ds] event promotion order issue purchase since sent\\b`),
   'i',
 );
 const EXPIRY_WORD = /유효|만료|기한|사용 ?기간|expir|valid/i;
 const UNTIL_BEFORE = /(?:[~-]|until|thru|through)\s*$/i;
 const UNTIL_AFTER = /까지|까치|까자/;
-const STARTS_RANGE = /^[일. ]*(?:\(.\))? ?(?:\d\d:\d\d)? ?(?:~|부터|- ?(?:$|\d))/;
+const WEEKDAY_AND_TIME = `(?:\\(.{1,3}\\))? ?(?:오[전후] ?)?(?:(?:${TIME_OF_DAY.source}) ?){0,3}`;
+const STARTS_RANGE = new RegExp(
+  `^[일.) ]*${WEEKDAY_AND_TIME}(?:~|(?:으?로 ?)?부터|에서|- ?(?:$|\\d))`,
+);
 const CHAT_STAMP = /요일|오전|오후|\d:\d\d|(?:mon|tues|wednes|thurs|fri|satur|sun)day/i;
 const TIME_OR_REMARK = new RegExp(`${TIME_OF_DAY.source}|[(※*/].*`, 'g');
+
+/** A tilde may be lost, or read as some other sign or one syllable. */
+const joinsRange = (gap: string) =>
+  STARTS_RANGE.test(gap) ||
+  (/^\W*(to )?$/.test(gap) && !/[가-힣]{2}/.test(gap.replace(/^ ?일/, '')));
 
 /** Words before a date say what it is; words after it do so only when it has no label of its own. */
 function isAboutSomethingElse(before: string, after: string, labelled: boolean): boolean {
@@ -48,11 +56,10 @@ function mentionIn(
   const next = dates[index + 1];
   const after = text.slice(end, next?.start);
   const between = text.slice(previous?.end ?? 0, start);
-  const joins = (gap: string) => STARTS_RANGE.test(gap) || /^[일\W]*(to )?$/.test(gap);
-  const endsRange = previous !== undefined && joins(between);
+  const endsRange = previous !== undefined && joinsRange(between);
   const before = endsRange ? text.slice(dates[index - 2]?.end ?? 0, start) : between;
   const hasLabel = labelled && index <= Number(endsRange);
-  if (!day || (next ? joins(after) : STARTS_RANGE.test(after))) return [];
+  if (!day || (next ? joinsRange(after) : STARTS_RANGE.test(after))) return [];
   if (isAboutSomethingElse(before, next ? '' : after, hasLabel)) return [];
 
   const runsBackwards = endsRange && (previous.day ?? '') > day;

@@ -1,4 +1,4 @@
-import type {Frame, Size} from '../../../shared/device';
+import type {Frame} from '../../../shared/device';
 import type {Photo} from '../../voucher';
 import type {FoundCode} from '../barcode/findCodes';
 import {isIssuerMark, isScreenText, isSentence} from '../name/wording';
@@ -9,21 +9,14 @@ import {
   medianOf,
   middleOf,
   overlap,
-  rightOf,
   shareColumn,
 } from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import type {Fields} from '../readFields';
 import {isUsedStamp} from '../terms/usedStamp';
-
-interface Picture {
-  size: Size;
-  /** All of its print. */
-  page: Page;
-  /** The codes of all its vouchers. */
-  codes: FoundCode[];
-}
+import {grownOver, withMargins} from './cropBox';
+import {placesOf, type Picture} from './picture';
 
 const WHOLE = {left: 0, top: 0, width: 1, height: 1};
 /** Height over width. A saved card is no taller, unlike a scrolled screenshot. */
@@ -35,56 +28,48 @@ const PICTURE_HEIGHT = 0.95;
 /** In line heights. */
 const MARGIN = 1.5;
 const WIDEST_ROW_GAP = 3;
-const TALLEST_BARS = 7;
-const GAP_OVER_BARS = 0.25;
-/** Beside the width of their digits. */
-const BARS_WIDTH = 1.6;
 
+const WORDS = /[가-힣]{2}|[a-z]{3}/i;
+const CHAT_TIME = /^(?:오[전후] ?\d\d?:\d\d|\d\d?:\d\d ?[ap]m)$/i;
 const PERSON = /님(?:이|께서?|의|에게)? |^(?:from|to)[. :]|^\W*01\d[ -]?\d{3,4}[ -]?\d{4}\W*$/i;
 
-const isPersonal = (line: Line, page: Page) =>
-  (line.label ?? page.fieldOn(line))?.kind === 'person' || PERSON.test(line.text);
+const isPrivate = (line: Line, page: Page) =>
+  (line.label ?? page.fieldOn(line))?.kind === 'person' ||
+  PERSON.test(line.text) ||
+  CHAT_TIME.test(line.text);
 
-const placesOf = (lines: Line[]) => lines.map(({place}) => place!);
-
-/** A scanner's frame may be missing, or cover one row of the bars: they fill the gap over the digits. */
-function areasOf({lines, frame}: FoundCode, page: Page): Frame[] {
-  const barsOver = (line: Line) => {
-    const digits = line.place!;
-    const over = placesOf(page.before(line)).find(
-      other => shareColumn(other, digits) && bottomOf(other) < digits.top,
-    );
-    const top = Math.max(
-      digits.top - TALLEST_BARS * digits.height,
-      over ? bottomOf(over) + GAP_OVER_BARS * digits.height : 0,
-    );
-    const width = frame ? digits.width : BARS_WIDTH * digits.width;
-    return {left: centerOf(digits) - width / 2, top, width, height: bottomOf(digits) - top};
-  };
+/** The lines that are surely the voucher's. A guess may be a line of chat, or the sender's name. */
+function sureLinesOf({page, title, brand, expiry: {mention}}: Fields): Line[] {
+  const isHeadingInDoubt = title.heading !== '' && brand.unsure;
   return [
-    ...lines.map(line => (page.fieldOn(line) ? line.place! : barsOver(line))),
-    ...(frame ? [frame] : []),
+    ...(title.unsure ? [] : title.lines.slice(Number(isHeadingInDoubt))),
+    ...page.fields.filter(({kind}) => kind === 'brand' || kind === 'amount').map(({line}) => line),
+    ...(mention && mention.evidence !== 'none' ? [mention.line] : []),
   ];
 }
 
 /** Whether the picture is the card alone, as an issuer's app saves it. */
-function isCardAlone(code: Frame, known: ReadonlySet<Line>, {size, page, codes}: Picture): boolean {
+function isCardAlone(code: Frame, print: Frame, {size, page, codes}: Picture): boolean {
+  const inPicture = (place: Frame) =>
+    place.top < print.top &&
+    place.top > print.top - PICTURE_HEIGHT * size.width &&
+    shareColumn(place, print);
   const isOutsider = (line: Line) =>
-    isPersonal(line, page) ||
-    (!line.label &&
-      !page.fieldOn(line) &&
-      !isIssuerMark(line) &&
-      !line.text.startsWith('※') &&
-      (isScreenText(line) || isSentence(line.text)));
+    !overlap(line.place!, print) &&
+    !isIssuerMark(line) &&
+    !isUsedStamp(line.key) &&
+    (isScreenText(line) ||
+      isSentence(line.text) ||
+      (WORDS.test(line.text) && !inPicture(line.place!)));
   return (
-    codes.length <= 1 &&
+    codes.size <= 1 &&
     size.height <= TALLEST_CARD * size.width &&
     Math.abs(centerOf(code) / size.width - 0.5) <= MOST_OFF_CENTRE &&
-    !page.lines.some(line => !known.has(line) && isOutsider(line))
+    !page.lines.some(line => isPrivate(line, page) || isOutsider(line))
   );
 }
 
-/** The rows of the card's table, its small print and the issuer's mark, down to the first stranger. */
+/** The rows of the card's table, its small print and the issuer's mark, down to the first other line. */
 function rowsFrom(box: Frame, page: Page, lineHeight: number): Line[] {
   const rows: Line[] = [];
   let bottom = bottomOf(box);
@@ -121,44 +106,11 @@ function letteringOver(box: Frame, {page, book, brand}: Fields): Line[] {
   const isLettering = (line: Line) =>
     !PERSON.test(line.text) &&
     (isUsedStamp(line.key) ||
+      (isIssuerMark(line) && !isScreenText(line) && !isSentence(line.text)) ||
       book.named(line.text)?.name === brand.value ||
       (/^[A-Z][A-Z &'.-]+$/.test(line.text) && !isScreenText(line) && isCentred(line.place!)));
-  const stranger = over.findIndex(line => !isLettering(line));
-  return stranger < 0 ? over : over.slice(0, stranger);
-}
-
-/** `box` with margins, which stop short of everything `foreign`, in fractions of the picture. */
-function withMargins(box: Frame, margin: number, headroom: number, foreign: Frame[], size: Size) {
-  let [left, top] = [
-    Math.max(0, box.left - margin),
-    Math.max(0, box.top - Math.max(margin, headroom)),
-  ];
-  let [right, bottom] = [
-    Math.min(size.width, rightOf(box) + margin),
-    Math.min(size.height, bottomOf(box) + margin),
-  ];
-  for (const other of foreign) {
-    if (
-      rightOf(other) <= left ||
-      other.left >= right ||
-      bottomOf(other) <= top ||
-      other.top >= bottom
-    )
-      continue;
-    const clearance = Math.min(margin, other.height) / 4;
-    if (middleOf(other) < box.top)
-      top = Math.max(bottomOf(other), Math.min(box.top, bottomOf(other) + clearance));
-    else if (middleOf(other) > bottomOf(box)) bottom = other.top;
-    else if (other.left >= rightOf(box)) right = other.left;
-    else if (rightOf(other) <= box.left) left = rightOf(other);
-  }
-  if (right <= left || bottom <= top) return null;
-  return {
-    left: left / size.width,
-    top: top / size.height,
-    width: (right - left) / size.width,
-    height: (bottom - top) / size.height,
-  };
+  const end = over.findIndex(line => !isLettering(line));
+  return end < 0 ? over : over.slice(0, end);
 }
 
 /** Where one voucher lies, without the screen around it, who sent it, or another voucher's code. */
@@ -168,41 +120,30 @@ export function cropOf(
   picture: Picture,
 ): Photo['crop'] {
   const {page, title, expiry} = fields;
-  if (!page.lines[0]?.place) return null;
-  const labelled = page.fields.filter(({kind}) => kind === 'brand' || kind === 'amount');
-  const known = new Set([
-    ...title.lines,
-    ...[...labelled, expiry.mention ?? []].flat().map(({line}) => line),
-  ]);
-  const bars = code ? areasOf(code, picture.page) : [];
+  const known = new Set(sureLinesOf(fields));
+  const bars = (code && picture.codes.get(code)) ?? [];
   const anchor = code?.lines[code.lines.length - 1]?.place ?? bars[0] ?? expiry.mention?.line.place;
   if (!anchor) return null;
-  if (isCardAlone(code?.frame ?? anchor, known, picture)) return WHOLE;
 
   // A rectangle can't go round these, so it ends at the nearest above the code and below it.
   const barriers = [
-    ...picture.codes.flatMap(other => (other === code ? [] : areasOf(other, picture.page))),
-    ...placesOf(page.lines.filter(line => !known.has(line) && isPersonal(line, page))),
+    ...[...picture.codes.values()].filter(areas => areas !== bars).flat(),
+    ...placesOf(page.lines.filter(line => !known.has(line) && isPrivate(line, page))),
   ];
-  const reachable = (frames: Frame[]) =>
-    [...frames]
-      .sort(
-        (a, b) =>
-          Math.abs(middleOf(a) - middleOf(anchor)) - Math.abs(middleOf(b) - middleOf(anchor)),
-      )
-      .reduce((box, frame) => {
-        const grown = boxAround([box, frame]);
-        return barriers.some(barrier => overlap(barrier, grown)) ? box : grown;
-      }, anchor);
-
   const lineHeight = medianOf(placesOf(page.lines).map(({height}) => height));
   const core = [...bars, ...placesOf([...known])];
   const rows = rowsFrom(boxAround(core), page, lineHeight);
-  const print = reachable([...core, ...placesOf(rows)]);
+  const print = grownOver(anchor, [...core, ...placesOf(rows)], barriers);
+  if (isCardAlone(code?.frame ?? anchor, print, picture)) return WHOLE;
+
   const lettering = letteringOver(print, fields);
-  const box = reachable([print, ...placesOf(lettering)]);
-  // A brand over the name marks the card that has a picture on top.
-  const headroom = title.heading ? PICTURE_HEIGHT * print.width - (print.top - box.top) : 0;
+  const box = grownOver(print, placesOf(lettering), barriers);
+  // The table card has a picture over its brand. Elsewhere only lettering shows one, at its middle.
+  const shown = print.top - box.top;
+  const headroom = Math.min(
+    PICTURE_HEIGHT * print.width - shown,
+    title.heading && known.has(title.lines[0]!) && page.isKorean ? Infinity : shown / 2,
+  );
   const foreign = placesOf(picture.page.lines).filter(place => !overlap(place, box));
   return withMargins(box, MARGIN * lineHeight, headroom, [...barriers, ...foreign], picture.size);
 }

@@ -1,5 +1,6 @@
 import type {FoundCode} from '../barcode/findCodes';
-import {isBoilerplate, isIssuerMark, isSentence} from '../name/wording';
+import {brandTagOf} from '../name/brandTag';
+import {isBoilerplate, isCategory, isIssuerMark, isNote, isSentence} from '../name/wording';
 import {bottomOf, centerOf, medianOf, rightOf} from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
@@ -56,6 +57,36 @@ function roleOf(line: Line, {expiryLines}: Landmarks): string | undefined {
   return kind === 'name' || kind === 'brand' ? kind : undefined;
 }
 
+/** The first wide gap, not the widest: the next card's picture may hold print or a stamp. */
+function cutAtGap(choices: number[], lines: Line[]): number {
+  const frames = lines.map(({frame}) => frame!);
+  const gapAfter = (index: number) =>
+    (frames[index + 1]?.top ?? -Infinity) - bottomOf(frames[index]!);
+  const wide = GAP_BETWEEN_CARDS * medianOf(frames.map(({height}) => height));
+  return (
+    choices.find(index => gapAfter(index) > wide) ??
+    cheapest(choices, index => -gapAfter(index)) ??
+    choices[0]!
+  );
+}
+
+/** Before the bracket that opens a message, or else after the last field or note. */
+function cutByWording(choices: number[], lines: Line[], page: Page): number {
+  const opens = (text = '') => text.startsWith('[') && !isCategory(brandTagOf(text));
+  const closes = (line?: Line) =>
+    line &&
+    (line.label ||
+      page.fieldOn(line) ||
+      isIssuerMark(line) ||
+      isSentence(line.text) ||
+      isNote(line.text));
+  return (
+    choices.find(index => opens(lines[index]?.text)) ??
+    choices.filter(index => closes(lines[index - 1])).pop() ??
+    choices[0]!
+  );
+}
+
 /** How many of the lines `between` two vouchers' codes go with the `upper` one. */
 function tailLength(upper: Line[], between: Line[], landmarks: Landmarks): number {
   const seen = new Set(upper.map(line => roleOf(line, landmarks)));
@@ -71,20 +102,9 @@ function tailLength(upper: Line[], between: Line[], landmarks: Landmarks): numbe
   }
 
   const choices = Array.from({length: most - fewest + 1}, (_, index) => fewest + index);
-  if (!upper[0]!.frame) {
-    const trails = (line: Line) =>
-      line.label ||
-      landmarks.page.fieldOn(line) ||
-      isIssuerMark(line) ||
-      (isSentence(line.text) && !line.text.startsWith('['));
-    return choices.find(index => index < most && !trails(between[index]!)) ?? most;
-  }
-  // The first wide gap, not the widest: the next card's picture may hold print or a stamp.
-  const frames = [upper[upper.length - 1]!, ...between].map(({frame}) => frame!);
-  const gapAt = (index: number) =>
-    index < between.length ? frames[index + 1]!.top - bottomOf(frames[index]!) : 0;
-  const wide = GAP_BETWEEN_CARDS * medianOf(frames.map(({height}) => height));
-  return choices.find(index => gapAt(index) > wide) ?? cheapest(choices, index => -gapAt(index))!;
+  return upper[0]!.frame
+    ? cutAtGap(choices, [upper[upper.length - 1]!, ...between])
+    : cutByWording(choices, between, landmarks.page);
 }
 
 /** Parts vouchers that follow one another. Codes with only captions between them stay together. */

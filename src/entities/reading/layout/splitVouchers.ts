@@ -2,7 +2,7 @@ import type {Day} from '../../../shared/lib';
 import {isAside, isSibling, likeliestFirst} from '../barcode/chooseCodes';
 import {isRetail, type FoundCode} from '../barcode/findCodes';
 import {mentionsOn} from '../expiry/mentions';
-import {bottomOf, boxAround, middleOf} from '../page/geometry';
+import {bottomOf, boxAround} from '../page/geometry';
 import {topDown, type Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {splitColumns, splitRows, type Landmarks} from './cuts';
@@ -31,7 +31,7 @@ function inReadingOrder(blocks: Line[][]): Line[][] {
   return blocks
     .map(lines => ({lines, box: boxAround(lines.map(({frame}) => frame!))}))
     .sort(({box: a}, {box: b}) =>
-      middleOf(a) < bottomOf(b) && middleOf(b) < bottomOf(a) ? a.left - b.left : a.top - b.top,
+      a.top < bottomOf(b) && b.top < bottomOf(a) ? a.left - b.left : a.top - b.top,
     )
     .map(({lines}) => lines);
 }

@@ -1,5 +1,5 @@
 import type {BrandBook} from '../brand/brandBook';
-import {keyOf, readAlike} from '../page/text';
+import {hasHangul, keyOf, readAlike} from '../page/text';
 
 const TAG = new RegExp(
   [
@@ -12,6 +12,9 @@ const TAG = new RegExp(
     .map(({source}) => source)
     .join('|'),
 );
+
+const CLOSES_LATER = /^[^([]+[)\]]/;
+const MISREAD_BRACKET = /^(?:[|)\]}]|[lIJj](?![a-zA-Z])|1(?![\d,만천]))/;
 
 /** The X of "[X] name" or "X_name", which may be the brand. */
 export function brandTagOf(name: string): string {
@@ -31,8 +34,12 @@ export function withoutBrandTag(name: string, brand: string, book: BrandBook): s
 
 /** Parts the name from a brand that it runs into, or whose brackets were misread: r던킨1도넛. */
 export function withoutGluedBrand(name: string, brand: string): string {
-  const start = brand ? name.indexOf(brand) : -1;
-  const rest = name.slice(start + brand.length);
-  if (start === 1 && /^[^가-힣]/.test(name)) return rest.replace(/^[1lIJj|)\]}]? ?/, '') || name;
-  return start === 0 && /^[가-힣]{2}/.test(rest) ? `${brand} ${rest}` : name;
+  if (brand && name.startsWith(brand))
+    return brand + name.slice(brand.length).replace(/^[가-힣]{2}/, ' $&');
+  const rest = name.slice(1 + brand.length);
+  const isTag =
+    !hasHangul(name.slice(0, 1)) &&
+    readAlike(keyOf(name.slice(1, 1 + brand.length)), keyOf(brand)) &&
+    !CLOSES_LATER.test(rest);
+  return (isTag && rest.replace(MISREAD_BRACKET, '').trim()) || name;
 }

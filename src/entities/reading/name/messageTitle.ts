@@ -4,10 +4,9 @@ import type {Page} from '../page/page';
 import {cheapest, digitsOf, hasLetters, keyOf} from '../page/text';
 import {brandTagOf} from './brandTag';
 import type {Title} from './chooseTitle';
-import {isBoilerplate, isCategory, isSentence, soundsLikeProduct} from './wording';
+import {isBoilerplate, isCategory, isNote, isSentence, soundsLikeProduct} from './wording';
 
-const NOTE =
-  /: |(?:불가|가능|제외|안내|사항|방법|도착|완료|발송|발급|까지)[^가-힣]*$|수신 ?거부|고객님/;
+const LABELLED_OR_ADDRESSED = /: |거부|고객님/;
 const QUOTED = /['"‘“「<]([^'"‘“「<]{2,40})['"’”」>]/;
 const ANNOUNCED =
   /^(?:.*(?:님(?:께서|[이께의,])?|보낸|[하내]신|[!,]) )?(.{2,40}?)(?:[이가을를] | )(?:도착|발급|발송|지급|보내|보냈|선물[하했]|드[려립]|(?:구매|예매|결제)가)/;
@@ -44,9 +43,14 @@ export function messageTitle(page: Page, book: BrandBook, codeLines: ReadonlySet
   const isDetail = (line: Line) => Boolean(line.label || page.fieldOn(line)) || codeLines.has(line);
   const free = page.lines.filter(line => !isDetail(line));
   const isBrand = (text: string) => book.named(text)?.cost === 0;
+  const brandOver = (line: Line) =>
+    page
+      .before(line)
+      .slice(0, 1)
+      .find(({text}) => isBrand(text))?.text ?? '';
   const namesProduct = (text: string) => soundsLikeProduct(text) || isBrand(brandTagOf(text));
   const standing = free
-    .filter(({text}) => !isSentence(text) && !NOTE.test(text))
+    .filter(({text}) => !isSentence(text) && !isNote(text) && !LABELLED_OR_ADDRESSED.test(text))
     .map(line => ({line, name: withoutCategory(unbracketed(line.text)), isWhole: true}));
   const mentioned = free.map(line => {
     const text = withoutCategory(line.text);
@@ -60,7 +64,7 @@ export function messageTitle(page: Page, book: BrandBook, codeLines: ReadonlySet
     .filter(({name}) => isWorded(name) && !isBrand(name))
     .map(choice => ({
       ...choice,
-      isProduct: namesProduct(choice.name),
+      isProduct: namesProduct(choice.name) || brandOver(choice.line) !== '',
       isAboveDetails: !page.before(choice.line).some(isDetail),
     }))
     .filter(({name, isProduct}) => isProduct || digitsOf(name).length <= MOST_DIGITS);
@@ -72,10 +76,9 @@ export function messageTitle(page: Page, book: BrandBook, codeLines: ReadonlySet
 
   const isClear = ({isWhole, isProduct, isAboveDetails}: typeof best) =>
     isWhole && isProduct && isAboveDetails;
-  const over = page.before(best.line)[0]?.text ?? '';
   return titled(
     best.name,
     !isClear(best) || choices.filter(isClear).length > 1,
-    isBrand(over) ? over : '',
+    brandOver(best.line),
   );
 }

@@ -17,6 +17,8 @@ interface OpenLabel {
 }
 
 const DATE_LIKE = /\d ?[년월] ?\d|\d\d ?[.,/-] ?\d\d? ?[.,/-] ?\d|(^|\D)20\d\d(\d{4})?(?![ -]?\d)/;
+const SHORT_PIN = /^[: ]*\d{4,}$/;
+const LETTERED_CODE = /^[: ]*(?=.*\d)(?=.*[A-Z])[A-Z\d-]{8,}$/;
 const COST_OF_NEXT_ROW = 2;
 
 const looksLikeDate = (text: string) => DATE_LIKE.test(text.replace(/O/g, '0'));
@@ -30,7 +32,8 @@ function fits(kind: LabelKind, {text, label}: Line): boolean {
   if (holdsWords(kind)) return true;
   if (kind === 'expiry' || kind === 'otherDate')
     return looksLikeDate(text) || /\d ?(일|개월)/.test(text);
-  if (kind !== 'otherNumber' && /^\W*(?=.*\d)[A-Z\d]{4,}(?:-[A-Z\d]{3,})*$/.test(text)) return true;
+  if (kind === 'pin' ? SHORT_PIN.test(text) : kind === 'code' && LETTERED_CODE.test(text))
+    return true;
   return digitsOf(text).length >= 6 && !looksLikeDate(text.replace(/\d{4}([ -]\d{4})+/, ''));
 }
 

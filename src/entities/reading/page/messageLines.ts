@@ -1,3 +1,4 @@
+import {isNote, isSentence} from '../name/wording';
 import {labelOf, type Label} from './labels';
 import {LONGEST_LINE, splitAtLabels, type Line} from './lines';
 import {keyOf, tidy} from './text';
@@ -9,14 +10,17 @@ const TRAILING_SIGNS = /[\s/|,(\p{So}※-]+$/u;
 const ITEM_BREAK =
   /[/|](?= ?(?:[가-힣A-Z][가-힣A-Z ]{1,9}:|~|20\d\d[년./-] ?\d|\d{4}[ -]?\d{4}[ -]?\d{4}))| (?=[■-◿※])/;
 const LINK = /https?:\/\/\S+/g;
-/** Words that go on from a label's word as a note would: 교환처 사정에 따라…. */
-const NOTE =
-  /(?:니다|[세해어]요|불가|가능|참[조고]|확인|안내|문의|상이|변경|제외|[있없]음)[^가-힣]*$/;
+const NUMBER_IN_SENTENCE = /(번호|코드)[은는] (?=\W?[\dA-Z]{4})/;
 
+/** Notes start with a label's word too: 교환처 사정에 따라 변경, 쿠폰번호 분실 시 1588-0000. */
 function labelIn(text: string): Label | undefined {
   const label = labelOf(text, true);
-  const holdsWords = label?.kind === 'name' || label?.kind === 'brand';
-  return holdsWords && NOTE.test(text.split(':')[0]!) ? undefined : label;
+  const [head = '', value] = text.split(':');
+  if (label?.kind === 'name' || label?.kind === 'brand') {
+    return isSentence(head) || isNote(head) ? undefined : label;
+  }
+  const holdsNumber = label?.kind === 'code' || label?.kind === 'pin';
+  return holdsNumber && value === undefined && /^[가-힣]/.test(label.rest) ? undefined : label;
 }
 
 /** The lines of pasted text, one item each, without their bullets and links. */
@@ -25,7 +29,9 @@ export function messageLinesOf(message: string): Line[] {
     .replace(LINK, '')
     .replace(/[①-⑳]/g, '-')
     .split(/[\n\r\u2028\u2029]/)
-    .flatMap(line => tidy(line).replace(CARRIER_MARKS, '').split(ITEM_BREAK))
+    .flatMap(line =>
+      tidy(line).replace(CARRIER_MARKS, '').replace(NUMBER_IN_SENTENCE, '$1: ').split(ITEM_BREAK),
+    )
     .map(item => item.slice(0, LONGEST_LINE))
     .flatMap(item =>
       item.split(':').length === 2 && labelIn(item) ? [{text: item}] : splitAtLabels({text: item}),

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {selectByExpiry, selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
+import {useTabSelector} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {Chip, AppText, layout, Page, SectionTitle} from '../../shared/ui';
 import {MonthGrid} from '../../widgets/month-grid';
@@ -16,9 +17,9 @@ export function CalendarPage() {
   const {calendar, tabs} = useStrings();
   const dates = useDates();
   const today = useAppSelector(selectToday);
-  const all = useAppSelector(selectByExpiry);
-  const byDay = useAppSelector(selectVouchersByDay);
-  const unused = useAppSelector(selectUnused);
+  const all = useTabSelector(selectByExpiry);
+  const byDay = useTabSelector(selectVouchersByDay);
+  const unused = useTabSelector(selectUnused);
   // Null follows today, across midnight too.
   const [tappedDay, setTappedDay] = useState<Day | null>(null);
   const [steppedTo, setSteppedTo] = useState<Day | null>(null);

@@ -1,19 +1,32 @@
+import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import type {BrandGroup} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {Chip, layout} from '../../shared/ui';
 
-interface Props {
-  brands: BrandGroup[];
-  /** Undefined for all brands. */
-  chosen?: BrandGroup;
-  onChoose(brand?: BrandGroup): void;
+/** Undefined stands for all brands. */
+type BrandKey = string | undefined;
+
+interface BrandChipProps {
+  brandKey: BrandKey;
+  label: string;
+  count?: number;
+  chosen: boolean;
+  onChoose(key: BrandKey): void;
 }
 
-const keyOf = (brand?: BrandGroup) => brand?.key ?? '*';
+const BrandChip = memo(function BrandChip({brandKey, onChoose, ...chip}: BrandChipProps) {
+  return <Chip {...chip} role="radio" onPress={() => onChoose(brandKey)} />;
+});
+
+interface Props {
+  brands: BrandGroup[];
+  chosenKey: BrandKey;
+  onChoose(key: BrandKey): void;
+}
 
 /** Answers "What do I have for here?" without typing. */
-export function BrandChips({brands, chosen, onChoose}: Props) {
+export function BrandChips({brands, chosenKey, onChoose}: Props) {
   const {home} = useStrings();
   return (
     <FlatList
@@ -21,14 +34,14 @@ export function BrandChips({brands, chosen, onChoose}: Props) {
       role="radiogroup"
       aria-label={home.brands}
       data={[undefined, ...brands]}
-      keyExtractor={keyOf}
+      keyExtractor={brand => brand?.key ?? '*'}
       renderItem={({item: brand}) => (
-        <Chip
-          role="radio"
+        <BrandChip
+          brandKey={brand?.key}
           label={brand?.name ?? home.allBrands}
           count={brand?.vouchers.length}
-          chosen={brand === chosen}
-          onPress={() => onChoose(brand)}
+          chosen={brand?.key === chosenKey}
+          onChoose={onChoose}
         />
       )}
       initialNumToRender={5}

@@ -1,14 +1,17 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
-import {SHADOW_OFFSET} from '../../shared/theme';
+import {GUTTER, SHADOW_OFFSET} from '../../shared/theme';
 import {AppText, Icon, layout, SectionTitle} from '../../shared/ui';
-import {VoucherCard} from './VoucherCard';
+import {useCardWidth, VoucherCard} from './VoucherCard';
+
+const GAP = 16;
 
 const renderCard = ({item}: {item: Voucher}) => <VoucherCard voucher={item} />;
 
 export function ExpiringSoon({vouchers}: {vouchers: Voucher[]}) {
   const {home} = useStrings();
+  const length = useCardWidth() + GAP;
   const [first, second] = vouchers;
   if (!first) {
     return (
@@ -28,6 +31,7 @@ export function ExpiringSoon({vouchers}: {vouchers: Voucher[]}) {
           horizontal
           data={vouchers}
           renderItem={renderCard}
+          getItemLayout={(_, index) => ({index, length, offset: GUTTER + index * length})}
           initialNumToRender={3}
           windowSize={3}
           showsHorizontalScrollIndicator={false}
@@ -46,5 +50,5 @@ export function ExpiringSoon({vouchers}: {vouchers: Voucher[]}) {
 const styles = StyleSheet.create({
   calm: {gap: 8, paddingTop: 20},
   strip: {flexGrow: 0},
-  cards: {gap: 16, paddingBottom: SHADOW_OFFSET},
+  cards: {gap: GAP, paddingBottom: SHADOW_OFFSET},
 });

@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {selectExpiringSoon, selectUnused, selectUnusedBrands} from '../../entities/voucher';
 import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
-import {useAppNavigation} from '../../shared/routes';
-import {useAppSelector} from '../../shared/store';
+import {useAppNavigation, useTabSelector} from '../../shared/routes';
 import {AppText, Chip, layout} from '../../shared/ui';
 import {VoucherList} from '../../widgets/voucher-list';
 import {BrandChips} from './BrandChips';
@@ -27,9 +26,9 @@ function UnusedCount({count}: {count: number}) {
 export function Overview() {
   const {home} = useStrings();
   const navigation = useAppNavigation();
-  const unused = useAppSelector(selectUnused);
-  const soon = useAppSelector(selectExpiringSoon);
-  const brands = useAppSelector(selectUnusedBrands);
+  const unused = useTabSelector(selectUnused);
+  const soon = useTabSelector(selectExpiringSoon);
+  const brands = useTabSelector(selectUnusedBrands);
   const [brandKey, setBrandKey] = useState<string>();
   const brand = brands.find(({key}) => key === brandKey);
   // Its last voucher is spent. One that is added later must not bring the filter back.
@@ -47,7 +46,7 @@ export function Overview() {
       <ReminderBanner onHome />
       <UnusedCount count={unused.length} />
       {brands.length > 0 && (
-        <BrandChips brands={brands} chosen={brand} onChoose={chosen => setBrandKey(chosen?.key)} />
+        <BrandChips brands={brands} chosenKey={brandKey} onChoose={setBrandKey} />
       )}
       {!brand && <ExpiringSoon vouchers={soon} />}
     </>

@@ -5,8 +5,12 @@ import {useAppNavigation} from '../../shared/routes';
 import {BORDER_WIDTH} from '../../shared/theme';
 import {AppText, layout, Perforation, Tag, Ticket, useTextScale} from '../../shared/ui';
 
-const PICTURE = {width: 152, height: 112};
+const WIDTH = 156;
+const PICTURE_ASPECT = 19 / 14;
 const WIDE_PICTURE_SIDE = 96;
+
+/** A card grows half as fast as its text, so that the next one still shows. */
+export const useCardWidth = () => (WIDTH * (1 + useTextScale())) / 2;
 
 interface Props {
   voucher: Voucher;
@@ -17,19 +21,18 @@ interface Props {
 export const VoucherCard = memo(function VoucherCard({voucher, wide}: Props) {
   const navigation = useAppNavigation();
   const {tag, label, balance} = useSummary(voucher);
-  // It grows half as fast as its text, so that the next card still shows.
-  const growth = (1 + useTextScale()) / 2;
-  const width = PICTURE.width * growth;
+  const width = useCardWidth();
+  const inside = width - 2 * BORDER_WIDTH;
   return (
     <Ticket
       sideways={wide}
-      style={!wide && {width: width + 2 * BORDER_WIDTH}}
+      style={!wide && {width}}
       action={{label, onPress: () => navigation.navigate('Voucher', {id: voucher.id})}}>
       <View style={layout.centered}>
         <Thumbnail
           photo={voucher.photo}
-          width={wide ? WIDE_PICTURE_SIDE : width}
-          height={wide ? WIDE_PICTURE_SIDE : PICTURE.height * growth}
+          width={wide ? WIDE_PICTURE_SIDE : inside}
+          height={wide ? WIDE_PICTURE_SIDE : inside / PICTURE_ASPECT}
         />
       </View>
       <Perforation upright={wide} />

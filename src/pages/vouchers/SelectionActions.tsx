@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {use, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import type {Status} from '../../entities/voucher';
 import {useStatusActions} from '../../features/change-status';
 import {DeleteDialog} from '../../features/delete-voucher';
+import {useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {Chip, layout} from '../../shared/ui';
+import {Chip, layout, ScreenFocusContext} from '../../shared/ui';
 import type {Selection} from './useSelection';
 
 /** Takes the place of the tabs. At the foot, the last action's snackbar would lie over it. */
@@ -14,6 +15,10 @@ export function SelectionActions({selection, tab}: {selection: Selection; tab: S
   const [asking, setAsking] = useState(false);
   const {vouchers, hasAll, stop} = selection;
   const disabled = vouchers.length === 0;
+
+  const {system} = useDevice();
+  const focused = use(ScreenFocusContext);
+  useEffect(() => (focused ? system.onBack(stop) : undefined), [focused, stop, system]);
 
   function markUsed() {
     stop();

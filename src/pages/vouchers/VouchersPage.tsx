@@ -5,8 +5,7 @@ import {selectSettings, settingsChanged} from '../../entities/settings';
 import {selectSavedBrands, STATUSES, type Status} from '../../entities/voucher';
 import {inBrandOrder, selectFound} from '../../features/find-vouchers';
 import {useStrings} from '../../shared/i18n';
-import type {TabRoutes} from '../../shared/routes';
-import {useAppSelector} from '../../shared/store';
+import {useTabSelector, type TabRoutes} from '../../shared/routes';
 import {
   Chip,
   ChipChoices,
@@ -28,9 +27,9 @@ function Finder() {
   const commit = useCommit();
   const [tab, setTab] = useState<Status>('unused');
   const [query, setQuery] = useState('');
-  const sortOrder = useAppSelector(state => selectSettings(state).sortOrder);
-  const savedBrands = useAppSelector(selectSavedBrands);
-  const found = useAppSelector(state => selectFound(state, query));
+  const sortOrder = useTabSelector(state => selectSettings(state).sortOrder);
+  const savedBrands = useTabSelector(selectSavedBrands);
+  const found = useTabSelector(state => selectFound(state, query));
   const listed = found[tab];
   const selection = useSelection(listed);
 

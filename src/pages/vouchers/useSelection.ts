@@ -1,11 +1,10 @@
-import {use, useCallback, useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {Voucher} from '../../entities/voucher';
 import {useDevice} from '../../shared/device';
-import {ScreenFocusContext} from '../../shared/ui';
 
 /** Which of the listed vouchers are selected. One that a search hides is never acted on. */
 export function useSelection(listed: Voucher[]) {
-  const {haptics, system} = useDevice();
+  const {haptics} = useDevice();
   const [ids, setIds] = useState<ReadonlySet<string>>();
   const stop = useCallback(() => setIds(undefined), []);
   const toggle = useCallback(
@@ -18,9 +17,6 @@ export function useSelection(listed: Voucher[]) {
     },
     [haptics],
   );
-
-  const takesBack = use(ScreenFocusContext) && ids !== undefined;
-  useEffect(() => (takesBack ? system.onBack(stop) : undefined), [stop, system, takesBack]);
 
   const vouchers = ids ? listed.filter(({id}) => ids.has(id)) : [];
   return {

@@ -7,11 +7,12 @@ import type {Dictionary} from './en';
 import {dictionaryFor, LanguageContext, type Language} from './language';
 
 export const datesFor = weakMapMemoize((language: Language) => {
-  const format = (day: Day, style: keyof Dictionary['dateFormats']) =>
+  const format = weakMapMemoize((day: Day, style: keyof Dictionary['dateFormats']) =>
     moment
       .utc(utcMidnight(day))
       .locale(language)
-      .format(dictionaryFor(language).dateFormats[style]);
+      .format(dictionaryFor(language).dateFormats[style]),
+  );
   return {
     format,
     /** Leaves the year out when it is this one. */

@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type {Frame, PickedImage, ScannedBarcode} from '../device';
 
+export {useTabSelector} from './useTabSelector';
+
 export type TabRoutes = Record<'Home' | 'Calendar' | 'Settings', undefined> & {
   /** A new `visit` clears the search and returns to Unused. */
   Vouchers: {visit: string} | undefined;

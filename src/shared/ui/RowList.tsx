@@ -1,7 +1,8 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View, type ViewProps} from 'react-native';
 import {layout} from './layout';
+import {useTextScale} from './textSize';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
 const FREE_TO_MOVE = {disabled: true};
@@ -22,6 +23,12 @@ function keysFor(view: string, entries: Entry[]) {
   return {view, keyOf: (entry: Entry) => String(places.get(idOf(entry)) ?? idOf(entry))};
 }
 
+/**
+ * The list measures its rows whenever it draws. Watching each one as well makes it slow to mount,
+ * and is only needed where enlarged text can make a row wrap by itself.
+ */
+const UnwatchedCell = (cell: ViewProps) => <View {...cell} onLayout={undefined} />;
+
 export interface RowListOptions {
   /** Names what is listed, such as the tab, order and search. */
   view?: string;
@@ -39,6 +46,7 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
   const {view = '', scrollsToTopOn, empty, ...list} = props;
   const [keys, setKeys] = useState(() => keysFor(view, list.data));
   if (keys.view !== view) setKeys(keysFor(view, list.data));
+  const textScale = useTextScale();
   const [scrolledView, setScrolledView] = useState<string>();
 
   const ref = useRef<FlashListRef<Item>>(null);
@@ -52,6 +60,7 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
       <FlashList
         ref={ref}
         keyExtractor={keys.keyOf}
+        CellRendererComponent={textScale === 1 ? UnwatchedCell : undefined}
         drawDistance={scrolledView === view ? DRAWN_AHEAD.onceScrolled : DRAWN_AHEAD.atFirst}
         maintainVisibleContentPosition={FREE_TO_MOVE}
         keyboardShouldPersistTaps="handled"

@@ -26,6 +26,25 @@ const Weeks = memo(function Weeks({month}: {month: Day}) {
   );
 });
 
+const Weekdays = memo(function Weekdays() {
+  const dates = useDates();
+  return (
+    <View style={styles.weekdays} aria-hidden>
+      {dates.weekdays.map(weekday => (
+        <AppText
+          key={weekday}
+          kind="small"
+          tone="secondary"
+          centered
+          maxFontSizeMultiplier={1.3}
+          style={layout.fill}>
+          {weekday}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
 interface Props {
   /** Any day of the month to show. */
   month: Day;
@@ -51,19 +70,7 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
         </LiveText>
         <IconOnlyButton icon="right" label={calendar.nextMonth} onPress={() => step(1)} />
       </View>
-      <View style={styles.weekdays} aria-hidden>
-        {dates.weekdays.map(weekday => (
-          <AppText
-            key={weekday}
-            kind="small"
-            tone="secondary"
-            centered
-            maxFontSizeMultiplier={1.3}
-            style={layout.fill}>
-            {weekday}
-          </AppText>
-        ))}
-      </View>
+      <Weekdays />
       <GridContext value={{...grid, today}}>
         <Weeks month={`${month.slice(0, 7)}-01`} />
       </GridContext>

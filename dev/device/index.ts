@@ -1,5 +1,6 @@
 import type {Device} from '../../src/shared/device';
 import {createBrowserRecognizer} from '../recognition';
+import {browserBackupFiles} from './backupFiles';
 import {camera} from './camera';
 import {clock} from './clock';
 import {gallery} from './gallery';
@@ -16,6 +17,7 @@ import {system} from './system';
 export async function openBrowserDevice(): Promise<Device> {
   const [photos, incomingShares] = await Promise.all([openBrowserPhotos(), openIncomingShares()]);
   return {
+    backupFiles: browserBackupFiles(photos),
     camera,
     clipboard: {
       copy: async clipboard => phone.set({clipboard}),

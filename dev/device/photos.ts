@@ -1,4 +1,4 @@
-import {createStore, del, entries, set} from 'idb-keyval';
+import {createStore, del, entries, setMany} from 'idb-keyval';
 import type {PhotoFiles} from '../../src/shared/device';
 import {fileOf, imageWorker} from './images';
 import {needRoom} from './phone';
@@ -7,19 +7,30 @@ const MISSING_PHOTO = 'data:image/jpeg;base64,';
 
 export const photoDatabase = createStore('dasseo-photos', 'photos');
 
-export async function openBrowserPhotos(): Promise<PhotoFiles> {
+/** With the files themselves, which backups read and write. */
+export interface BrowserPhotos extends PhotoFiles {
+  blobs: ReadonlyMap<string, Blob>;
+  add(files: [name: string, Blob][]): Promise<void>;
+}
+
+export async function openBrowserPhotos(): Promise<BrowserPhotos> {
   // A stored Blob is only a handle, so this reads no pixels.
   const blobs = new Map(await entries<string, Blob>(photoDatabase));
   const urls = new Map<string, string>();
 
+  async function add(files: [string, Blob][]) {
+    needRoom();
+    await setMany(files, photoDatabase);
+    for (const [name, blob] of files) blobs.set(name, blob);
+  }
+
   return {
+    blobs,
+    add,
     measure: async image => imageWorker().measure(await fileOf(image)),
     async store(image, size, id) {
       const name = `${id}.jpg`;
-      const blob = await imageWorker().resize(await fileOf(image), size);
-      needRoom();
-      await set(name, blob, photoDatabase);
-      blobs.set(name, blob);
+      await add([[name, await imageWorker().resize(await fileOf(image), size)]]);
       return name;
     },
     async fingerprint(name) {

@@ -1,6 +1,7 @@
 import {
   DocumentDirectoryPath,
   exists,
+  mkdir,
   TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
@@ -16,6 +17,10 @@ export const temporaryPath = (name: string) => `${TemporaryDirectoryPath}/${name
 export const newTemporaryPhotoPath = () => temporaryPath(`${nanoid()}.jpg`);
 
 export const fileUri = (path: string) => (path.startsWith('file://') ? path : `file://${path}`);
+
+/** iOS leaves it out of the phone's own backups. */
+export const makePrivateFolder = (path: string) =>
+  mkdir(path, {NSURLIsExcludedFromBackupKey: true});
 
 export async function removeIfPresent(path: string): Promise<void> {
   try {

@@ -1,4 +1,5 @@
 import type {Device} from '../shared/device';
+import {backupFiles} from './backupFiles';
 import {camera} from './camera';
 import {clipboard} from './clipboard';
 import {gallery} from './gallery';
@@ -16,7 +17,9 @@ import {visionRecognizer} from './vision';
 
 export function startDevice(): Device {
   removeLeftoverPicks().catch(console.warn);
+  backupFiles.clearStaging().catch(console.warn);
   return {
+    backupFiles,
     camera,
     clipboard,
     clock,

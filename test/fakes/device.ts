@@ -1,4 +1,5 @@
 import {createEventBuffer} from '../../src/native/eventBuffer';
+import {fakeBackupFiles} from './backupFiles';
 import {fakeDisk} from './disk';
 import {fakeEvent} from './events';
 import {fakeGifts} from './gifts';
@@ -19,6 +20,7 @@ export function fakeDevice({
   const [ticks, foreground, back, schemes] = Array.from({length: 4}, fakeEvent);
   const {disk, storage, photos} = fakeDisk();
   const {library, photoLibrary} = fakePhotoLibrary(disk);
+  const {documents, backupFiles} = fakeBackupFiles(disk);
   const shares = createEventBuffer();
   const phone = {
     now: Date.parse(now),
@@ -28,6 +30,7 @@ export function fakeDevice({
     fullBrightness: false,
     disk,
     library,
+    documents,
     clipboard: '',
     shareToApp: share => shares.post({images: [], leftOut: 0, text: '', ...share}),
     setClock(time) {
@@ -51,6 +54,7 @@ export function fakeDevice({
     phone,
     storage,
     photos,
+    backupFiles,
     reminders,
     camera: {requestPermission: jest.fn(async () => 'granted'), Viewfinder: jest.fn(() => null)},
     gallery: {pick: jest.fn(async () => [])},

@@ -13,11 +13,12 @@ export function fakeDisk() {
     needRoom() {
       if (disk.full) throw new Error('write failed: ENOSPC (No space left on device)');
     },
+    async alive() {
+      if (disk.delayMs) await new Promise(resolve => setTimeout(resolve, disk.delayMs));
+      if (disk.writesLeft-- <= 0) await new Promise(() => {});
+    },
   };
-  async function alive() {
-    if (disk.delayMs) await new Promise(resolve => setTimeout(resolve, disk.delayMs));
-    if (disk.writesLeft-- <= 0) await new Promise(() => {});
-  }
+  const {alive} = disk;
 
   const storage = {
     get: jest.fn(async key => disk.rows.get(key) ?? null),

@@ -1,12 +1,13 @@
 import {createHash} from 'node:crypto';
 import {posix} from 'node:path';
+import {bytesOf, firstBytesOf} from '../zips';
 import {nativeError} from './nativeModule';
 import type {OS} from './phone';
 
 const ANDROID_HOME = '/data/user/0/app.dasseo';
 const IOS_HOME = '/var/mobile/Containers/Data/Application/6F1C0A52-3B7E-4D19-9A40-52C8E1B7D203';
 
-export const FILE_BYTES = 482_113;
+export const FILE_BYTES = bytesOf({});
 
 const FOLDERS = {
   android: {
@@ -24,14 +25,17 @@ const FOLDERS = {
 /** On iOS, /var is a link to /private/var. */
 const real = (path: string) => posix.resolve(path.replace(/^(file:\/\/)?(\/private)?/, ''));
 
-/** An image's upright size and whatever else a test draws on it, or null for a file that is no image. */
-type Content = {width: number; height: number} | null;
+/** An image's upright size and whatever else a test draws on it, text, a zip, or null for any other file. */
+type Content = any;
 
 export type Disk = ReturnType<typeof createDisk>;
 
 export function createDisk(os: OS) {
   const files = new Map<string, Content>();
   const folders = new Map<string, object>(Object.values(FOLDERS[os]).map(path => [real(path), {}]));
+  /** Other apps' files, by their `content://` URI. */
+  const provided = new Map<string, Content>();
+  const space = {free: 8e9};
   const entries = () => [...files.keys(), ...folders.keys()];
   const has = (path: string) => entries().includes(real(path));
 
@@ -49,7 +53,16 @@ export function createDisk(os: OS) {
   const library = {
     ...FOLDERS[os],
     exists: async (path: string) => has(path),
-    mkdir: async (path: string, options = {}) => void folders.set(real(path), options),
+    getFSInfo: async () => ({totalSpace: 128e9, freeSpace: space.free}),
+    async mkdir(path: string, options = {}) {
+      for (let folder = real(path); !has(folder); folder = posix.dirname(folder)) {
+        folders.set(folder, {});
+      }
+      Object.assign(folders.get(real(path)), options);
+    },
+    writeFile: async (path: string, text: string) => write(path, text),
+    readFile: async (path: string) => read(existing(path)),
+    read: async (path: string, length: number) => firstBytesOf(read(existing(path)), length),
     async readdir(path: string) {
       const folder = existing(path);
       return entries()
@@ -60,7 +73,8 @@ export function createDisk(os: OS) {
       (await library.readdir(path)).map(name => ({
         name,
         path: `${path}/${name}`,
-        size: FILE_BYTES,
+        size: bytesOf(read(`${path}/${name}`)),
+        isDirectory: () => folders.has(real(`${path}/${name}`)),
       })),
     hash: async (path: string, algorithm: string) =>
       createHash(algorithm)
@@ -74,7 +88,7 @@ export function createDisk(os: OS) {
       if (os === 'ios' && has(to)) {
         throw nativeError('NSCocoaErrorDomain:516', 'An item with the same name already exists.');
       }
-      write(to, read(existing(from)));
+      write(to, provided.get(from) ?? read(existing(from)));
     },
     unlink: jest.fn(async (path: string) => {
       const gone = existing(path);
@@ -89,6 +103,8 @@ export function createDisk(os: OS) {
     library,
     files,
     folders,
+    provided,
+    space,
     has,
     read,
     write,

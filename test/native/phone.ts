@@ -1,4 +1,5 @@
 import {createDisk} from './disk';
+import {createDocumentPicker} from './documentPicker';
 import {createShareInbox} from './incomingShares';
 import {createMediaModules, pickerAsset} from './media';
 import {createNotifications} from './notifications';
@@ -6,6 +7,7 @@ import {createPhotoLibrary} from './photoLibrary';
 import {createRecognitionModules} from './recognition';
 import {createSharing} from './sharing';
 import {createSystemModules, driveAppState} from './system';
+import {createZipArchive} from './zipArchive';
 
 export type OS = 'android' | 'ios';
 export const PLATFORMS: OS[] = ['android', 'ios'];
@@ -36,13 +38,16 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
   const setAppState = driveAppState(ReactNative.AppState);
   const {library, module: PhotoLibrary} = createPhotoLibrary(os, disk);
   const {shareToApp, module: ShareInboxAndroid} = createShareInbox(os, disk, setAppState);
+  const {documents, module: RNDocumentPicker} = createDocumentPicker(os, disk);
   const native = {
     ...modules,
     ...createMediaModules(os, disk),
     ...createRecognitionModules(os, disk),
     NotifeeApiModule: notifications.module,
     PhotoLibrary,
+    RNDocumentPicker,
     RNShare: sharing.module,
+    RNZipArchive: createZipArchive(os, disk, emit),
     ShareInboxAndroid,
   };
   /** What the user will choose when the gallery opens. */
@@ -72,6 +77,7 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
     settings,
     emit,
     library,
+    documents,
     chooseInGallery,
     shareToApp,
     setAppState,

@@ -1,4 +1,5 @@
 import {createContext, use} from 'react';
+import type {BackupFiles} from './backupFiles';
 import type {Clipboard} from './clipboard';
 import type {GiftHandOff} from './giftHandOff';
 import type {IncomingShares} from './incomingShares';
@@ -12,6 +13,7 @@ import type {Clock, Haptics, System} from './system';
 
 /** Everything that needs a phone. The entry point hands it to the app. */
 export interface Device {
+  backupFiles: BackupFiles;
   camera: Camera;
   clipboard: Clipboard;
   clock: Clock;

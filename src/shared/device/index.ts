@@ -1,3 +1,4 @@
+export * from './backupFiles';
 export type * from './clipboard';
 export * from './device';
 export type * from './giftHandOff';

@@ -1,4 +1,5 @@
 import {adding} from './adding';
+import {backup} from './backup';
 import {detail} from './detail';
 import {form} from './form';
 import {general} from './general';
@@ -9,6 +10,7 @@ import {settings} from './settings';
 
 export const en = {
   ...adding,
+  ...backup,
   ...detail,
   ...form,
   ...general,

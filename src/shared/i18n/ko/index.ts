@@ -1,5 +1,6 @@
 import type {Dictionary} from '../en';
 import {adding} from './adding';
+import {backup} from './backup';
 import {detail} from './detail';
 import {form} from './form';
 import {general} from './general';
@@ -10,6 +11,7 @@ import {settings} from './settings';
 
 export const ko: Dictionary = {
   ...adding,
+  ...backup,
   ...detail,
   ...form,
   ...general,

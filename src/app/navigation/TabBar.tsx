@@ -58,7 +58,7 @@ const useStyles = themedStyles(palette => ({
   afterGap: {marginLeft: ADD_BUTTON_SIZE},
   tab: {flex: 1, alignItems: 'center', gap: 4, paddingTop: 8, paddingBottom: 12},
   pill: {
-    paddingHorizontal: 15,
+    paddingHorizontal: 11,
     paddingVertical: 3,
     borderRadius: CORNER_RADIUS,
     backgroundColor: palette.background,

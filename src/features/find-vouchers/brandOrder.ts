@@ -11,6 +11,6 @@ const ranksOf = lruMemoize((savedBrands: string[]) => {
 /** 가나다, then A to Z, then the vouchers with no brand. */
 export function inBrandOrder(vouchers: Voucher[], savedBrands: string[]): BrandGroup[] {
   const ranks = ranksOf(savedBrands);
-  const rankOf = ({name}: BrandGroup) => ranks.get(name) ?? ranks.size;
+  const rankOf = ({key, name}: BrandGroup) => ranks.get(key && name) ?? ranks.size;
   return groupByBrand(vouchers).sort((a, b) => rankOf(a) - rankOf(b));
 }

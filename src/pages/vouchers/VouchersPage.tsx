@@ -36,7 +36,7 @@ function Finder() {
   const entries = useMemo(() => {
     if (sortOrder === 'expiry') return listed;
     const brands = inBrandOrder(listed, savedBrands);
-    return brands.flatMap(({name, vouchers}) => [name || list.noBrand, ...vouchers]);
+    return brands.flatMap(({key, name, vouchers}) => [key ? name : list.noBrand, ...vouchers]);
   }, [list, listed, savedBrands, sortOrder]);
 
   const toggleSort = () =>
@@ -102,6 +102,6 @@ export function VouchersPage({route}: BottomTabScreenProps<TabRoutes, 'Vouchers'
 }
 
 const styles = StyleSheet.create({
-  tools: {flexDirection: 'row', gap: 4},
+  tools: {flexDirection: 'row'},
   controls: {paddingVertical: 8},
 });

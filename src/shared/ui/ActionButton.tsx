@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {raised, PRESSED, themedStyles} from '../theme';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
+import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 
 const LABEL_TONES = {
   primary: 'background',
@@ -34,7 +35,11 @@ export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: A
       identity={label}
       onPress={onPress}
       style={({pressed}) => [styles.button, styles[look], pressed && styles.pressed]}>
-      <AppText kind="strong" tone={LABEL_TONES[look]} centered>
+      <AppText
+        kind="strong"
+        tone={LABEL_TONES[look]}
+        centered
+        maxFontSizeMultiplier={MAX_BUTTON_TEXT_SCALE}>
         {label}
       </AppText>
     </AppPressable>

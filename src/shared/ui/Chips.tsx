@@ -98,7 +98,7 @@ export function ChipChoices<Option extends string>(props: ChoicesProps<Option>) 
 const useStyles = themedStyles(palette => ({
   chip: {
     flexDirection: 'row',
-    gap: 8,
+    gap: 4,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -113,7 +113,7 @@ const useStyles = themedStyles(palette => ({
   destructive: {borderColor: palette.danger},
   option: {borderColor: palette.outline, backgroundColor: palette.field},
   disabled: {borderColor: palette.tag},
-  counted: {maxWidth: 240},
+  counted: {gap: 8, maxWidth: 240},
   pressed: {backgroundColor: palette.tag},
   chosen: {borderColor: palette.foreground, backgroundColor: palette.foreground},
 }));

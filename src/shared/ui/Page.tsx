@@ -90,7 +90,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, flexShrink: 1, paddingVertical: 6},
   back: {marginLeft: -12, marginRight: 4},
   footer: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 20},
   scrolled: {flexGrow: 1, paddingBottom: 20},

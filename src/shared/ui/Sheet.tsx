@@ -1,4 +1,4 @@
-import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Portal} from 'react-native-paper';
@@ -39,7 +39,7 @@ export function Sheet({title, onDismiss, children}: Props) {
         handleComponent={null}
         backgroundComponent={null}
         onClose={onDismiss}>
-        <BottomSheetView>
+        <BottomSheetScrollView>
           <View
             role="dialog"
             aria-modal
@@ -55,7 +55,7 @@ export function Sheet({title, onDismiss, children}: Props) {
             </View>
             {children}
           </View>
-        </BottomSheetView>
+        </BottomSheetScrollView>
       </BottomSheet>
     </Portal>
   );

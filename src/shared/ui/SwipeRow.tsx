@@ -15,6 +15,7 @@ import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {ListRow, type ListRowProps} from './ListRow';
 import {layout} from './layout';
+import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 
 // One gesture and one animated value a row. The library's Swipeable has several of each, and
 // mounting a screenful of them takes more than a frame.
@@ -113,7 +114,11 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
             destructive && styles.destructive,
             pressed && styles.pressed,
           ]}>
-          <AppText kind="strong" tone="background" centered>
+          <AppText
+            kind="strong"
+            tone="background"
+            centered
+            maxFontSizeMultiplier={MAX_BUTTON_TEXT_SCALE}>
             {action.label}
           </AppText>
         </AppPressable>

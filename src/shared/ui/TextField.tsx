@@ -11,7 +11,9 @@ import {
 import {AppText} from './AppText';
 import {layout} from './layout';
 import {LiveText} from './LiveText';
-import {MAX_TEXT_SCALE, TextSizeContext} from './textSize';
+import {MAX_TEXT_SCALE, TextSizeContext, useTextScale} from './textSize';
+
+const MULTILINE_HEIGHT = 116;
 
 export interface FieldNote {
   text: string;
@@ -71,6 +73,7 @@ export function TextField(props: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
   const {TextInput} = use(TextSizeContext);
+  const height = MULTILINE_HEIGHT * useTextScale();
   const [focused, setFocused] = useState(false);
   return (
     <LabelledField label={labelHidden ? undefined : label} note={note} counter={counter}>
@@ -96,7 +99,7 @@ export function TextField(props: TextFieldProps) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && [styles.multiline, {height}]]}
         />
         {after}
       </View>
@@ -127,5 +130,5 @@ const useStyles = themedStyles(palette => ({
     fontSize: 16,
     color: palette.foreground,
   },
-  multiline: {height: 116, lineHeight: 24, textAlignVertical: 'top'},
+  multiline: {lineHeight: 24, textAlignVertical: 'top'},
 }));

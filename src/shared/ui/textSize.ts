@@ -4,6 +4,8 @@ import type {TextSize} from '../device';
 
 /** Text follows the system's size up to double. */
 export const MAX_TEXT_SCALE = 2;
+/** Any larger, a label breaks in the middle of a word on a button half the screen wide. */
+export const MAX_BUTTON_TEXT_SCALE = 1.5;
 const LARGE_FROM = 1.25;
 
 export const TextSizeContext = createContext<TextSize>({scale: 1, Text, TextInput});

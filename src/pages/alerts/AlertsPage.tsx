@@ -11,6 +11,7 @@ export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
   const strings = useStrings().alerts;
   const commit = useCommit();
   const alerts = useAppSelector(selectAlerts);
+  const newest = alerts[0]?.firedAt;
   const allRead = useAppSelector(selectUnreadCount) === 0;
 
   const footer = alerts.length > 0 && (
@@ -25,7 +26,7 @@ export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
   return (
     <Page title={strings.title} onBack={navigation.goBack} footer={footer}>
       {alerts.length > 0 ? (
-        <RowList scrollsToTopOn={alerts[0]?.firedAt} data={alerts} renderItem={renderAlert} />
+        <RowList view={newest} scrollsToTopOn={newest} data={alerts} renderItem={renderAlert} />
       ) : (
         <EmptyState icon="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
       )}

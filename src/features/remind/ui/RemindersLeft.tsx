@@ -21,8 +21,7 @@ const selectOffsetsLeft = (state: RootState, voucher: Props) =>
     );
 
 /** The reminders still to come for an unused voucher. */
-export function RemindersLeft({id = '', expiryDate}: {id?: string; expiryDate: string}) {
-  const voucher = {id, expiryDate};
+export function RemindersLeft(voucher: Props) {
   const {reminders, reminderSettings} = useStrings();
   const offsets = useAppSelector(state => selectOffsetsLeft(state, voucher), shallowEqual);
   const time = useAppSelector(state => selectSettings(state).remindTime);

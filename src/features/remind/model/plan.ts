@@ -11,6 +11,8 @@ import {askingToOpen, hasAny, isSilent, putIntoWords, type Reminder} from './wor
 export const MAX_PENDING = 50;
 /** Enough for an app that is opened once a week. */
 const EXACT_DAYS = 8;
+/** Enough for Android to plan again in time, even if some deliveries fail to wake the app. */
+const FEWEST_EXACT = 8;
 const SUMMARY_WARNING_DAYS = 3;
 
 interface Year {
@@ -58,11 +60,13 @@ function fitIntoPlaces(upcoming: Reminder[], state: RootState, year: Year, place
     return hasAny(vouchers) ? [{fireAt, day, vouchers, summary: true}] : [];
   }
 
-  // Summaries that give no warning reach further, so fewer are needed.
+  // If too few exact ones are left, summaries give up their warning, and so reach further.
   const withWarning = longestRun(SUMMARY_WARNING_DAYS);
   const nearest = upcoming.filter(({day}) => numberOf(day) < EXACT_DAYS);
   const {exact, spans, coversAll} =
-    withWarning.exact.length >= Math.max(nearest.length, EXACT_DAYS) ? withWarning : longestRun(0);
+    withWarning.exact.length >= Math.max(nearest.length, FEWEST_EXACT)
+      ? withWarning
+      : longestRun(0);
   const reminders = [...exact, ...spans.flatMap(summaryOf)];
   return {
     reminders: reminders.slice(0, places),

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../../shared/i18n';
-import {AppText, Chip, Dialog} from '../../../shared/ui';
+import {AppText, Dialog} from '../../../shared/ui';
 import {
   fromTwelveHour,
   PERIODS,
@@ -9,38 +9,10 @@ import {
   toTwelveHour,
   type TwelveHourTime,
 } from '../model/twelveHourTime';
+import {ChoiceGrid} from './ChoiceGrid';
 
 const HOURS = Array.from({length: 12}, (_, hour) => String(hour || 12));
 const MINUTES = Array.from({length: 12}, (_, step) => String(step * 5).padStart(2, '0'));
-const MAX_COLUMNS = 6;
-
-interface GridProps<Option> {
-  label: string;
-  options: readonly Option[];
-  chosen: Option;
-  labelOf?(option: Option): string;
-  onChoose(option: Option): void;
-}
-
-function ChoiceGrid<Option extends string>(props: GridProps<Option>) {
-  const {label, options, chosen, labelOf = String, onChoose} = props;
-  // Rounded down, or a row's last cell could wrap.
-  const width = `${Math.floor(1000 / Math.min(options.length, MAX_COLUMNS)) / 10}%` as const;
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {options.map(option => (
-        <View key={option} style={[styles.cell, {width}]}>
-          <Chip
-            role="radio"
-            label={labelOf(option)}
-            chosen={option === chosen}
-            onPress={() => onChoose(option)}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
 
 interface Props {
   time: string;
@@ -74,24 +46,19 @@ export function TimePickerDialog({time, onChoose, onClose}: Props) {
       </AppText>
       <View style={styles.parts}>
         <ChoiceGrid
+          hidesLabel
           label={strings.period}
           options={PERIODS}
           chosen={picked.period}
           labelOf={period => strings.periods[period]}
           onChoose={period => pick({period})}
         />
-        <AppText kind="small" tone="secondary">
-          {strings.hour}
-        </AppText>
         <ChoiceGrid
           label={strings.hour}
           options={HOURS}
           chosen={picked.hour}
           onChoose={hour => pick({hour})}
         />
-        <AppText kind="small" tone="secondary">
-          {strings.minute}
-        </AppText>
         <ChoiceGrid
           label={strings.minute}
           options={minutes}
@@ -103,9 +70,4 @@ export function TimePickerDialog({time, onChoose, onClose}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  parts: {gap: 4},
-  // Reaches into the dialog's padding, so that six full-size targets fit on the smallest phone.
-  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8},
-  cell: {padding: 2},
-});
+const styles = StyleSheet.create({parts: {gap: 4}});

@@ -87,7 +87,7 @@ function readingsOf(fields: Fields, chosen: ChosenCode[], isInDoubt: boolean) {
 /** Reads every voucher in a recognised picture or in pasted text. */
 export function readVouchers(
   input: ReaderInput,
-  {today, savedBrands = []}: ReaderContext,
+  {today, savedBrands}: ReaderContext,
 ): ReaderResult {
   const {page, size, codes, hasLongCode} = contentOf(input);
   const book = brandBook(savedBrands, page.isKorean);

@@ -1,6 +1,6 @@
 import {dayOf, daysBetween, ENGLISH_MONTHS, type Day} from './day';
 
-export interface DateContext {
+interface DateContext {
   today: Day;
   /** Korean dates put the year first. */
   isKorean: boolean;
@@ -125,14 +125,22 @@ function spansIn(text: string, isExact: boolean) {
   let unread = isExact ? text : withDigitsRestored(text);
   const spans: {parts: Parts; interpret: Interpret; start: number; end: number}[] = [];
   for (const {pattern, interpret, isMisread} of SPELLINGS) {
+    if (!/\d/.test(unread)) break;
     if (isMisread && isExact) continue;
-    for (const match of unread.matchAll(pattern)) {
-      const [whole, lead = '', a = '', b = '', c = ''] = match;
-      const start = match.index + lead.length;
-      const end = match.index + whole.length;
-      spans.push({parts: [a, b, c], interpret, start, end});
-      unread = unread.slice(0, start) + '#'.repeat(end - start) + unread.slice(end);
-    }
+    unread = unread.replace(
+      pattern,
+      (whole: string, lead: string, ...found: (string | number)[]) => {
+        const [a = '', b = '', c = ''] = found.slice(0, -2) as string[];
+        const offset = found[found.length - 2] as number;
+        spans.push({
+          parts: [a, b, c],
+          interpret,
+          start: offset + lead.length,
+          end: offset + whole.length,
+        });
+        return lead.padEnd(whole.length, '#');
+      },
+    );
   }
   return spans.sort((a, b) => a.start - b.start);
 }

@@ -1,5 +1,14 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {KNOWN_BRANDS} from '../../voucher';
-import {cheapest, hasHangul, keyOf, misreadCost, tidy, WHOLE_CHARACTER} from '../page/text';
+import {
+  cheapest,
+  hasHangul,
+  indexBy,
+  keyOf,
+  misreadCost,
+  tidy,
+  WHOLE_CHARACTER,
+} from '../page/text';
 
 export interface BrandMatch {
   name: string;
@@ -43,17 +52,14 @@ const KNOWN: Spelling[] = KNOWN_BRANDS.flatMap(spellings =>
 const byShape = (spellings: Spelling[]) => new Map(spellings.map(one => [one.shape, one]));
 const KNOWN_BY_SHAPE = byShape(KNOWN);
 
-// A misread brand keeps its first or its last character, so only those that share one are compared.
-const endsOf = (shape: string) => [`${shape[0]}-`, `-${shape[shape.length - 1]}`];
+// A misread brand keeps its first or its last character, and its length to within one.
+const endsOf = (shape: string, length = shape.length) => [
+  `${shape[0]}-${length}`,
+  `${length}+${shape[shape.length - 1]}`,
+];
 
-function byEnd(spellings: Spelling[]): Map<string, Spelling[]> {
-  const index = new Map<string, Spelling[]>();
-  for (const spelling of spellings) {
-    for (const end of endsOf(spelling.shape)) index.set(end, [...(index.get(end) ?? []), spelling]);
-  }
-  return index;
-}
-
+const byEnd = (spellings: Spelling[]) =>
+  indexBy(spellings, ({shape}) => [-1, 0, 1].flatMap(more => endsOf(shape, shape.length + more)));
 const KNOWN_BY_END = byEnd(KNOWN);
 
 /** Many shops share these words, which say nothing about which one this is. */
@@ -81,14 +87,20 @@ function costOfScrap(shape: string, known: string): number {
   return cost <= (lost || !hasHangul(shape) ? WHOLE_CHARACTER : shape.length - 1) ? cost : Infinity;
 }
 
-/** Looks brands up among the known ones and the user's own, whose spelling is the one given back. */
-export function brandBook(savedBrands: readonly string[], preferKorean: boolean): BrandBook {
+const indexSaved = weakMapMemoize((savedBrands: readonly string[] = []) => {
   const saved = [...new Set(savedBrands)].map(text => {
     const shape = shapeOf(tidy(text));
     return {text, shape, family: KNOWN_BY_SHAPE.get(shape)?.family ?? text};
   });
-  const savedByShape = byShape(saved);
-  const indexes = [byEnd(saved), KNOWN_BY_END];
+  return {saved, savedByShape: byShape(saved), indexes: [byEnd(saved), KNOWN_BY_END]};
+});
+
+/** Looks brands up among the known ones and the user's own, whose spelling is the one given back. */
+export function brandBook(
+  savedBrands: readonly string[] | undefined,
+  preferKorean: boolean,
+): BrandBook {
+  const {saved, savedByShape, indexes} = indexSaved(savedBrands);
 
   function matchOf(spelling: Spelling | undefined, shape: string): BrandMatch | undefined {
     if (!spelling || !shape) return undefined;
@@ -105,10 +117,11 @@ export function brandBook(savedBrands: readonly string[], preferKorean: boolean)
       one => costOf(shape, one.shape),
     );
 
-  function named(text: string) {
+  // Many rules ask about the same few lines.
+  const named = weakMapMemoize((text: string) => {
     const shape = shapeOf(text);
     return matchOf(exactly(shape) ?? nearly(shape), shape);
-  }
+  });
 
   function within(text: string) {
     const parts = text.split(/[\s/,_()[\]]+/).map(shapeOf);

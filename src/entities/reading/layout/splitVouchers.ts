@@ -5,6 +5,7 @@ import {mentionsOn} from '../expiry/mentions';
 import {bottomOf, boxAround} from '../page/geometry';
 import {topDown, type Line} from '../page/lines';
 import type {Page} from '../page/page';
+import {indexBy} from '../page/text';
 import {splitColumns, splitRows, type Landmarks} from './cuts';
 
 /** One voucher, or one pack of codes that share their fields. */
@@ -43,13 +44,10 @@ export function splitVouchers(page: Page, codes: FoundCode[], today: Day): Part[
 
   const isFramed = page.lines[0]?.frame !== undefined;
   // Bars without printed digits take their place among the lines as an empty one.
-  const placesOf = ({lines, frame}: FoundCode): Line[] =>
+  const linesAt = ({lines, frame}: FoundCode): Line[] =>
     lines.length === 0 && frame && isFramed ? [{text: '', key: '', frame}] : lines;
-  const codesOn = new Map<Line, FoundCode[]>();
-  for (const code of codes) {
-    for (const line of placesOf(code)) codesOn.set(line, [...(codesOn.get(line) ?? []), code]);
-  }
-  const unplaced = codes.filter(code => placesOf(code).length === 0);
+  const codesOn = indexBy(codes, linesAt);
+  const unplaced = codes.filter(code => linesAt(code).length === 0);
 
   const expiryLines = expiryLinesOf(page, today);
   const isVoucherCode = (code: FoundCode) =>

@@ -1,4 +1,4 @@
-import {cheapest, keyOf, misreadCost, words} from './text';
+import {cheapest, indexBy, keyOf, openingCost, words} from './text';
 
 const KOREAN = {
   expiry: `유효기간 유효기한 유효일자 유효일 사용기한 사용기간 사용가능기간 사용유효기간 교환기간 교환기한
@@ -76,7 +76,14 @@ const LONGEST_COINED = 10;
 
 const SPELLINGS = (Object.keys(KOREAN) as LabelKind[])
   .flatMap(kind => words(KOREAN[kind]).map(word => ({kind, word})))
-  .sort((a, b) => b.word.length - a.word.length);
+  .sort((a, b) => b.word.length - a.word.length)
+  .map((spelling, rank) => ({...spelling, rank}));
+const KINDS = new Map(SPELLINGS.map(({word, kind}) => [word, kind]));
+
+/** A misread label keeps one of its first three syllables in its place. */
+const syllablesOf = (word: string) =>
+  [...word.slice(0, 3)].map((syllable, place) => place + syllable);
+const BY_SYLLABLE = indexBy(SPELLINGS, ({word}) => syllablesOf(word));
 
 const LONG_WORDS = SPELLINGS.map(({word}) => word).filter(word => word.length > 2);
 const LATER_LABEL = new RegExp(`[^가-힣](?:${LONG_WORDS.join('|')}) ?[:~\\d]`, 'g');
@@ -103,15 +110,19 @@ function allowedCost(word: string, rest: string): number {
 }
 
 function koreanLabel(text: string, isExact: boolean): Label | undefined {
+  const kind = KINDS.get(text);
+  if (kind) return {kind, rest: ''};
   const opening = /^[가-힣 ]*/.exec(text)![0].replace(/ /g, '');
   if (opening.length < 2) return undefined;
-  const best = cheapest(SPELLINGS, ({word}) => {
-    if (word.length > opening.length) return Infinity;
-    if (word[0] !== opening[0] && word[1] !== opening[1] && word[2] !== opening[2]) return Infinity;
-    const cost = misreadCost(word, opening.slice(0, word.length));
-    if (isExact && cost > 0) return Infinity;
-    return cost <= allowedCost(word, after(text, word.length)) ? cost - word.length : Infinity;
-  });
+  const alike = syllablesOf(opening).flatMap(syllable => BY_SYLLABLE.get(syllable) ?? []);
+  const best = cheapest(
+    alike.sort((a, b) => a.rank - b.rank),
+    ({word}) => {
+      const cost = openingCost(word, opening);
+      if (cost === Infinity || (isExact && cost > 0)) return Infinity;
+      return cost <= allowedCost(word, after(text, word.length)) ? cost - word.length : Infinity;
+    },
+  );
   return best && {kind: best.kind, rest: after(text, best.word.length)};
 }
 
@@ -119,9 +130,7 @@ function coinedLabel(text: string): Label | undefined {
   const [, head = '', rest = ''] = BEFORE_COLON.exec(text) ?? [];
   const key = keyOf(head).replace(/^\d+|\d+$/g, '');
   if (!key || key.length > LONGEST_COINED) return undefined;
-  const kind =
-    SPELLINGS.find(({word}) => word === key)?.kind ??
-    COINED.find(([, pattern]) => pattern.test(key))?.[0];
+  const kind = KINDS.get(key) ?? COINED.find(([, pattern]) => pattern.test(key))?.[0];
   return kind && {kind, rest};
 }
 
@@ -145,6 +154,8 @@ export function labelOf(text: string, isExact: boolean): Label | undefined {
 
 /** Where further labels start inside a line such as "수량: 1개 교환처: CU". */
 export function laterLabelOffsets(text: string): number[] {
+  // matchAll copies its pattern, which is long.
+  if (text.search(LATER_LABEL) < 0) return [];
   return [...text.matchAll(LATER_LABEL)]
     .map(match => match.index + 1)
     .filter(offset => keyOf(text.slice(0, offset)).length > 2);

@@ -32,18 +32,33 @@ export const words = (list: string) => list.trim().split(/\s+/);
 
 export const anyOf = (list: string) => `(?:${words(list).join('|')})`;
 
+const initialOf = (syllable: number) => Math.floor(syllable / (FINALS * VOWELS));
+const vowelOf = (syllable: number) => Math.floor(syllable / FINALS) % VOWELS;
+
 function swapCost(a: number, b: number): number {
   if (a === b) return 0;
   const x = a - FIRST_SYLLABLE;
   const y = b - FIRST_SYLLABLE;
   if (Math.min(x, y) < 0 || Math.max(x, y) >= SYLLABLES) return WHOLE_CHARACTER;
-  const differs = (step: number, kinds: number) =>
-    Number(Math.floor(x / step) % kinds !== Math.floor(y / step) % kinds);
-  return differs(1, FINALS) + differs(FINALS, VOWELS) + differs(FINALS * VOWELS, SYLLABLES);
+  return (
+    Number(initialOf(x) !== initialOf(y)) +
+    Number(vowelOf(x) !== vowelOf(y)) +
+    Number(x % FINALS !== y % FINALS)
+  );
+}
+
+/** A quick `misreadCost` of a text's start as `word`, infinite past one whole character's worth. */
+export function openingCost(word: string, text: string): number {
+  let cost = word.length > text.length ? Infinity : 0;
+  for (let index = 0; index < word.length && cost <= WHOLE_CHARACTER; index++) {
+    cost += swapCost(word.charCodeAt(index), text.charCodeAt(index));
+  }
+  return cost <= WHOLE_CHARACTER ? cost : Infinity;
 }
 
 /** Edit distance in syllable parts, so that 스티벅스 is 1 from 스타벅스 and 교환권 is 3 from 교환처. */
 export function misreadCost(a: string, b: string): number {
+  if (a === b) return 0;
   const row: number[] = [];
   for (let j = 0; j <= b.length; j++) row.push(j * WHOLE_CHARACTER);
   for (let i = 1; i <= a.length; i++) {
@@ -76,4 +91,12 @@ export function cheapest<T>(items: readonly T[], costOf: (item: T) => number): T
     }
   }
   return best;
+}
+
+export function indexBy<T, Key>(items: readonly T[], keysOf: (item: T) => Key[]): Map<Key, T[]> {
+  const index = new Map<Key, T[]>();
+  for (const item of items) {
+    for (const key of keysOf(item)) index.set(key, [...(index.get(key) ?? []), item]);
+  }
+  return index;
 }

@@ -1,5 +1,5 @@
 import type {Page} from '../page/page';
-import {keyOf, misreadCost} from '../page/text';
+import {keyOf, openingCost} from '../page/text';
 
 const STAMPS = ['사용완료', '교환완료'];
 const USED =
@@ -10,12 +10,12 @@ const MOST_LINES_BETWEEN = 2;
 
 export const isUsedStamp = (word: string) =>
   USED.test(word) ||
-  STAMPS.some(stamp => word.length === stamp.length && misreadCost(word, stamp) <= 1);
+  STAMPS.some(stamp => word.length === stamp.length && openingCost(stamp, word) <= 1);
 
 /** Whether a stamp or a status says so. The same words in a sentence are only small print. */
 export function looksUsed(page: Page): boolean {
   const words = page.lines.map(line =>
-    keyOf(page.fieldOn(line)?.value ?? line.text).replace(/\d/g, ''),
+    (line.label?.rest ? keyOf(line.label.rest) : line.key).replace(/\d/g, ''),
   );
   // Beside 사용가능, 사용완료 is an app's other tab.
   if (words.some(word => UNUSED.test(word))) return false;

@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactNode} from 'react';
+import {useDeferredValue, useRef, useState, type ReactNode} from 'react';
 import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
 import {drawnFormatOf, type Voucher} from '../../entities/voucher';
 import {useTillMode} from '../../features/show-at-till';
@@ -18,6 +18,8 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
   const scroller = useRef<ScrollView>(null);
   const ticketEnd = useRef(Infinity);
   const [inView, setInView] = useState(true);
+  // The ticket is drawn first, and what lies under it a moment later.
+  const rest = useDeferredValue(children, null);
   useTillMode(inView && (voucher.barcodeValue || voucher.photo) ? voucher.id : null);
 
   function revealTicket(event: LayoutChangeEvent) {
@@ -39,7 +41,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
           <View key={voucher.id} onLayout={revealTicket}>
             {room && <TillTicket voucher={voucher} {...room} />}
           </View>
-          {children}
+          {rest}
         </BrandSwipe>
       </PageScrollView>
     </View>

@@ -69,6 +69,10 @@ test('under the longest name and a stamp, the code is wholly in view on opening'
   await app.tap('Expired 1', 'tab');
   await app.rows().click();
   expect(await scanAtTill(app)).toEqual({format: 'QR', value: LONG.barcodeValue});
+  const stamp = app.text(/^Expired$/).last();
+  await expect(stamp).toHaveCSS('text-transform', 'uppercase');
+  const {y, height} = await stamp.boundingBox();
+  expect(y + height).toBeLessThan((await app.control('Barcode', 'img').boundingBox()).y);
 });
 
 test.describe('at 1.5× density', () => {

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {issuerOptionsOf, type Voucher} from '../../entities/voucher';
 import {useStatusActions} from '../../features/change-status';
 import {useStrings} from '../../shared/i18n';
@@ -37,9 +37,9 @@ export function IssuerNotice({voucher}: {voucher: Voucher}) {
   if (options !== 'extendOrRefund') return null;
   return (
     <Notice icon="hourglass" text={usage.mayExtend}>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         {actions.map(({label, onPress}) => (
-          <View key={label} style={layout.fill}>
+          <View key={label} style={styles.chip}>
             <Chip label={label} onPress={onPress} />
           </View>
         ))}
@@ -76,3 +76,5 @@ export function MoreMenu({voucher}: {voucher: Voucher}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({chip: {flexGrow: 1}});

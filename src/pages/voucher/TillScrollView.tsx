@@ -25,8 +25,9 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
   function revealTicket(event: LayoutChangeEvent) {
     const {y, height} = event.nativeEvent.layout;
     ticketEnd.current = y + height;
-    // A photo that stands in for the bars is taller than any screen, and leaves the name in view.
-    const overhang = room && drawnFormatOf(voucher) ? y + height - room.height : 0;
+    // A photo that stands in for the bars may never fit, so the name is left in view above it.
+    const overhang =
+      room && (drawnFormatOf(voucher) || !voucher.photo) ? y + height - room.height : 0;
     scroller.current?.scrollTo({y: Math.max(0, Math.min(y, overhang)), animated: false});
   }
 

@@ -22,7 +22,7 @@ export const detail = {
     amountProblems: {
       missing: 'Enter an amount',
       unreadable: 'Type the amount like 22,700',
-      ambiguous: 'This could be more than one amount. Type it like 22,700',
+      ambiguous: 'This could be more than one amount. Type digits only, like 22700',
       zero: 'The amount must be more than 0',
       tooLarge: 'The amount can be at most ₩10,000,000',
     },

@@ -23,7 +23,7 @@ export const detail: typeof en = {
     amountProblems: {
       missing: '금액을 입력해 주세요',
       unreadable: '22,700처럼 입력해 주세요',
-      ambiguous: '얼마인지 분명하지 않아요. 22,700처럼 입력해 주세요',
+      ambiguous: '얼마인지 분명하지 않아요. 22700처럼 숫자만 입력해 주세요',
       zero: '0원보다 큰 금액을 입력해 주세요',
       tooLarge: '1,000만 원까지 입력할 수 있어요',
     },
@@ -58,7 +58,7 @@ export const detail: typeof en = {
   usage: {
     markUsed: '다 썼어요',
     undoUsed: '되돌리기',
-    showNext: '다음 쿠폰 보기',
+    showNext: '다음 보기',
     movedTo: tab => `${tab} 탭으로 옮겼어요`,
     extendedTo: date => `${date}까지 연장했어요`,
     mayExtend: '발행처에서 연장이나 환불을 받을 수도 있어요.',

@@ -10,6 +10,7 @@ export * from './model/slice';
 export * from './model/status';
 export * from './model/typedAmount';
 export * from './model/typedDate';
+export * from './model/unusedPhotos';
 export * from './model/voucher';
 export * from './ui/Barcode';
 export * from './ui/PhotoView';

@@ -2,7 +2,7 @@ import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/
 import {useMemo, useRef, useState} from 'react';
 import type {StackRoutes} from '../../shared/routes';
 import {navigationThemeOf, usePalette} from '../../shared/theme';
-import {ToastHost, useTextScale} from '../../shared/ui';
+import {ToastHost} from '../../shared/ui';
 import {RepairNotice} from '../storage/RepairNotice';
 import {ExternalEvents} from './ExternalEvents';
 import {Screens} from './Screens';
@@ -14,8 +14,6 @@ export function Navigation() {
   const palette = usePalette();
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   const navigation = useNavigationContainerRef<StackRoutes>();
-  // With large text, the footer's buttons take two lines.
-  const clearance = ABOVE_FOOTER * useTextScale();
   const [ready, setReady] = useState(false);
   const toast = useRef<{dismiss(): void}>(null);
   const shown = useRef<{depth: number; params?: object}>({depth: 0});
@@ -31,7 +29,7 @@ export function Navigation() {
   }
 
   return (
-    <ToastHost ref={toast} clearance={clearance}>
+    <ToastHost ref={toast} clearance={ABOVE_FOOTER}>
       <NavigationContainer
         ref={navigation}
         theme={theme}

@@ -19,6 +19,8 @@ import {layout} from './layout';
 import {LiveText} from './LiveText';
 
 const SHOWN_MS = 6000;
+// Any larger, and the snackbar would cover the barcode that it speaks of.
+const WORDS = {tone: 'background', maxFontSizeMultiplier: 1.5} as const;
 const STILL = {animation: {scale: 0}};
 
 /** `subject` names what the message is about, on a line of its own. */
@@ -46,7 +48,7 @@ function ToastAction({label, onPress, onDone}: Action & {onDone(): void}) {
         onPress();
       }}
       style={({pressed}) => [layout.centered, styles.action, pressed && styles.pressed]}>
-      <AppText kind="smallStrong" tone="background">
+      <AppText kind="smallStrong" {...WORDS}>
         {label}
       </AppText>
     </AppPressable>
@@ -91,11 +93,11 @@ export function ToastHost({ref, clearance, children}: Props) {
           <View style={layout.row}>
             <View style={[layout.fill, styles.words]}>
               {toast.subject !== undefined && (
-                <AppText kind="smallStrong" tone="background" numberOfLines={1}>
+                <AppText kind="smallStrong" {...WORDS} numberOfLines={1}>
                   {toast.subject}
                 </AppText>
               )}
-              <LiveText kind="small" tone="background">
+              <LiveText kind="small" {...WORDS}>
                 {toast.message}
               </LiveText>
             </View>

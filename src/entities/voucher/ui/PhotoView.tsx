@@ -76,7 +76,7 @@ export function PhotoView({photo, width, style}: PhotoViewProps) {
     return (
       <View style={[layout.centered, layout.stack]}>
         <Icon name="brokenFile" size={42} tone="secondary" />
-        <AppText kind="small" tone="secondary">
+        <AppText kind="small" tone="secondary" centered>
           {voucher.photoMissing}
         </AppText>
       </View>

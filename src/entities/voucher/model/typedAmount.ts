@@ -1,3 +1,4 @@
+import {withoutInvisibles} from '../../../shared/lib';
 import {LIMITS} from './voucher';
 
 export type AmountProblem = 'missing' | 'unreadable' | 'ambiguous' | 'zero' | 'tooLarge';
@@ -26,10 +27,10 @@ function valueOf(text: string): number {
 
 /** Reads 22,700, 22700원, ₩22,700, 2만 2700, 2만2천7백원 and the like. */
 export function parseTypedAmount(typed: string): {won: number} | {problem: AmountProblem} {
-  if (!typed.trim()) return {problem: 'missing'};
-  const text = typed
+  const visible = withoutInvisibles(typed);
+  if (!visible.trim()) return {problem: 'missing'};
+  const text = visible
     .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
     // A Korean keyboard's won key types a backslash.
     .replace(/^\s*(?:[₩\\]|krw)|(?:원권?|₩|won|krw)\s*$/gi, '')
     .trim()

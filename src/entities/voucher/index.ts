@@ -9,6 +9,7 @@ export * from './model/selectors';
 export * from './model/slice';
 export * from './model/status';
 export * from './model/typedAmount';
+export * from './model/typedCode';
 export * from './model/typedDate';
 export * from './model/unusedPhotos';
 export * from './model/voucher';

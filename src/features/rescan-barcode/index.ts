@@ -1,1 +1,2 @@
 export {RescanButton} from './RescanButton';
+export {useRescan} from './useRescan';

@@ -1,35 +1,27 @@
 import {useRef} from 'react';
-import type {ScrollView} from 'react-native';
-import {changeVoucher, codeFields, type Voucher} from '../../entities/voucher';
-import {RescanButton} from '../../features/rescan-barcode';
+import {changeVoucher, type Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation, type RouteProps} from '../../shared/routes';
 import {useAppDispatch} from '../../shared/store';
-import {Page, PageScrollView} from '../../shared/ui';
+import {Page} from '../../shared/ui';
 import {DatePickerDialog} from '../../widgets/month-grid';
+import {RequireVoucher} from '../../widgets/require-voucher';
 import {
-  UnsavedChangesGuard,
   SaveBar,
+  UnsavedChangesGuard,
   useVoucherForm,
-  VoucherField,
   VoucherFields,
 } from '../../widgets/voucher-form';
-import {RequireVoucher} from '../../widgets/require-voucher';
 
 function EditForm({voucher}: {voucher: Voucher}) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const finished = useRef(false);
-  const scroller = useRef<ScrollView>(null);
-  const inMemo = useRef(false);
-  // iOS scrolls to a one-line field by itself, but not to the memo.
-  const followMemo = () => inMemo.current && scroller.current?.scrollToEnd();
   const form = useVoucherForm({
-    base: voucher,
-    stored: true,
-    async onSave(details) {
-      await dispatch(changeVoucher(voucher.id, details));
+    saved: voucher,
+    async onSave(_, changes) {
+      if (Object.keys(changes).length > 0) await dispatch(changeVoucher(voucher.id, changes));
       finished.current = true;
       if (navigation.isFocused()) navigation.goBack();
     },
@@ -37,29 +29,7 @@ function EditForm({voucher}: {voucher: Voucher}) {
 
   return (
     <Page title={strings.edit.title} onBack={navigation.goBack} footer={<SaveBar form={form} />}>
-      <PageScrollView ref={scroller} onLayout={followMemo}>
-        <VoucherFields form={form} DatePicker={DatePickerDialog} />
-        {voucher.photo && (
-          <RescanButton
-            photo={voucher.photo}
-            onFound={(code, barcodeFormat) => form.edit({...codeFields(code), barcodeFormat})}
-          />
-        )}
-        <VoucherField
-          form={form}
-          name="memo"
-          multiline
-          autoCorrect
-          onFocus={() => {
-            inMemo.current = true;
-            followMemo();
-          }}
-          onBlur={() => {
-            inMemo.current = false;
-            form.leave('memo');
-          }}
-        />
-      </PageScrollView>
+      <VoucherFields form={form} DatePicker={DatePickerDialog} />
       <UnsavedChangesGuard
         losses={form.changed ? [strings.form.discardChanges] : []}
         finished={finished}

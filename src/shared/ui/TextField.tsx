@@ -13,7 +13,8 @@ import {layout} from './layout';
 import {LiveText} from './LiveText';
 import {MAX_TEXT_SCALE, TextSizeContext, useTextScale} from './textSize';
 
-const MULTILINE_HEIGHT = 116;
+const LINE_HEIGHT = 24;
+const MULTILINE_PADDING = 20;
 
 export interface FieldNote {
   text: string;
@@ -64,16 +65,18 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'defaultV
   labelHidden?: boolean;
   note?: FieldNote;
   counter?: string;
+  /** How many lines a `multiline` box shows at once. */
+  visibleLines?: number;
   before?: ReactNode;
   after?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps) {
-  const {label, labelHidden, note, counter, before, after, ...input} = props;
+  const {label, labelHidden, note, counter, visibleLines = 4, before, after, ...input} = props;
   const styles = useStyles();
   const palette = usePalette();
   const {TextInput} = use(TextSizeContext);
-  const height = MULTILINE_HEIGHT * useTextScale();
+  const height = (visibleLines * LINE_HEIGHT + MULTILINE_PADDING) * useTextScale();
   const [focused, setFocused] = useState(false);
   return (
     <LabelledField label={labelHidden ? undefined : label} note={note} counter={counter}>

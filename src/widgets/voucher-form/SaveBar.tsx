@@ -1,5 +1,5 @@
 import {useStrings} from '../../shared/i18n';
-import {ActionButton, ButtonRow, Notice, Dialog, type Action} from '../../shared/ui';
+import {ActionButton, ButtonRow, Dialog, LiveText, Notice, type Action} from '../../shared/ui';
 import type {VoucherForm} from './useVoucherForm';
 
 interface Props {
@@ -8,32 +8,44 @@ interface Props {
   disabled?: boolean;
 }
 
+/** Says why Save scrolled instead of saving. */
+function CheckHint() {
+  return (
+    <LiveText kind="smallStrong" centered>
+      {useStrings().form.checkThenSave}
+    </LiveText>
+  );
+}
+
 export function SaveBar({form, alternative, disabled}: Props) {
   const strings = useStrings();
-  const {warning, failure} = form;
-  const waiting = form.saving;
+  const {warnings, failure, saving} = form;
   return (
     <>
-      {failure !== undefined && <Notice problem text={failure} />}
+      {failure !== undefined ? (
+        <Notice problem text={failure} />
+      ) : (
+        form.awaitsCheck && <CheckHint />
+      )}
       <ButtonRow>
-        {alternative && <ActionButton {...alternative} busy={waiting} />}
+        {alternative && <ActionButton {...alternative} busy={saving} />}
         <ActionButton
           kind="primary"
           label={strings.common.save}
           disabled={disabled}
-          busy={waiting}
+          busy={saving}
           onPress={form.submit}
         />
       </ButtonRow>
-      {warning && (
+      {warnings[0] && (
         <Dialog
           closesOnBackdrop={false}
-          title={warning.title}
-          lines={warning.lines}
-          onDismiss={warning.cancel}
+          title={warnings[0].title}
+          lines={warnings.map(({text}) => text)}
+          onDismiss={form.dismissWarnings}
           actions={[
-            {label: strings.common.cancel, onPress: warning.cancel},
-            {label: strings.form.saveAnyway, kind: 'primary', onPress: warning.proceed},
+            {label: strings.common.cancel, onPress: form.dismissWarnings},
+            {label: strings.form.saveAnyway, kind: 'primary', onPress: form.saveAnyway},
           ]}
         />
       )}

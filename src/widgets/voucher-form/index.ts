@@ -1,4 +1,4 @@
 export {UnsavedChangesGuard} from './UnsavedChangesGuard';
 export {SaveBar} from './SaveBar';
 export {useVoucherForm} from './useVoucherForm';
-export {VoucherField, VoucherFields} from './VoucherFields';
+export {VoucherFields} from './VoucherFields';

@@ -1,39 +1,89 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import type {Reading} from '../../entities/reading';
 import {
   checkForm,
+  FORM_FIELDS,
   formValuesOf,
   LIMITS,
+  spentOf,
   TooManyVouchers,
+  type FormField,
+  type Voucher,
   type VoucherDetails,
   type VoucherFormValues,
 } from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
-import {useAsyncPress} from '../../shared/ui';
-import {warningFor, type SaveWarning} from './saveWarning';
+import {useAsyncPress, type FieldNote} from '../../shared/ui';
+import {flagOf} from './readingFlags';
+import {warningsFor, type SaveWarning} from './saveWarning';
+import {useFieldScroller} from './useFieldScroller';
+
+type Edits = Partial<VoucherFormValues>;
 
 interface Options {
-  /** What the fields show until the user changes them. It may arrive late. */
-  base: Partial<VoucherDetails> | undefined;
-  /** Whether `base` is a stored voucher, which is not warned about again. */
-  stored?: boolean;
-  onSave(details: VoucherDetails): Promise<void>;
+  /** Fills the form for a new voucher. It may arrive late. */
+  reading?: Reading;
+  base?: Reading;
+  /** The voucher being edited. It may change while the form is open. */
+  saved?: Voucher;
+  /** `changes` are the details that the user changed. */
+  onSave(details: VoucherDetails, changes: Partial<VoucherDetails>): Promise<void>;
 }
 
-export function useVoucherForm({base, stored, onSave}: Options) {
+const changesIn = (details: VoucherDetails, edits: Edits): Partial<VoucherDetails> => ({
+  ...Object.fromEntries(Object.entries(details).filter(([field]) => field in edits)),
+  ...(edits.barcodeValue && {barcodeFormat: details.barcodeFormat}),
+});
+
+export function useVoucherForm({base, reading = base, saved, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [warning, setWarning] = useState<SaveWarning>();
+  const scroller = useFieldScroller();
+  const [warnings, setWarnings] = useState<SaveWarning[]>([]);
   const [failure, setFailure] = useState<string>();
-  const untouched = formValuesOf(base);
+  // The last flagged field that Save brought into view, in place of saving.
+  const [revealed, setRevealed] = useState<FormField>();
 
-  const [save, saving] = useAsyncPress(async (details: VoucherDetails) => {
-    setWarning(undefined);
+  const untouched = formValuesOf(saved ?? reading);
+  const check = (edits: Edits) =>
+    checkForm({...untouched, ...edits}, {strings, today, spent: saved ? spentOf(saved) : 0});
+
+  // Formik holds the user's edits alone. They lie over the rest, which is free to change.
+  const formik = useFormik<Edits>({
+    initialValues: {},
+    validate: edits => check(edits).errors,
+    validateOnBlur: false,
+    onSubmit: async (): Promise<unknown> => revealNextFlag() || save({warn: true}),
+  });
+  const {values: edits, validateForm} = formik;
+  useEffect(() => void validateForm(), [validateForm, reading, saved, strings]);
+
+  const shownFlag = (field: FormField) =>
+    reading && !(field in edits) ? flagOf(reading, field, strings) : undefined;
+
+  function revealNextFlag(): boolean {
+    const unseen = FORM_FIELDS.slice(revealed ? FORM_FIELDS.indexOf(revealed) + 1 : 0);
+    const hidden = unseen.find(field => shownFlag(field) && scroller.isBelowFold(field));
+    if (!hidden) return false;
+    Keyboard.dismiss();
+    scroller.scrollTo(hidden);
+    setRevealed(hidden);
+    return true;
+  }
+
+  const [save, saving] = useAsyncPress(async ({warn}: {warn: boolean}) => {
+    const {details} = check(edits);
+    const found = details && warn ? dispatch(warningsFor(details, saved)) : [];
+    setWarnings(found);
     setFailure(undefined);
-    await onSave(details).catch(error => {
+    if (!details || found.length > 0) return;
+    await onSave(details, changesIn(details, edits)).catch(error => {
       const {add, common} = strings;
       const full = error instanceof TooManyVouchers;
       setFailure(
@@ -42,46 +92,32 @@ export function useVoucherForm({base, stored, onSave}: Options) {
     });
   });
 
-  // Formik holds only the user's edits, laid over `base`, so a late reading can't overwrite them.
-  const formik = useFormik<Partial<VoucherFormValues>>({
-    initialValues: {},
-    validateOnBlur: false,
-    validateOnChange: false,
-    async onSubmit(edits) {
-      const {details} = checkForm({...untouched, ...edits}, strings, today);
-      if (!details) return;
-      const found = dispatch(warningFor(details, stored ? base : undefined));
-      if (found) setWarning(found);
-      else await save(details);
-    },
-  });
-
-  const values = {...untouched, ...formik.values};
-  const {details, errors} = checkForm(values, strings, today);
-  const edited = (field: keyof VoucherFormValues) => values[field] !== untouched[field];
-
   return {
-    values,
-    errors,
-    edited,
+    reading,
+    saved,
+    scroller,
+    warnings,
     failure,
     saving,
-    valid: details !== undefined,
-    changed: (Object.keys(values) as (keyof VoucherFormValues)[]).some(edited),
+    values: {...untouched, ...edits},
+    valid: formik.isValid,
+    changed: formik.dirty,
     attempts: formik.submitCount,
+    firstWrongField: FORM_FIELDS.find(field => formik.errors[field]),
+    awaitsCheck: revealed !== undefined && shownFlag(revealed) !== undefined,
     /** An error waits until the user has finished with the field, or tries to save. */
-    shownError: (field: keyof VoucherDetails) =>
-      formik.submitCount > 0 || (formik.touched[field] && edited(field))
-        ? errors[field]
-        : undefined,
-    edit: (changes: Partial<VoucherFormValues>) =>
-      Object.entries(changes).forEach(([field, value]) => void formik.setFieldValue(field, value)),
-    leave: (field: keyof VoucherDetails) => void formik.setFieldTouched(field),
+    noteOf(field: FormField): FieldNote | undefined {
+      const isDue = formik.submitCount > 0 || (formik.touched[field] && field in edits);
+      const error = isDue && formik.errors[field];
+      return error ? {text: error, problem: true} : shownFlag(field);
+    },
+    /** A field that is put back as it was counts as untouched again. */
+    edit: <Field extends FormField>(field: Field, value: VoucherFormValues[Field]) =>
+      void formik.setFieldValue(field, shallowEqual(value, untouched[field]) ? undefined : value),
+    leave: (field: FormField) => void formik.setFieldTouched(field),
     submit: () => void formik.submitForm(),
-    warning:
-      warning && details
-        ? {...warning, proceed: () => save(details), cancel: () => setWarning(undefined)}
-        : undefined,
+    saveAnyway: () => save({warn: false}),
+    dismissWarnings: () => setWarnings([]),
   };
 }
 

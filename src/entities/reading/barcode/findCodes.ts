@@ -1,5 +1,5 @@
 import type {Frame, ScannedBarcode} from '../../../shared/device';
-import {barcodeProblem, isBars, type BarcodeFormat} from '../../voucher';
+import {barcodeProblem, isBars, looksLikeKoreanEan, type BarcodeFormat} from '../../voucher';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {cheapest, keyOf, misreadCost, WHOLE_CHARACTER} from '../page/text';
@@ -36,8 +36,8 @@ function codeOfScan({value, format}: ScannedBarcode): Code {
 }
 
 function codeOfPrint(value: string): Code {
-  const isKoreanEan = value.startsWith('880') && !barcodeProblem(value, 'EAN13');
-  return codeOfScan({value, format: isKoreanEan ? 'EAN13' : 'CODE128'});
+  const isEan = looksLikeKoreanEan(value) && !barcodeProblem(value, 'EAN13');
+  return codeOfScan({value, format: isEan ? 'EAN13' : 'CODE128'});
 }
 
 /** A key in which the letters that print confuses with digits are those digits. */

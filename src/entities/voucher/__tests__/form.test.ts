@@ -1,13 +1,13 @@
-import {checkForm, formValuesOf} from '..';
+import {checkForm, FORM_FIELDS, formValuesOf, isFarOff} from '..';
 import {dictionaryFor} from '../../../shared/i18n';
 
 const strings = dictionaryFor('en');
-const check = (typed, base = {}) =>
-  checkForm(
-    {...formValuesOf({name: 'Latte', expiryDate: '2027-01-01', ...base}), ...typed},
-    strings,
-    '2027-01-07',
-  );
+const check = (typed, spent = 0) => {
+  const {barcodeValue: text = '', barcodeFormat: chosenFormat = null, ...rest} = typed;
+  const values = formValuesOf({name: 'Latte', expiryDate: '2027-01-01'});
+  const barcodeValue = {...values.barcodeValue, text, chosenFormat};
+  return checkForm({...values, ...rest, barcodeValue}, {strings, today: '2027-01-07', spent});
+};
 
 test.each([
   '2027-03-15',
@@ -69,18 +69,11 @@ test.each([
 });
 
 test.each([
-  ['0012 3456-7890', '001234567890'],
-  ['００１２\u00a03456–7890\n', '001234567890'],
-  [' AB-12 3456 ', 'AB-123456'],
-])('the typed code %j is %s', (barcodeValue, code) => {
-  expect(check({barcodeValue, barcodeFormat: 'CODE128'}).details.barcodeValue).toBe(code);
-});
-
-test('hyphens that a scanner read stay in the code', () => {
-  expect(
-    check({}, {barcodeValue: '1234-5678', barcodeFormat: 'CODE128'}).details.barcodeValue,
-  ).toBe('1234-5678');
-});
+  ['2037-01-07', false],
+  ['2037-01-08', true],
+  ['2017-01-07', false],
+  ['2017-01-06', true],
+])('%s is far off: %s', (day, far) => expect(isFarOff(day, '2027-01-07')).toBe(far));
 
 test('every problem is named at once, each at its field', () => {
   const {errors} = check({
@@ -88,9 +81,10 @@ test('every problem is named at once, each at its field', () => {
     brand: '가'.repeat(41),
     expiryDate: '',
     barcodeValue: '쿠폰',
-    barcodeFormat: 'CODE128',
+    amount: '22.700',
+    memo: '가'.repeat(201),
   });
-  expect(Object.keys(errors)).toEqual(['name', 'brand', 'expiryDate', 'barcodeValue']);
+  expect(Object.keys(errors).sort()).toEqual([...FORM_FIELDS].sort());
 });
 
 test('EAN13 needs 13 digits, unless there is no code at all', () => {
@@ -103,4 +97,45 @@ test('EAN13 needs 13 digits, unless there is no code at all', () => {
 test('a name is tidied, and measured in characters', () => {
   expect(check({name: ' 라떼\n  두 잔'.normalize('NFD')}).details.name).toBe('라떼 두 잔');
   expect(check({name: '🎁'.repeat(60)}).errors).toEqual({});
+});
+
+test.each(['👨‍👩‍👧‍👦', '👩🏽‍❤️‍💋‍👨🏿', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', '🇰🇷', '1️⃣', '❤️‍🔥'])('%s is kept whole, and counts as one', emoji => {
+  expect(check({name: emoji.repeat(60)}).details.name).toBe(emoji.repeat(60));
+  expect(check({name: emoji.repeat(61)}).errors.name).toBe('Use at most 60 characters');
+});
+
+test('one letter under thousands of accents is too long', () => {
+  expect(check({name: `a${'\u0301'.repeat(5000)}`}).errors.name).toMatch(/at most 60/);
+});
+
+test.each(['\u200b', '\u3164', '\uffa0', '\u2800', ' \u200d\ufe0f', '\ufeff\u2060', '\u0000'])(
+  'a name of only %j is missing',
+  name => expect(check({name}).errors).toEqual({name: 'Enter a name'}),
+);
+
+test('invisible characters are left out of every field, and a memo keeps its lines', () => {
+  const typed = {
+    name: '카페\u3164라\u200b떼\u202e',
+    brand: '\ufeffCU',
+    amount: '\u200b',
+    memo: 'PIN 12\u00ad34\n엄마\n',
+  };
+  expect(check(typed).details).toMatchObject({
+    name: '카페 라떼',
+    brand: 'CU',
+    amount: null,
+    memo: 'PIN 1234\n엄마',
+  });
+});
+
+test.each([
+  ['', 0, null],
+  ['2만원', 0, 20_000],
+  ['12,700', 12_700, 12_700],
+])('the amount "%s" with %d spent is %j', (amount, spent, won) => {
+  expect(check({amount}, spent).details.amount).toBe(won);
+});
+
+test.each(['12699', ''])('the amount "%s" does not cover 12,700 spent', amount => {
+  expect(check({amount}, 12_700).errors.amount).toMatch(/^₩12,700 is already spent/);
 });

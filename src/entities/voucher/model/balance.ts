@@ -4,7 +4,7 @@ import {NOT_USED, type Voucher} from './voucher';
 const REFUND_PERCENT = {usual: 60, small: 80};
 const SMALL_AMOUNT = 10_000;
 
-const spentOf = ({spends}: Pick<Voucher, 'spends'>): number =>
+export const spentOf = ({spends}: Pick<Voucher, 'spends'>): number =>
   spends.reduce((sum, spend) => sum + spend.amount, 0);
 
 /** The won left on a money voucher. Null for any other. */

@@ -9,7 +9,7 @@ import {LIMITS, NOT_USED, type Voucher, type VoucherDetails} from './voucher';
 
 export class TooManyVouchers extends Error {}
 
-export type NewVoucher = VoucherDetails & Partial<Voucher>;
+export type NewVoucher = Omit<VoucherDetails, 'amount'> & Partial<Voucher>;
 export type VoucherChange = Pick<Voucher, 'id'> & Partial<Voucher>;
 
 const created = (fields: NewVoucher, now: string): Voucher =>

@@ -1,7 +1,10 @@
-import {findDates, normalizeLine, TIME_OF_DAY, type Day} from '../../../shared/lib';
+import {addMonths, findDates, normalizeLine, TIME_OF_DAY, type Day} from '../../../shared/lib';
 
 type DateProblem =
   'dateMissing' | 'dateUnreadable' | 'dateImpossible' | 'dateAmbiguous' | 'dateOutOfRange';
+
+/** A date further from today than this probably has a slip in its year. */
+export const FAR_OFF_YEARS = 10;
 
 const LONGEST_TYPED = 200;
 const OTHER_CENTURY = /^\D*(?:(?!20)\d{4}\D+\d\d?\D+\d\d?|\d\d?\D+\d\d?\D+(?!20)\d{4})\D*$/;
@@ -9,12 +12,7 @@ const RANGE_SIGN = /[~∼〜‐-―-]|부터|\b(?:to|until)\b/i;
 
 /** Without its time of day, and with the dots that a typist may skip: 27 3 15, 270315. */
 const asPrinted = (typed: string) =>
-  normalizeLine(
-    typed
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .replace(TIME_OF_DAY, ''),
-  )
+  normalizeLine(typed.normalize('NFKC').replace(TIME_OF_DAY, ''))
     .replace(/(\d) (?=\d)/g, '$1.')
     .replace(/\b(\d\d)(\d\d)(\d\d)\b/g, '$1.$2.$3');
 
@@ -42,3 +40,6 @@ export function parseTypedDate(typed: string, today: Day): {day: Day} | {problem
   if (last.guess === 'order' || !isOneDateOrRange) return {problem: 'dateAmbiguous'};
   return last.day.startsWith('20') ? {day: last.day} : {problem: 'dateOutOfRange'};
 }
+
+export const isFarOff = (day: Day, today: Day): boolean =>
+  day > addMonths(today, 12 * FAR_OFF_YEARS) || day < addMonths(today, -12 * FAR_OFF_YEARS);

@@ -71,7 +71,7 @@ export type Photo = NonNullable<Voucher['photo']>;
 /** What the user can type. */
 export type VoucherDetails = Pick<
   Voucher,
-  'name' | 'brand' | 'expiryDate' | 'barcodeValue' | 'barcodeFormat' | 'memo'
+  'name' | 'brand' | 'expiryDate' | 'barcodeValue' | 'barcodeFormat' | 'amount' | 'memo'
 >;
 
 export const NOT_USED = {usedAt: null, usedReason: null, giftMessage: null};

@@ -1,0 +1,60 @@
+import {useState, type ComponentType} from 'react';
+import {Platform} from 'react-native';
+import {parseTypedDate} from '../../../entities/voucher';
+import {useStrings} from '../../../shared/i18n';
+import type {Day} from '../../../shared/lib';
+import {selectToday, useAppSelector} from '../../../shared/store';
+import {IconOnlyButton} from '../../../shared/ui';
+import type {VoucherForm} from '../useVoucherForm';
+import {Field} from './Field';
+
+export interface DateFieldProps {
+  form: VoucherForm;
+  /** Handed in by the page, since one widget may not import another. */
+  DatePicker: ComponentType<{
+    title: string;
+    chosen: Day | null;
+    onChoose(day: Day): void;
+    onClose(): void;
+  }>;
+}
+
+export function DateField({form, DatePicker}: DateFieldProps) {
+  const strings = useStrings().form;
+  const [picking, setPicking] = useState(false);
+  const {reading, values} = form;
+  const typed = parseTypedDate(values.expiryDate, useAppSelector(selectToday));
+  const day = 'day' in typed ? typed.day : undefined;
+  const choose = (chosen: Day) => form.edit('expiryDate', chosen);
+  const choices = (reading?.otherDates.length ? [reading.expiryDate, ...reading.otherDates] : [])
+    .filter(other => other && other !== day)
+    .map(other => ({label: other, onPress: () => choose(other)}));
+
+  return (
+    <>
+      <Field
+        form={form}
+        name="expiryDate"
+        placeholder={strings.placeholders.expiryDate}
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+        understood={day}
+        alternatives={{label: strings.otherDates, choices}}
+        after={
+          <IconOnlyButton
+            icon="calendar"
+            label={strings.pickDate}
+            onPress={() => setPicking(true)}
+          />
+        }
+      />
+      {picking && (
+        <DatePicker
+          title={strings.pickDate}
+          chosen={day ?? null}
+          onChoose={choose}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,5 +1,5 @@
 import '@shopify/flash-list/jestSetup';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -12,3 +12,5 @@ jest.mock(
 
 // React Native's mock of View lacks this method.
 View.prototype.getBoundingClientRect = () => ({width: 390, height: 844});
+// Its mock of ScrollView lacks the tag by which a sheet finds it.
+ScrollView.prototype._nativeTag = 1;

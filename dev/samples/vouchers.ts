@@ -51,7 +51,7 @@ export function sampleVouchers(count: number, today: Day, now: number): Voucher[
       photo: {
         name: `sample-${index}.jpg`,
         aspect: PHOTO_SIZE.width / PHOTO_SIZE.height,
-        crop: null,
+        crop: {left: 0, top: 0, width: 1, height: 1},
         fingerprint: null,
       },
       memo: '',

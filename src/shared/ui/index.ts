@@ -4,7 +4,7 @@ export * from './AppText';
 export * from './Checkbox';
 export * from './Chips';
 export * from './Dialog';
-export {DoubleTapGuard} from './DoubleTapGuard';
+export {DoubleTapGuard, useDoubleTapShield} from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './IconOnlyButton';
 export * from './icons/Icon';

@@ -6,7 +6,10 @@ export async function launch({ReactNative}) {
   require('../setup');
   const register = jest.spyOn(ReactNative.AppRegistry, 'registerComponent');
   const {createElement} = require('react');
+  const now = Date.now();
   const {act, fireEventAsync, renderAsync, waitFor} = require('@testing-library/react-native/pure');
+  // Loading the testing library sets a fake clock back to the real time.
+  jest.setSystemTime(now);
   require('../../index');
 
   const [, provideRoot]: any = register.mock.calls.find(([name]) => name === appName);

@@ -17,7 +17,7 @@ export const settings = {
   },
   erase: {
     title: 'Delete all data',
-    hint: "Every voucher, photo, alert, message and reminder goes. This can't be undone.",
+    hint: "Every voucher, photo, alert, message and reminder goes, and so do your settings. This can't be undone.",
     word: 'DELETE',
     typeWord: (word: string) => `Type ${word} to confirm`,
     done: 'All data deleted',

@@ -19,7 +19,7 @@ export const settings: typeof en = {
   },
   erase: {
     title: '모든 데이터 삭제',
-    hint: '쿠폰, 사진, 알림, 메시지가 모두 지워지고 되돌릴 수 없어요.',
+    hint: '쿠폰, 사진, 알림, 메시지와 설정까지 모두 지워지고 되돌릴 수 없어요.',
     word: '삭제',
     typeWord: word => `계속하려면 "${word}"라고 입력해 주세요`,
     done: '모든 데이터를 삭제했어요',

@@ -62,7 +62,12 @@ export function createDisk(os: OS) {
     },
     writeFile: async (path: string, text: string) => write(path, text),
     readFile: async (path: string) => read(existing(path)),
-    read: async (path: string, length: number) => firstBytesOf(read(existing(path)), length),
+    async read(path: string, length: number) {
+      // It takes the -1 of an ended stream for a length.
+      if (os === 'android' && read(path) === '') throw nativeError('RNFS', 'length=-1');
+      return firstBytesOf(read(existing(path)), length);
+    },
+    stat: async (path: string) => ({size: bytesOf(read(existing(path)))}),
     async readdir(path: string) {
       const folder = existing(path);
       return entries()

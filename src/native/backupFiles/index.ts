@@ -7,6 +7,7 @@ import {
   readdir,
   readDir,
   readFile,
+  stat,
   TemporaryDirectoryPath,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -72,7 +73,9 @@ async function stageZip(zipPath: string, {text, photos}: ZipContents, job: ZipJo
 }
 
 const pickedZip: ZipFile = {
-  firstBytes: count => read(PICKED_ZIP, count, 0, 'ascii'),
+  // On Android, the library's `read` doesn't allow for an empty file.
+  firstBytes: async count =>
+    (await stat(PICKED_ZIP)).size > 0 ? read(PICKED_ZIP, count, 0, 'ascii') : '',
   entries: () => listEntries(PICKED_ZIP),
   async readText(entry, job) {
     const [path] = (await unzipPart(PICKED_ZIP, entry, `${STAGING}/text`, job)).values();

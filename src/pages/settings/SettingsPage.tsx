@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import {BackupRows} from '../../features/backup';
 import {ThemeChooser} from '../../features/choose-theme';
 import {DeleteAllDialog} from '../../features/delete-all-data';
 import {ReminderSettings, ReminderBanner} from '../../features/remind';
@@ -23,6 +24,7 @@ export function SettingsPage() {
         <ThemeChooser />
 
         <SectionTitle inset>{settings.data}</SectionTitle>
+        <BackupRows />
         <MenuRow destructive icon="bin" label={erase.title} onPress={() => setErasing(true)} />
 
         <SectionTitle inset>{settings.about}</SectionTitle>

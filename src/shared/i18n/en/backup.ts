@@ -1,3 +1,4 @@
+import {groupThousands} from '../../lib';
 import {counted} from './counted';
 
 export const backup = {
@@ -49,7 +50,7 @@ export const backup = {
       oversized: 'The file is unsafe: it unpacks to a far larger size than it should.',
     },
     tooMany: (total: number, limit: number) =>
-      `That would make ${total.toLocaleString('en')} vouchers, and Dasseo holds up to ${limit.toLocaleString('en')}. Delete some used or expired ones first.`,
+      `That would make ${groupThousands(total)} vouchers, and Dasseo holds up to ${groupThousands(limit)}. Delete some used or expired ones first.`,
     noRoom: (megabytes: number) =>
       `Your phone's storage is too full. Free at least ${megabytes} MB of space and try again.`,
   },

@@ -1,3 +1,4 @@
+import {groupThousands} from '../../lib';
 import type {backup as en} from '../en/backup';
 
 export const backup: typeof en = {
@@ -47,7 +48,7 @@ export const backup: typeof en = {
       oversized: '압축을 풀면 비정상적으로 커져 안전하지 않은 파일이에요.',
     },
     tooMany: (total, limit) =>
-      `가져오면 쿠폰이 ${total.toLocaleString('ko')}개가 되는데, ${limit.toLocaleString('ko')}개까지만 담을 수 있어요. 사용했거나 만료된 쿠폰을 먼저 지워 주세요.`,
+      `가져오면 쿠폰이 ${groupThousands(total)}개가 되는데, ${groupThousands(limit)}개까지만 담을 수 있어요. 사용했거나 만료된 쿠폰을 먼저 지워 주세요.`,
     noRoom: megabytes => `휴대폰 저장 공간이 부족해요. ${megabytes}MB 이상 비운 뒤 다시 해 주세요.`,
   },
 };

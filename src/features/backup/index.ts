@@ -1,0 +1,1 @@
+export {BackupRows} from './ui/BackupRows';

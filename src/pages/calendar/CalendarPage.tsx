@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectByExpiry, selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
@@ -26,12 +26,17 @@ export function CalendarPage() {
   const [todayTaps, setTodayTaps] = useState(0);
   const chosen = tappedDay ?? today;
   const month = steppedTo ?? chosen;
+  // A new grid takes most of a frame, so its rows follow in the next.
+  const listedMonth = useDeferredValue(month);
   // In any month but the chosen day's, the list is of the whole month.
-  const day = inSameMonth(chosen, month) ? chosen : null;
+  const day = inSameMonth(chosen, listedMonth) ? chosen : null;
 
   const expiring = useMemo(
-    () => all.filter(({expiryDate}) => (day ? expiryDate === day : inSameMonth(expiryDate, month))),
-    [all, day, month],
+    () =>
+      all.filter(({expiryDate}) =>
+        day ? expiryDate === day : inSameMonth(expiryDate, listedMonth),
+      ),
+    [all, day, listedMonth],
   );
   const entries = useMemo(() => {
     const next = day ? unused.filter(({expiryDate}) => expiryDate > day).slice(0, COMING_UP) : [];
@@ -55,13 +60,15 @@ export function CalendarPage() {
         <MonthGrid
           month={month}
           onMonthChange={setSteppedTo}
-          chosen={day}
+          chosen={chosen}
           onChoose={setTappedDay}
           markOf={markOf}
         />
       </View>
       <SectionTitle inset>
-        {day ? dates.format(day, 'heading') : calendar.expiringIn(dates.format(month, 'month'))}
+        {day
+          ? dates.format(day, 'heading')
+          : calendar.expiringIn(dates.format(listedMonth, 'month'))}
       </SectionTitle>
       {expiring.length === 0 && (
         <AppText tone="secondary" style={layout.gutters}>
@@ -74,7 +81,7 @@ export function CalendarPage() {
     <Page title={tabs.Calendar} tools={<Chip label={calendar.today} onPress={showToday} />}>
       <VoucherList
         entries={entries}
-        view={`${month} ${day}`}
+        view={`${listedMonth} ${day}`}
         scrollsToTopOn={todayTaps}
         header={header}
       />

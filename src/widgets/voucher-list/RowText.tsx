@@ -2,6 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import type {useSummary, Voucher} from '../../entities/voucher';
 import {AppText, layout, Tag, useLargeText} from '../../shared/ui';
 
+function Fact({children, lines = 1}: {children: string; lines?: number}) {
+  return (
+    <AppText kind="small" tone="secondary" numberOfLines={lines} style={layout.shrink}>
+      {children}
+    </AppText>
+  );
+}
+
 interface Props {
   voucher: Voucher;
   summary: ReturnType<typeof useSummary>;
@@ -18,20 +26,16 @@ export function RowText({voucher: {name, brand}, summary: {status, tag, when, ba
         <AppText kind="strong" numberOfLines={large ? 2 : 1}>
           {name}
         </AppText>
-        <View style={[styles.facts, crowded && styles.wrapping]}>
-          {brand !== '' && (
-            <AppText kind="small" tone="secondary" numberOfLines={1} style={layout.shrink}>
-              {brand}
-            </AppText>
-          )}
-          {!(crowded && dDay) && (
-            <AppText kind="small" tone="secondary" style={styles.uncut}>
-              {brand && !crowded ? ` · ${when}` : when}
-            </AppText>
-          )}
-          {large && dDay}
-          {balance && <AppText kind="smallStrong">{balance}</AppText>}
-        </View>
+        {crowded ? (
+          <View style={styles.facts}>
+            {brand !== '' && <Fact>{brand}</Fact>}
+            {!dDay && <Fact lines={2}>{when}</Fact>}
+            {large && dDay}
+            {balance && <AppText kind="smallStrong">{balance}</AppText>}
+          </View>
+        ) : (
+          <Fact>{brand ? `${brand} · ${when}` : when}</Fact>
+        )}
       </View>
       {!large && dDay}
     </>
@@ -39,7 +43,5 @@ export function RowText({voucher: {name, brand}, summary: {status, tag, when, ba
 }
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', alignItems: 'center'},
-  wrapping: {flexWrap: 'wrap', columnGap: 12},
-  uncut: {flexShrink: 0, maxWidth: '100%'},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
 });

@@ -31,3 +31,9 @@ test('at the largest text, each text stops at its own limit and a row keeps its 
   await expect(app.rows()).toContainText('D-10');
   await expect(app.rows()).not.toContainText('Jan 17');
 });
+
+test('rows fill the room that a dismissed banner leaves on Home', async ({app}) => {
+  await app.open([], {path: '/?samples', hibernates: true});
+  await app.tap('Not now');
+  await expect(app.control(/소금빵/)).toBeInViewport();
+});

@@ -12,7 +12,7 @@ test('another month lists its own vouchers until a day is chosen, and Today retu
   );
   await tap('Calendar', 'tab');
   await tap('Next month');
-  expect(screen.getByText('Expiring in February 2027')).toBeOnTheScreen();
+  expect(screen.getByText('The whole month')).toBeOnTheScreen();
   expect(names()).toEqual(['02-03', '02-20']);
   await tap(/^February 20, 2027/);
   expect(names()).toEqual(['02-20']);

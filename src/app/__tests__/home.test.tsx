@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {control, happen, launchWith, listedRows, swipe, tap} from '../../../test/app';
-import {voucher} from '../../../test/vouchers';
+import {storedVouchers, voucher} from '../../../test/vouchers';
 
 const chips = () => screen.getAllByRole('radio').map(chip => chip.props.accessibilityLabel);
 const names = () => listedRows().map(row => row.split(',')[0]);
@@ -22,6 +22,18 @@ test("a brand's spellings are one chip, which counts and lists its unused vouche
   expect(screen.queryByText('Bread')).toBeNull();
   await tap('All', 'radio');
   expect(screen.getByText('Bread')).toBeOnTheScreen();
+});
+
+test('two vouchers for one order are shown and marked used in five taps', async () => {
+  const device = await launchWith(WALLET);
+  await tap('스타벅스 2', 'radio');
+  await tap(/^Latte/);
+  await tap('Mark used');
+  await tap('Show next');
+  expect(control('Cake', 'heading')).toBeOnTheScreen();
+  await tap('Mark used');
+  const used = (await storedVouchers(device)).filter(({usedAt}) => usedAt);
+  expect(used.map(({name}) => name)).toEqual(['Cake', 'Latte', 'Mocha']);
 });
 
 test("once a brand's last voucher is spent, Home shows everything again, and stays so", async () => {

@@ -65,11 +65,7 @@ export function CalendarPage() {
           markOf={markOf}
         />
       </View>
-      <SectionTitle inset>
-        {day
-          ? dates.format(day, 'heading')
-          : calendar.expiringIn(dates.format(listedMonth, 'month'))}
-      </SectionTitle>
+      <SectionTitle inset>{day ? dates.format(day, 'heading') : calendar.wholeMonth}</SectionTitle>
       {expiring.length === 0 && (
         <AppText tone="secondary" style={layout.gutters}>
           {day ? calendar.nothing : calendar.nothingInMonth}

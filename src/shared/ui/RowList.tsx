@@ -34,6 +34,7 @@ export interface RowListOptions {
   view?: string;
   /** The list returns to its top when this changes. */
   scrollsToTopOn?: unknown;
+  header?: ReactNode;
   /** Fills the list's place while it has no rows. */
   empty?: ReactNode;
 }
@@ -43,11 +44,13 @@ interface Props<Item> extends FlashListProps<Item>, RowListOptions {
 }
 
 export function RowList<Item extends Entry>(props: Props<Item>) {
-  const {view = '', scrollsToTopOn, empty, ...list} = props;
+  const {view = '', scrollsToTopOn, header, empty, ...list} = props;
   const [keys, setKeys] = useState(() => keysFor(view, list.data));
   if (keys.view !== view) setKeys(keysFor(view, list.data));
   const textScale = useTextScale();
   const [scrolledView, setScrolledView] = useState<string>();
+  // A header can shrink by itself, and the list must then be drawn again to fill the gap.
+  const [, setHeaderHeight] = useState<number>();
 
   const ref = useRef<FlashListRef<Item>>(null);
   useLayoutEffect(() => {
@@ -67,6 +70,13 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
         onScroll={() => setScrolledView(view)}
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.rows}
+        ListHeaderComponent={
+          header ? (
+            <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+              {header}
+            </View>
+          ) : null
+        }
         {...list}
       />
       {empty && list.data.length === 0 && <View style={StyleSheet.absoluteFill}>{empty}</View>}

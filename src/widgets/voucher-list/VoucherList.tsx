@@ -10,7 +10,6 @@ const typeOfEntry = (entry: Entry) => typeof entry;
 
 interface Props extends RowListOptions {
   entries: Entry[];
-  header?: ReactElement;
   footer?: ReactElement;
   /** While this is given, the rows are checkboxes. */
   selectedIds?: ReadonlySet<string>;
@@ -18,7 +17,7 @@ interface Props extends RowListOptions {
   onToggle?(id: string): void;
 }
 
-export function VoucherList({entries, header, footer, selectedIds, onToggle, ...list}: Props) {
+export function VoucherList({entries, footer, selectedIds, onToggle, ...list}: Props) {
   const renderEntry = useCallback(
     ({item}: {item: Entry}) =>
       typeof item === 'string' ? (
@@ -34,7 +33,6 @@ export function VoucherList({entries, header, footer, selectedIds, onToggle, ...
       data={entries}
       renderItem={renderEntry}
       getItemType={typeOfEntry}
-      ListHeaderComponent={header}
       ListFooterComponent={footer}
     />
   );

@@ -45,7 +45,7 @@ export const lists = {
     expiring: (count: number) =>
       `${counted(count, 'voucher')} ${count === 1 ? 'expires' : 'expire'}`,
     nothing: 'Nothing expires this day',
-    expiringIn: (month: string) => `Expiring in ${month}`,
+    wholeMonth: 'The whole month',
     nothingInMonth: 'Nothing expires this month',
     next: 'Coming up',
   },

@@ -41,8 +41,8 @@ export const lists: typeof en = {
     nextMonth: '다음 달',
     expiring: count => `쿠폰 ${count}장 만료`,
     nothing: '이날 만료되는 쿠폰이 없어요',
-    expiringIn: month => `${month} 만료 쿠폰`,
-    nothingInMonth: '이달에 만료되는 쿠폰이 없어요',
+    wholeMonth: '한 달 모아 보기',
+    nothingInMonth: '이 달에 만료되는 쿠폰이 없어요',
     next: '다가오는 만료',
   },
 };

@@ -43,6 +43,11 @@ test.each([
   expect(parseTypedCode(typedOver(original, format, text))).toEqual({value, format});
 });
 
+test('a number typed over a link takes neither its dots nor its format', () => {
+  const typed = typedOver('https://app.example/get', 'QR', '0865.6778.4505');
+  expect(parseTypedCode(typed)).toEqual({value: '086567784505', format: 'CODE128'});
+});
+
 test('an untouched code stays exact, and tidying never changes a code', () => {
   const code = fc.string({unit: fc.constantFrom(...'00112233A -.\x1d\u200b'), maxLength: 12});
   fc.assert(

@@ -23,18 +23,23 @@ export const typedCodeOf = (code: string, format: BarcodeFormat): TypedCode => (
 /** 880 is Korea's prefix. The check digit may still be wrong. */
 export const looksLikeKoreanEan = (code: string): boolean => /^880\d{10}$/.test(code);
 
+const isWebAddress = (code: string) => /^https?:\/\//i.test(code);
+const isNumber = (text: string) => /^\d*$/.test(text.replace(DIGIT_SPACERS, ''));
+
 /** Nearly every voucher uses Code 128, so a code gets that unless its shape says otherwise. */
 function likelyFormatOf(code: string): BarcodeFormat {
   if (code === '') return 'NONE';
   if (looksLikeKoreanEan(code)) return 'EAN13';
-  return /^https?:\/\//i.test(code) ? 'QR' : 'CODE128';
+  return isWebAddress(code) ? 'QR' : 'CODE128';
 }
 
-/** Null where the format follows the text. Code 128 does, as it may have been a guess too. */
-const fixedFormatOf = ({original, originalFormat, chosenFormat}: TypedCode) =>
-  chosenFormat ?? (original && originalFormat !== 'CODE128' ? originalFormat : null);
+/** Null where the format follows the text: Code 128 may be a guess, and a link only an advert. */
+function fixedFormatOf({original, originalFormat, chosenFormat}: TypedCode) {
+  const followsText = !original || originalFormat === 'CODE128' || isWebAddress(original);
+  return chosenFormat ?? (followsText ? null : originalFormat);
+}
 
-/** A sign that the original has is part of the code. Other spacers only help the eye. */
+/** Spacers help the eye, and are dropped, unless the original has them as part of its code. */
 function valueOf({text, original, originalFormat}: TypedCode, format: BarcodeFormat): string {
   if (text === groupDigits(original)) return original;
   const typed = withoutInvisibles(text)
@@ -45,10 +50,11 @@ function valueOf({text, original, originalFormat}: TypedCode, format: BarcodeFor
   if (original.includes(GS1_SEPARATOR) && format === originalFormat) {
     return typed.replace(/\s+/g, GS1_SEPARATOR);
   }
-  const ifOriginal = (sign: string) => (original.includes(sign) ? sign : '');
-  const isNumber = /^\d*$/.test(typed.replace(DIGIT_SPACERS, ''));
-  if (isNumber) return typed.replace(DIGIT_SPACERS, ifOriginal);
-  return isBars(format) ? typed.replace(/\s/g, ifOriginal) : typed;
+  const keepThoseIn = (code: string) => (sign: string) => (code.includes(sign) ? sign : '');
+  if (isNumber(typed)) {
+    return typed.replace(DIGIT_SPACERS, keepThoseIn(isNumber(original) ? original : ''));
+  }
+  return isBars(format) ? typed.replace(/\s/g, keepThoseIn(original)) : typed;
 }
 
 export function parseTypedCode(typed: TypedCode): {value: string; format: BarcodeFormat} {

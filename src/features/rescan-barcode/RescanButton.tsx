@@ -1,7 +1,12 @@
+import {View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
-import {Chip, Spinner} from '../../shared/ui';
+import {Chip, layout} from '../../shared/ui';
 
 export function RescanButton({busy, onPress}: {busy: boolean; onPress(): void}) {
   const {edit, review} = useStrings();
-  return busy ? <Spinner label={review.reading} /> : <Chip label={edit.rescan} onPress={onPress} />;
+  return (
+    <View style={layout.wrap}>
+      <Chip label={busy ? review.reading : edit.rescan} disabled={busy} onPress={onPress} />
+    </View>
+  );
 }

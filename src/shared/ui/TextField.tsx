@@ -133,5 +133,5 @@ const useStyles = themedStyles(palette => ({
     fontSize: 16,
     color: palette.foreground,
   },
-  multiline: {lineHeight: 24, textAlignVertical: 'top'},
+  multiline: {lineHeight: LINE_HEIGHT, textAlignVertical: 'top'},
 }));

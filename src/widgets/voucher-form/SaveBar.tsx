@@ -1,5 +1,13 @@
 import {useStrings} from '../../shared/i18n';
-import {ActionButton, ButtonRow, Dialog, LiveText, Notice, type Action} from '../../shared/ui';
+import {
+  ActionButton,
+  ButtonRow,
+  Dialog,
+  LiveText,
+  Notice,
+  useDoubleTapShield,
+  type Action,
+} from '../../shared/ui';
 import type {VoucherForm} from './useVoucherForm';
 
 interface Props {
@@ -8,8 +16,9 @@ interface Props {
   disabled?: boolean;
 }
 
-/** Says why Save scrolled instead of saving. */
+/** Says why Save scrolled instead of saving. A double tap doesn't save past it. */
 function CheckHint() {
+  useDoubleTapShield();
   return (
     <LiveText kind="smallStrong" centered>
       {useStrings().form.checkThenSave}
@@ -19,13 +28,13 @@ function CheckHint() {
 
 export function SaveBar({form, alternative, disabled}: Props) {
   const strings = useStrings();
-  const {warnings, failure, saving} = form;
+  const {warnings, failure, saving, fieldToCheck} = form;
   return (
     <>
       {failure !== undefined ? (
         <Notice problem text={failure} />
       ) : (
-        form.awaitsCheck && <CheckHint />
+        fieldToCheck && <CheckHint key={fieldToCheck} />
       )}
       <ButtonRow>
         {alternative && <ActionButton {...alternative} busy={saving} />}

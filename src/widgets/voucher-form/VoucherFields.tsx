@@ -1,49 +1,42 @@
-import {useRef, type ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useStrings} from '../../shared/i18n';
 import {layout, PageScrollView} from '../../shared/ui';
 import {AmountField} from './fields/AmountField';
 import {BarcodeField} from './fields/BarcodeField';
 import {BrandField} from './fields/BrandField';
 import {DateField, type DateFieldProps} from './fields/DateField';
 import {Field} from './fields/Field';
+import {MemoField} from './fields/MemoField';
+import type {VoucherForm} from './useVoucherForm';
 
-interface Props extends DateFieldProps {
+const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) {
+  return (
+    <>
+      <Field fields={fields} name="name" />
+      <BrandField fields={fields} />
+      <DateField fields={fields} DatePicker={DatePicker} />
+      <BarcodeField fields={fields} />
+      <AmountField fields={fields} />
+      <MemoField fields={fields} />
+    </>
+  );
+});
+
+interface Props extends Pick<DateFieldProps, 'DatePicker'> {
+  form: VoucherForm;
   /** Scrolls with the fields, above them. */
   children?: ReactNode;
   reading?: unknown;
 }
 
-export function VoucherFields({form, DatePicker, children}: Props) {
-  const strings = useStrings().form;
-  const {attach, attachScrollView, isBelowFold, scrollTo} = form.scroller;
-  const inMemo = useRef(false);
-  // iOS scrolls to a one-line field by itself, but not to the memo.
-  const followMemo = () => inMemo.current && isBelowFold('memo') && scrollTo('memo');
-
+export function VoucherFields({form: {fields}, DatePicker, children}: Props) {
+  const {attach, attachScrollView, keepFollowedInView} = fields.scroller;
   return (
     <View ref={attach('window')} style={layout.fill}>
-      <PageScrollView ref={attachScrollView} onLayout={followMemo}>
+      <PageScrollView ref={attachScrollView} onLayout={keepFollowedInView}>
         <View ref={attach('content')} style={layout.stack}>
           {children}
-          <Field form={form} name="name" />
-          <BrandField form={form} />
-          <DateField form={form} DatePicker={DatePicker} />
-          <BarcodeField form={form} />
-          <AmountField form={form} />
-          <Field
-            form={form}
-            name="memo"
-            multiline
-            visibleLines={2}
-            autoCorrect
-            placeholder={strings.placeholders.memo}
-            onFocus={() => {
-              inMemo.current = true;
-              followMemo();
-            }}
-            onBlur={() => (inMemo.current = false)}
-          />
+          <FieldList fields={fields} DatePicker={DatePicker} />
         </View>
       </PageScrollView>
     </View>

@@ -1,7 +1,6 @@
 import {useFormik} from 'formik';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import type {Reading} from '../../entities/reading';
 import {
   checkForm,
@@ -13,17 +12,13 @@ import {
   type FormField,
   type Voucher,
   type VoucherDetails,
-  type VoucherFormValues,
 } from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
-import {useAsyncPress, type FieldNote} from '../../shared/ui';
-import {flagOf} from './readingFlags';
+import {useAsyncPress} from '../../shared/ui';
 import {warningsFor, type SaveWarning} from './saveWarning';
-import {useFieldScroller} from './useFieldScroller';
-
-type Edits = Partial<VoucherFormValues>;
+import {useFieldState, type Edits} from './useFieldState';
 
 interface Options {
   /** Fills the form for a new voucher. It may arrive late. */
@@ -44,17 +39,17 @@ export function useVoucherForm({base, reading = base, saved, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const scroller = useFieldScroller();
   const [warnings, setWarnings] = useState<SaveWarning[]>([]);
   const [failure, setFailure] = useState<string>();
   // The last flagged field that Save brought into view, in place of saving.
   const [revealed, setRevealed] = useState<FormField>();
 
-  const untouched = formValuesOf(saved ?? reading);
   const check = (edits: Edits) =>
-    checkForm({...untouched, ...edits}, {strings, today, spent: saved ? spentOf(saved) : 0});
+    checkForm(
+      {...formValuesOf(saved ?? reading), ...edits},
+      {strings, today, spent: saved ? spentOf(saved) : 0},
+    );
 
-  // Formik holds the user's edits alone. They lie over the rest, which is free to change.
   const formik = useFormik<Edits>({
     initialValues: {},
     validate: edits => check(edits).errors,
@@ -63,13 +58,14 @@ export function useVoucherForm({base, reading = base, saved, onSave}: Options) {
   });
   const {values: edits, validateForm} = formik;
   useEffect(() => void validateForm(), [validateForm, reading, saved, strings]);
-
-  const shownFlag = (field: FormField) =>
-    reading && !(field in edits) ? flagOf(reading, field, strings) : undefined;
+  const fields = useFieldState(formik, reading, saved);
+  const {flagOn, scroller} = fields;
 
   function revealNextFlag(): boolean {
-    const unseen = FORM_FIELDS.slice(revealed ? FORM_FIELDS.indexOf(revealed) + 1 : 0);
-    const hidden = unseen.find(field => shownFlag(field) && scroller.isBelowFold(field));
+    const later = FORM_FIELDS.slice(revealed ? FORM_FIELDS.indexOf(revealed) + 1 : 0);
+    const hidden = later.find(
+      field => flagOn(field) && !formik.touched[field] && scroller.isBelowFold(field),
+    );
     if (!hidden) return false;
     Keyboard.dismiss();
     scroller.scrollTo(hidden);
@@ -93,28 +89,13 @@ export function useVoucherForm({base, reading = base, saved, onSave}: Options) {
   });
 
   return {
-    reading,
-    saved,
-    scroller,
+    fields,
     warnings,
     failure,
     saving,
-    values: {...untouched, ...edits},
     valid: formik.isValid,
     changed: formik.dirty,
-    attempts: formik.submitCount,
-    firstWrongField: FORM_FIELDS.find(field => formik.errors[field]),
-    awaitsCheck: revealed !== undefined && shownFlag(revealed) !== undefined,
-    /** An error waits until the user has finished with the field, or tries to save. */
-    noteOf(field: FormField): FieldNote | undefined {
-      const isDue = formik.submitCount > 0 || (formik.touched[field] && field in edits);
-      const error = isDue && formik.errors[field];
-      return error ? {text: error, problem: true} : shownFlag(field);
-    },
-    /** A field that is put back as it was counts as untouched again. */
-    edit: <Field extends FormField>(field: Field, value: VoucherFormValues[Field]) =>
-      void formik.setFieldValue(field, shallowEqual(value, untouched[field]) ? undefined : value),
-    leave: (field: FormField) => void formik.setFieldTouched(field),
+    fieldToCheck: revealed && flagOn(revealed) && revealed,
     submit: () => void formik.submitForm(),
     saveAnyway: () => save({warn: false}),
     dismissWarnings: () => setWarnings([]),

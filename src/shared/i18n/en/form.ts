@@ -13,15 +13,15 @@ export const form = {
     placeholders: {
       expiryDate: 'e.g. 2027-03-15',
       amount: 'Full value, in won',
-      memo: 'PIN, who gave it…',
+      memo: 'A PIN, or who gave it',
     },
     pickDate: 'Pick a date',
     otherBrand: 'It may also be',
     otherDates: 'Other dates on the voucher',
-    otherCodes: 'Other numbers on the voucher',
+    otherCodes: 'Read from the voucher',
     notDetected: 'Not detected – please enter',
     pleaseCheck: 'Please check',
-    checkThenSave: 'Check the marked field, then tap Save again.',
+    checkThenSave: 'Check the marked field, then Save.',
     codeTooLong: (limit: number) =>
       `The photo's code is too long to keep (over ${limit} characters). Show the photo at the till.`,
     problems: {

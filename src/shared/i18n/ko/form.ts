@@ -20,7 +20,7 @@ export const form: typeof en = {
     pickDate: '날짜 고르기',
     otherBrand: '혹시 이 브랜드인가요?',
     otherDates: '쿠폰에 적힌 다른 날짜',
-    otherCodes: '쿠폰에 적힌 다른 번호',
+    otherCodes: '쿠폰에서 읽은 번호',
     notDetected: '읽지 못했어요. 직접 입력해 주세요',
     pleaseCheck: '맞는지 확인해 주세요',
     checkThenSave: '표시된 칸을 확인하고 저장을 다시 눌러 주세요.',

@@ -5,35 +5,38 @@ import {RescanButton, useRescan} from '../../../features/rescan-barcode';
 import {useStrings, type Dictionary} from '../../../shared/i18n';
 import type {FieldNote} from '../../../shared/ui';
 import {flagOf} from '../readingFlags';
-import type {VoucherForm} from '../useVoucherForm';
+import type {FieldState} from '../useFieldState';
 import {Field} from './Field';
 import {FormatRow} from './FormatRow';
 
-const rivalCodesOf = ({barcodeValue, barcodeFormat, otherCodes}: Reading): Code[] =>
-  otherCodes.length > 0 ? [{value: barcodeValue, format: barcodeFormat}, ...otherCodes] : [];
+/** The reader's own code, which undoes a slip, and its rivals where it was unsure. */
+const codesOf = ({barcodeValue, barcodeFormat, unsure, otherCodes}: Reading): Code[] => [
+  {value: barcodeValue, format: barcodeFormat},
+  ...(unsure.includes('barcodeValue') ? otherCodes : []),
+];
 
 function rescanNoteOf(found: Reading, strings: Dictionary): FieldNote {
   const {rescanNone, rescanFound} = strings.edit;
-  if (!found.barcodeValue && !found.codeTooLong) return {text: rescanNone, problem: true};
+  if (!found.barcodeValue && !found.codeTooLong) return {text: rescanNone};
   return flagOf(found, 'barcodeValue', strings) ?? {text: rescanFound};
 }
 
-export function BarcodeField({form}: {form: VoucherForm}) {
+export function BarcodeField({fields}: {fields: FieldState}) {
   const strings = useStrings();
-  const typed = form.values.barcodeValue;
+  const typed = fields.values.barcodeValue;
   const code = parseTypedCode(typed);
-  const choose = ({value, format}: Code) => form.edit('barcodeValue', typedCodeOf(value, format));
-  const rescan = useRescan(form.saved, code.value, choose);
+  const choose = ({value, format}: Code) => fields.edit('barcodeValue', typedCodeOf(value, format));
+  const rescan = useRescan(fields.saved, code.value, choose);
 
-  const reading = rescan.found ?? form.reading;
-  const choices = (reading?.unsure.includes('barcodeValue') ? rivalCodesOf(reading) : [])
-    .filter(other => other.value !== code.value)
+  const reading = rescan.found ?? fields.reading;
+  const choices = (reading ? codesOf(reading) : [])
+    .filter(({value}) => value && value !== code.value)
     .map(other => ({label: groupDigits(other.value), onPress: () => choose(other)}));
 
   return (
     <>
       <Field
-        form={form}
+        fields={fields}
         name="barcodeValue"
         autoCapitalize="none"
         // Digits and Latin letters with no suggestions, which each platform names its own way.
@@ -47,9 +50,9 @@ export function BarcodeField({form}: {form: VoucherForm}) {
       />
       <FormatRow
         format={code.format}
-        onChoose={chosenFormat => form.edit('barcodeValue', {...typed, chosenFormat})}
+        onChoose={chosenFormat => fields.edit('barcodeValue', {...typed, chosenFormat})}
       />
-      {form.saved?.photo && <RescanButton busy={rescan.busy} onPress={rescan.start} />}
+      {fields.saved?.photo && <RescanButton busy={rescan.busy} onPress={rescan.start} />}
     </>
   );
 }

@@ -5,11 +5,11 @@ import {useStrings} from '../../../shared/i18n';
 import type {Day} from '../../../shared/lib';
 import {selectToday, useAppSelector} from '../../../shared/store';
 import {IconOnlyButton} from '../../../shared/ui';
-import type {VoucherForm} from '../useVoucherForm';
+import type {FieldState} from '../useFieldState';
 import {Field} from './Field';
 
 export interface DateFieldProps {
-  form: VoucherForm;
+  fields: FieldState;
   /** Handed in by the page, since one widget may not import another. */
   DatePicker: ComponentType<{
     title: string;
@@ -19,13 +19,13 @@ export interface DateFieldProps {
   }>;
 }
 
-export function DateField({form, DatePicker}: DateFieldProps) {
+export function DateField({fields, DatePicker}: DateFieldProps) {
   const strings = useStrings().form;
   const [picking, setPicking] = useState(false);
-  const {reading, values} = form;
+  const {reading, values} = fields;
   const typed = parseTypedDate(values.expiryDate, useAppSelector(selectToday));
   const day = 'day' in typed ? typed.day : undefined;
-  const choose = (chosen: Day) => form.edit('expiryDate', chosen);
+  const choose = (chosen: Day) => fields.edit('expiryDate', chosen);
   const choices = (reading?.otherDates.length ? [reading.expiryDate, ...reading.otherDates] : [])
     .filter(other => other && other !== day)
     .map(other => ({label: other, onPress: () => choose(other)}));
@@ -33,7 +33,7 @@ export function DateField({form, DatePicker}: DateFieldProps) {
   return (
     <>
       <Field
-        form={form}
+        fields={fields}
         name="expiryDate"
         placeholder={strings.placeholders.expiryDate}
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}

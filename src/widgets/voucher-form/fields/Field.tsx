@@ -10,10 +10,10 @@ import {
   type Action,
   type TextFieldProps,
 } from '../../../shared/ui';
-import type {VoucherForm} from '../useVoucherForm';
+import type {FieldState} from '../useFieldState';
 
 interface Props extends Partial<TextFieldProps> {
-  form: VoucherForm;
+  fields: FieldState;
   name: FormField;
   /** The text as it was understood, which replaces it when the user leaves the box. */
   understood?: string;
@@ -21,23 +21,23 @@ interface Props extends Partial<TextFieldProps> {
   alternatives?: {label: string; choices: Action[]};
 }
 
-export function Field({form, name, understood, alternatives, note, onBlur, ...input}: Props) {
+export function Field({fields, name, understood, alternatives, note, onBlur, ...input}: Props) {
   const strings = useStrings().form;
   const box = useRef<TextInput>(null);
-  const {values, scroller} = form;
+  const {values, scroller} = fields;
   const value = values[name];
   const text = typeof value === 'string' ? value : value.text;
   const type = (typed: string) =>
-    form.edit(name, typeof value === 'string' ? typed : {...value, text: typed});
+    fields.edit(name, typeof value === 'string' ? typed : {...value, text: typed});
 
   const revealError = useEffectEvent(() => {
-    if (form.firstWrongField !== name) return;
+    if (fields.firstWrongField !== name) return;
     box.current?.focus();
     scroller.scrollTo(name);
   });
   useEffect(() => {
-    if (form.attempts > 0) revealError();
-  }, [form.attempts]);
+    if (fields.attempts > 0) revealError();
+  }, [fields.attempts]);
 
   return (
     <View ref={scroller.attach(name)} style={layout.stack}>
@@ -45,12 +45,12 @@ export function Field({form, name, understood, alternatives, note, onBlur, ...in
         ref={box}
         label={strings[name]}
         value={text}
-        note={form.noteOf(name) ?? note}
+        note={fields.noteOn(name) ?? note}
         autoCorrect={false}
         onChangeText={type}
         onBlur={event => {
           if (understood && understood !== text) type(understood);
-          form.leave(name);
+          fields.leave(name);
           onBlur?.(event);
         }}
         {...input}

@@ -1,6 +1,6 @@
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation} from '../../shared/routes';
-import {themedStyles} from '../../shared/theme';
+import {PRESSED, raised, themedStyles} from '../../shared/theme';
 import {AppPressable, Icon, layout} from '../../shared/ui';
 
 export const ADD_BUTTON_SIZE = 56;
@@ -23,13 +23,14 @@ export function TabBarAddButton() {
 
 const useStyles = themedStyles(palette => ({
   button: {
+    ...raised(palette.foreground, palette.softShadow),
     position: 'absolute',
-    top: 6,
+    top: 4,
     alignSelf: 'center',
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     borderRadius: ADD_BUTTON_SIZE / 2,
     backgroundColor: palette.foreground,
   },
-  pressed: {transform: [{scale: 0.92}], backgroundColor: palette.secondary},
+  pressed: PRESSED,
 }));

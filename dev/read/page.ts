@@ -1,5 +1,5 @@
 import {readVouchers, type ReaderInput} from '../../src/entities/reading';
-import {importPhoto} from '../../src/features/register-voucher/model/importPhoto';
+import {importPhoto} from '../../src/features/register-voucher/list/importPhoto';
 import {openBrowserPhotos} from '../device/photos';
 import {createBrowserRecognizer} from '../recognition';
 

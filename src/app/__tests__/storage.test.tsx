@@ -236,10 +236,11 @@ test('5,000 vouchers with the longest fields fit in rows under 1 MB, and the nex
     }),
   );
   const device = await launchWith(longest);
-  await pickFromGallery(device, picture(), picture({code: '111122223333'}));
-  await tap('Save');
-  await tap('Save');
+  await pickFromGallery(device, picture(), picture({name: 'Latte', code: '111122223333'}));
+  await tap('Save 2 vouchers');
   expect(screen.getByText(/holds up to 5,000 vouchers/)).toBeOnTheScreen();
+  await tap('Include Latte', 'checkbox');
+  await tap('Save 1 voucher');
 
   await restart(device);
   await tap('Add voucher');

@@ -1,15 +1,18 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStatusActions} from '../../features/change-status';
+import {useIncomingShares, useLookOnOpening} from '../../features/register-voucher';
 import {followReminderTaps} from '../../features/remind';
 import {SentQuestion} from '../../features/send-gift';
 import type {StackRoutes} from '../../shared/routes';
 import {useAppDispatch} from '../../shared/store';
 
-/** Meets a user who comes in from outside the app: from a notification, or back from a messenger. */
+/** Meets what comes from outside: a notification, a share, new photos, a return from a messenger. */
 export function ExternalEvents({navigation}: {navigation: NavigationContainerRef<StackRoutes>}) {
   const dispatch = useAppDispatch();
   const statusActions = useStatusActions();
+  useIncomingShares(navigation);
+  useLookOnOpening();
 
   useEffect(
     () =>

@@ -7,6 +7,7 @@ import {CameraPage} from '../../pages/camera';
 import {DueVouchersPage} from '../../pages/due-vouchers';
 import {EditPage} from '../../pages/edit';
 import {GiftPage} from '../../pages/gift';
+import {ImportPage} from '../../pages/import';
 import {PhotoPage} from '../../pages/photo';
 import {ReviewPage} from '../../pages/review';
 import {VoucherPage} from '../../pages/voucher';
@@ -36,6 +37,7 @@ export const Screens = memo(function Screens() {
       )}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Camera" component={CameraPage} />
+      <Stack.Screen name="Import" component={ImportPage} />
       <Stack.Screen name="Review" component={ReviewPage} />
       <Stack.Screen name="Voucher" component={VoucherPage} options={OWN_SWIPES} />
       <Stack.Screen name="Edit" component={EditPage} />

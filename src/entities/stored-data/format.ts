@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {alertsSchema, NO_ALERTS} from '../alert';
 import {giftsSchema, NO_GIFTS} from '../gift';
+import {libraryMemorySchema, NO_LIBRARY_MEMORY} from '../library-memory';
 import {DEFAULT_SETTINGS, settingsSchema} from '../settings';
 import {NO_VOUCHERS, vouchersSchema} from '../voucher';
 import {FORMAT_VERSION, migrate} from './migrations';
@@ -12,6 +13,7 @@ const SCHEMAS = {
   settings: settingsSchema,
   alerts: alertsSchema,
   gifts: giftsSchema,
+  libraryMemory: libraryMemorySchema,
 };
 
 export type StoredPart = keyof typeof SCHEMAS;
@@ -24,6 +26,7 @@ export const DEFAULT_DATA: StoredData = {
   settings: DEFAULT_SETTINGS,
   alerts: NO_ALERTS,
   gifts: NO_GIFTS,
+  libraryMemory: NO_LIBRARY_MEMORY,
 };
 
 export class UnreadableData extends Error {

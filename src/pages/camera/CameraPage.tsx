@@ -1,10 +1,12 @@
-import {useIsFocused} from '@react-navigation/native';
+import {StackActions, useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
+import {importPictures} from '../../features/register-voucher';
 import {useDevice, type ScannedBarcode, type Shutter} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
-import {failureOf} from '../../shared/lib';
+import {failureOf, fireAndForget} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
+import {useAppDispatch} from '../../shared/store';
 import {CORNER_RADIUS, GUTTER, BORDER_WIDTH, PRINT, themedStyles} from '../../shared/theme';
 import {ActionButton, ButtonRow, LiveText, Page, EmptyState, useAsyncPress} from '../../shared/ui';
 
@@ -15,6 +17,7 @@ export function CameraPage({navigation}: RouteProps<'Camera'>) {
   const styles = useStyles();
   const {add, camera, common} = useStrings();
   const device = useDevice();
+  const dispatch = useAppDispatch();
   const {Viewfinder} = device.camera;
   const focused = useIsFocused();
   const shutter = useRef<Shutter>(null);
@@ -33,15 +36,16 @@ export function CameraPage({navigation}: RouteProps<'Camera'>) {
 
   const [capture, capturing] = useAsyncPress(async () => {
     const image = await shutter.current?.capture().catch(fail);
-    if (image && navigation.isFocused()) {
-      navigation.replace('Review', {images: [image], liveBarcodes: inSight});
-    }
+    if (!image) return;
+    if (!navigation.isFocused()) return fireAndForget(device.photos.release(image));
+    const screen = dispatch(importPictures('camera', {images: [image], liveBarcodes: inSight}));
+    navigation.dispatch(screen ? StackActions.replace(...screen) : StackActions.pop());
   });
 
   if (failure !== undefined) {
     const actions = [
       {label: common.retry, onPress: () => navigation.replace('Camera')},
-      {label: add.manual, onPress: () => navigation.replace('Review', {images: []})},
+      {label: add.manual, onPress: () => navigation.replace('Review', {})},
     ];
     return (
       <Page title={camera.title} onBack={navigation.goBack}>

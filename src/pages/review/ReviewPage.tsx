@@ -1,67 +1,41 @@
-import {useRef} from 'react';
-import {MAX_PHOTO_MB, PhotoRefused, useRegistration} from '../../features/register-voucher';
+import {useEffect} from 'react';
+import {causeOf, closeReview, retryItems, selectImportItem} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
-import {failureOf} from '../../shared/lib';
 import type {RouteProps} from '../../shared/routes';
-import {AppText, EmptyState, Page, useToast} from '../../shared/ui';
-import {UnsavedChangesGuard} from '../../widgets/voucher-form';
+import {useAppDispatch, useAppSelector} from '../../shared/store';
+import {EmptyState, Page} from '../../shared/ui';
 import {ReviewForm} from './ReviewForm';
 
 export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
-  const {add, common, review} = useStrings();
-  const toast = useToast();
-  const finished = useRef(false);
+  const strings = useStrings();
+  const {common, review} = strings;
+  const dispatch = useAppDispatch();
+  const {itemId} = route.params;
+  const item = useAppSelector(
+    state => selectImportItem(state, itemId),
+    // A saved item leaves the store a moment before this screen closes.
+    (last, next) => next === undefined || last === next,
+  );
+  useEffect(() => () => dispatch(closeReview(itemId)), [dispatch, itemId]);
 
-  const {index, current, save, skip, retry} = useRegistration(route.params, ([id, ...others]) => {
-    finished.current = true;
-    navigation.goBack();
-    if (id === undefined) return;
-    const open = {label: review.open, onPress: () => navigation.navigate('Voucher', {id})};
-    toast(review.saved(others.length + 1), others.length === 0 ? open : undefined);
-  });
+  // A share may lie over a half-typed form, which returning to Add would close.
+  const retake =
+    item?.alone && (item.source === 'gallery' || item.source === 'camera')
+      ? {label: review.retake, onPress: () => navigation.popTo('Tabs', {adding: true})}
+      : undefined;
 
-  const {leftOut} = route.params;
-  const total = route.params.images.length;
-  const heading = {
-    title: total === 0 ? review.manualTitle : review.title,
-    onBack: navigation.goBack,
-    tools: total > 1 && (
-      <AppText kind="small" tone="secondary">
-        {review.position(index + 1, total)}
-      </AppText>
-    ),
-  };
-  const alternative =
-    total > 1
-      ? {label: review.skip, onPress: skip}
-      : {label: review.retake, onPress: () => navigation.popTo('Tabs', {adding: true})};
-  const losses = total > 1 ? [review.unsavedPhotos(total - index)] : [];
+  if (!item?.failure) return <ReviewForm item={item} retake={retake} />;
 
-  if (current.failure) {
-    const {error} = current.failure;
-    const refusals = {notAnImage: review.notAnImage, tooLarge: review.tooLarge(MAX_PHOTO_MB)};
-    const refused = error instanceof PhotoRefused;
-    return (
-      <Page {...heading}>
-        <EmptyState
-          icon="brokenFile"
-          title={review.refusedTitle}
-          hint={refused ? refusals[error.reason] : common.cause(failureOf(error))}
-          actions={refused ? [alternative] : [{label: common.retry, onPress: retry}, alternative]}
-        />
-        <UnsavedChangesGuard losses={losses} finished={finished} />
-      </Page>
-    );
-  }
+  const retry = {label: common.retry, onPress: () => dispatch(retryItems([item]))};
+  const leave = retake ?? {label: common.close, onPress: navigation.goBack};
   return (
-    <ReviewForm
-      key={index}
-      heading={heading}
-      {...(total > 0 && {queued: current, alternative})}
-      notice={leftOut ? add.tooMany(total, leftOut) : undefined}
-      otherLosses={losses}
-      finished={finished}
-      onSave={save}
-    />
+    <Page title={review.title} onBack={navigation.goBack}>
+      <EmptyState
+        icon="brokenFile"
+        title={review.refusedTitle}
+        hint={causeOf(item.failure, strings)}
+        actions={typeof item.failure === 'string' ? [leave] : [retry, leave]}
+      />
+    </Page>
   );
 }

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {Frame, PickedImage, ScannedBarcode} from '../device';
+import type {Frame} from '../device';
 
 export {useTabSelector} from './useTabSelector';
 
@@ -16,8 +16,9 @@ export type StackRoutes = {
   /** `adding` opens the Add sheet over whichever tab is showing. */
   Tabs: {adding: boolean} | undefined;
   Camera: undefined;
-  /** No images means manual entry. `liveBarcodes` are what the viewfinder saw. */
-  Review: {images: PickedImage[]; leftOut?: number; liveBarcodes?: ScannedBarcode[]};
+  Import: undefined;
+  /** No item means manual entry. */
+  Review: {itemId?: string};
   Voucher: {id: string};
   Edit: {id: string};
   Gift: {id: string};

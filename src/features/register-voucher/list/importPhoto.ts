@@ -7,8 +7,10 @@ const LONG_EDGE = 1600;
 // Any narrower, and a long screenshot loses its barcode.
 const MIN_SHORT_EDGE = 720;
 
+export type Refusal = 'notAnImage' | 'tooLarge' | NonNullable<PickedImage['missing']>;
+
 export class PhotoRefused extends Error {
-  constructor(readonly reason: 'notAnImage' | 'tooLarge') {
+  constructor(readonly reason: Refusal) {
     super(reason);
   }
 }
@@ -27,6 +29,7 @@ export async function importPhoto(
   photos: PhotoFiles,
   image: PickedImage,
 ): Promise<{photo: Photo; size: Size}> {
+  if (image.missing) throw new PhotoRefused(image.missing);
   if ((image.bytes ?? 0) > MAX_PHOTO_MB * 1024 * 1024) throw new PhotoRefused('tooLarge');
   const original = await photos.measure(image).catch(() => {
     throw new PhotoRefused('notAnImage');
@@ -34,5 +37,7 @@ export async function importPhoto(
   const size = storedSizeOf(original);
   const name = await photos.store(image, size, nanoid());
   const aspect = original.width / original.height;
-  return {photo: {name, aspect, crop: null, fingerprint: null}, size};
+  // Without one, only a duplicate that has no code goes unnoticed.
+  const fingerprint = await photos.fingerprint(name).catch(() => null);
+  return {photo: {name, aspect, crop: null, fingerprint}, size};
 }

@@ -1,0 +1,2 @@
+export * from './model/mark';
+export * from './model/slice';

@@ -1,0 +1,1 @@
+export {useLeaveQuestion} from './useLeaveQuestion';

@@ -1,0 +1,72 @@
+import {markOf, selectLibraryMemory, type Find} from '../../../entities/library-memory';
+import type {Reading} from '../../../entities/reading';
+import {recognizeInTime, type LibraryPhoto, type PickedImage} from '../../../shared/device';
+import {fireAndForget} from '../../../shared/lib';
+import {selectToday, type AppThunk, type RootState} from '../../../shared/store';
+import {savedTwinOf, selectSavedIndex} from '../list/duplicates';
+import {groupOf} from '../list/groups';
+import {importPhoto} from '../list/importPhoto';
+import {newItem, splitItem} from '../list/item';
+import {readInput} from '../list/readItems';
+import {itemsAdded} from '../list/slice';
+import {selectListedSearch} from './slice';
+
+// As wide as most screenshots, whose bars then stay sharp.
+const SHORT_EDGE = 1080;
+
+/** Text costs many times what the look for a barcode does, so it is read only after one. */
+const readIfBarcoded =
+  (image: PickedImage): AppThunk<Promise<Reading[]>> =>
+  async (dispatch, _, {device: {photos, recognizer}}) => {
+    if (!(await recognizer.hasBarcode(image.uri))) return [];
+    const size = await photos.measure(image);
+    const recognized = await recognizeInTime(recognizer, image.uri);
+    const {isVoucher, readings} = dispatch(readInput({...recognized, size}));
+    return isVoucher ? readings : [];
+  };
+
+const wasDismissedOrDeleted = (state: RootState, reading: Reading) =>
+  selectLibraryMemory(state).answered.includes(markOf(reading)) &&
+  !savedTwinOf({reading}, selectSavedIndex(state));
+
+function isNews(state: RootState, reading: Reading) {
+  const group = groupOf({reading, isVoucher: true}, selectSavedIndex(state), selectToday(state));
+  return group !== 'duplicate' && group !== 'spent';
+}
+
+const lastDayOf = ({expiryDate, otherDates}: Reading) =>
+  otherDates.reduce((last, day) => (day > last ? day : last), expiryDate);
+
+const addToList =
+  (libraryId: string, image: PickedImage, readings: Reading[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {device: {photos}}) => {
+    const {photo} = await importPhoto(photos, image);
+    if (!selectListedSearch(getState())) return photos.remove(photo.name);
+    const item = newItem({source: 'library', libraryId, photo});
+    dispatch(itemsAdded({items: splitItem(item, {readings, isVoucher: true})}));
+  };
+
+/** Resolves to the new vouchers in a photo, or to null if it didn't open. */
+export const lookAtPhoto =
+  (photo: LibraryPhoto): AppThunk<Promise<Find[] | null>> =>
+  async (dispatch, getState, {device: {photoLibrary, photos}}) => {
+    const image = await photoLibrary.copy(photo, SHORT_EDGE);
+    if (!image) return null;
+    try {
+      const readings = await dispatch(readIfBarcoded(image)).catch(() => null);
+      if (!readings) return null;
+      const offered = readings.filter(reading => !wasDismissedOrDeleted(getState(), reading));
+      if (offered.length > 0 && selectListedSearch(getState())) {
+        await dispatch(addToList(photo.id, image, offered));
+      }
+      return offered
+        .filter(reading => isNews(getState(), reading))
+        .map(reading => ({
+          photoId: photo.id,
+          mark: markOf(reading),
+          lastDay: lastDayOf(reading),
+        }));
+    } finally {
+      fireAndForget(photos.release(image));
+    }
+  };

@@ -1,13 +1,13 @@
-import {DocumentDirectoryPath, exists, moveFile, readDir} from '@dr.pogodin/react-native-fs';
-import {AppState} from 'react-native';
+import {exists, moveFile, readDir} from '@dr.pogodin/react-native-fs';
+import {AppState, Linking} from 'react-native';
 import type {IncomingShare, IncomingShares, PickedImage} from '../shared/device';
 import {createTaskQueue, failureOf, fireAndForget} from '../shared/lib';
 import {createEventBuffer} from './eventBuffer';
-import {fileUri, newTemporaryPhotoPath} from './files';
+import {fileUri, newTemporaryPhotoPath, temporaryPath} from './files';
 import AndroidInbox, {type SharedFile} from './specs/NativeShareInboxAndroid';
 
-/** Where "Open in" puts its copy before it brings the app forward. */
-const IOS_INBOX = `${DocumentDirectoryPath}/Inbox`;
+/** Where SceneDelegate puts what "Open in" hands it. */
+const IOS_INBOX = temporaryPath('opened');
 
 const shares = createEventBuffer<IncomingShare>();
 const inTurn = createTaskQueue();
@@ -34,16 +34,19 @@ async function emptyInbox(): Promise<void> {
 
 const checkInbox = () => fireAndForget(inTurn(emptyInbox));
 
-/** A share always makes the app active anew, so there is no event to miss while JavaScript starts. */
+/** A share waits in the inbox, so an event that comes before JavaScript has started loses nothing. */
 export const incomingShares: IncomingShares = {
   onShare(listener) {
     const unsubscribe = shares.subscribe(listener);
     const activations = AppState.addEventListener('change', state => {
       if (state === 'active') checkInbox();
     });
+    // iOS can open a file in an app that stays active.
+    const openings = Linking.addEventListener('url', checkInbox);
     checkInbox();
     return () => {
       activations.remove();
+      openings.remove();
       unsubscribe();
     };
   },

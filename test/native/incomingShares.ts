@@ -3,7 +3,7 @@ import {FILE_BYTES, type Disk} from './disk';
 import {SCREENSHOT} from './media';
 import type {OS} from './phone';
 
-export function createShareInbox(os: OS, disk: Disk, setAppState: (state: string) => void) {
+export function createShareInbox(os: OS, disk: Disk, {setAppState, openUrl}) {
   const waiting: object[] = [];
 
   function receiveIntent(files, text) {
@@ -16,15 +16,17 @@ export function createShareInbox(os: OS, disk: Disk, setAppState: (state: string
   }
 
   function openIn({name = 'Image.png', image = SCREENSHOT}) {
-    const inbox = `${disk.library.DocumentDirectoryPath}/Inbox`;
+    const inbox = `${disk.temporary}/opened`;
     disk.folders.set(inbox, {});
     disk.write(`${inbox}/${name}`, image);
+    openUrl({url: encodeURI(`file://${disk.library.DocumentDirectoryPath}/Inbox/${name}`)});
   }
 
   return {
     module: os === 'android' ? {takeAll: async () => waiting.splice(0)} : null,
     /** From another app, whether this one runs or not. iOS sends the first file alone. */
-    shareToApp({files = [], text = ''}) {
+    shareToApp({files = [], text = '', staysActive = false}) {
+      if (staysActive) return openIn(files[0]);
       setAppState('background');
       if (os === 'android') receiveIntent(files, text);
       else openIn(files[0]);

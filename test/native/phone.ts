@@ -6,7 +6,7 @@ import {createNotifications} from './notifications';
 import {createPhotoLibrary} from './photoLibrary';
 import {createRecognitionModules} from './recognition';
 import {createSharing} from './sharing';
-import {createSystemModules, driveAppState} from './system';
+import {createSystemModules, driveEvents} from './system';
 import {createZipArchive} from './zipArchive';
 
 export type OS = 'android' | 'ios';
@@ -35,9 +35,13 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
   const notifications = createNotifications(os, emit, androidVersion);
   const sharing = createSharing(os, disk);
   const {settings, modules} = createSystemModules(os, emit);
-  const setAppState = driveAppState(ReactNative.AppState);
+  const setAppState = driveEvents(ReactNative.AppState);
+  const openUrl = driveEvents(ReactNative.Linking);
   const {library, module: PhotoLibrary} = createPhotoLibrary(os, disk);
-  const {shareToApp, module: ShareInboxAndroid} = createShareInbox(os, disk, setAppState);
+  const {shareToApp, module: ShareInboxAndroid} = createShareInbox(os, disk, {
+    setAppState,
+    openUrl,
+  });
   const {documents, module: RNDocumentPicker} = createDocumentPicker(os, disk);
   const native = {
     ...modules,

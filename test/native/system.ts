@@ -17,14 +17,14 @@ function createDatabase() {
   };
 }
 
-/** React Native's mock of AppState keeps no listeners. Gives the function that changes the state. */
-export function driveAppState(AppState) {
-  const listeners = new Set<(state: string) => void>();
-  AppState.addEventListener.mockImplementation((_event, listener) => {
+/** React Native's mocks of AppState and Linking keep no listeners. Gives the function that emits. */
+export function driveEvents(source) {
+  const listeners = new Set<(event: unknown) => void>();
+  source.addEventListener.mockImplementation((_event, listener) => {
     listeners.add(listener);
     return {remove: () => listeners.delete(listener)};
   });
-  return (state: string) => [...listeners].forEach(listener => listener(state));
+  return (event: unknown) => [...listeners].forEach(listener => listener(event));
 }
 
 export function createSystemModules(os: OS, emit: Emit) {

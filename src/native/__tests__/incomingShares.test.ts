@@ -53,6 +53,14 @@ describe.each(PLATFORMS)('a share to the app on %s', os => {
   });
 });
 
+it('takes a file that iOS opens while the app stays active', async () => {
+  const {device, shareToApp} = startPhone('ios');
+  const {names} = await listenTo(device);
+  shareToApp({files: [{name: 'a.png'}], staysActive: true});
+  await settle();
+  expect(names()).toEqual(['a.png']);
+});
+
 describe('a share to the app on Android', () => {
   async function received(content) {
     const {device, shareToApp} = startPhone('android');

@@ -1,19 +1,33 @@
+import {driveKeyboard} from '../keyboard';
 import {launch} from '../launch';
 import {bootPhone, PLATFORMS} from '../phone';
+
+const WINDOW = {width: 390, height: 844};
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-// The padding itself is worked out on the UI thread, which Jest doesn't have.
-it.each(PLATFORMS)('puts Save in a view that follows the keyboard on %s', async os => {
-  const {screen, press} = await launch(bootPhone(os));
+it.each(PLATFORMS)('keeps Save above a keyboard that opens, grows and closes on %s', async os => {
+  const phone = bootPhone(os);
+  const sendKeyboardEvent = driveKeyboard(phone);
+  const {screen, press, act} = await launch(phone);
+  const nextFrames = () => act(() => jest.advanceTimersByTimeAsync(100));
   await press('Add your first voucher');
   await press('Enter manually');
 
-  const around = [];
-  for (let view = await screen.findByRole('button', {name: 'Save'}); view; view = view.parent) {
-    around.push(view.props.behavior ?? view.type);
+  let page = await screen.findByRole('button', {name: 'Save'});
+  while (!page.props.jestAnimatedStyle) page = page.parent;
+  await act(async () => {
+    phone.emit('KeyboardController::windowDidResize', WINDOW);
+    page.props.onLayout({nativeEvent: {layout: {x: 0, y: 0, ...WINDOW}}});
+  });
+  await nextFrames();
+
+  for (const height of [290, 345, 0]) {
+    sendKeyboardEvent('onKeyboardMoveStart', height);
+    sendKeyboardEvent('onKeyboardMoveEnd', height);
+    await nextFrames();
+    expect(require('react-native-reanimated').getAnimatedStyle(page).paddingBottom).toBe(height);
   }
-  expect(around).toEqual(expect.arrayContaining(['padding', 'KeyboardProvider']));
   await screen.unmountAsync();
 });

@@ -5,7 +5,7 @@ import {useStrings} from '../../../shared/i18n';
 import {fireAndForget} from '../../../shared/lib';
 import {isBars, type DrawnFormat} from '../model/barcode';
 import type * as Drawing from './drawBarcode';
-import {BAR_HEIGHT, fitBars, fitSquare} from './fitBarcode';
+import {BAR_HEIGHT, fitBars, fitSentBars, fitSquare} from './fitBarcode';
 
 let loaded: typeof Drawing | undefined;
 
@@ -25,10 +25,13 @@ interface Props {
   maxWidth: number;
   /** Bars too dense for `maxWidth` are turned to run down this height. Without it, they never are. */
   maxHeight?: number;
+  /** For an image that goes to someone else: dense bars are turned, however long that makes them. */
+  forSending?: boolean;
 }
 
 /** Black bars with no ground of their own, for a white parent. */
-export const Barcode = memo(function Barcode({value, format, maxWidth, maxHeight}: Props) {
+export const Barcode = memo(function Barcode(props: Props) {
+  const {value, format, maxWidth, maxHeight, forSending} = props;
   const {detail} = useStrings();
   const [drawing, setDrawing] = useState(loaded);
 
@@ -40,7 +43,8 @@ export const Barcode = memo(function Barcode({value, format, maxWidth, maxHeight
   if (!drawing || !level) return <View style={[styles.level, styles.pending]} />;
 
   const room = {width: maxWidth, height: maxHeight, density: PixelRatio.get()};
-  const {turned, ...size} = (isBars(format) ? fitBars : fitSquare)(level, room);
+  const fitRow = forSending ? fitSentBars : fitBars;
+  const {turned, ...size} = (isBars(format) ? fitRow : fitSquare)(level, room);
   const {xml} = turned ? drawing.drawBarcode(value, format, {turned}) : level;
   return (
     <View

@@ -20,11 +20,17 @@ function placeCrop(photo: Photo, cropWidth: number) {
   return {width, height, left: -crop.left * width, top: -crop.top * height};
 }
 
-function useSource(photo: Photo | null) {
+function useSource(photo: Photo | null, onMissing?: () => void) {
   const {photos} = useDevice();
   const [missingName, setMissingName] = useState<string>();
   if (!photo || photo.name === missingName) return null;
-  return {source: {uri: photos.uriOf(photo.name)}, onError: () => setMissingName(photo.name)};
+  return {
+    source: {uri: photos.uriOf(photo.name)},
+    onError() {
+      setMissingName(photo.name);
+      onMissing?.();
+    },
+  };
 }
 
 interface ThumbnailProps {
@@ -65,13 +71,15 @@ interface PhotoViewProps {
   width: number;
   /** For the picture, and not for the message that replaces a missing one. */
   style?: ViewStyle;
+  onLoad?(): void;
+  onMissing?(): void;
 }
 
 /** The photo's crop, or all of a photo without one. Its height follows from `croppedAspectOf`. */
-export function PhotoView({photo, width, style}: PhotoViewProps) {
+export function PhotoView({photo, width, style, onLoad, onMissing}: PhotoViewProps) {
   const styles = useStyles();
   const {voucher} = useStrings();
-  const source = useSource(photo);
+  const source = useSource(photo, onMissing);
   if (!source) {
     return (
       <View style={[layout.centered, layout.stack]}>
@@ -91,6 +99,8 @@ export function PhotoView({photo, width, style}: PhotoViewProps) {
         aria-label={voucher.photo}
         // Android would otherwise shrink a long screenshot to 2048 px, and its barcode with it.
         resizeMethod="none"
+        fadeDuration={0}
+        onLoad={onLoad}
         accessibilityIgnoresInvertColors
         style={[styles.paper, placeCrop(photo, width)]}
       />

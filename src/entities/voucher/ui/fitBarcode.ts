@@ -7,6 +7,10 @@ const MAX_SQUARE = 240;
 /** What a square code may take of the room's height, so that its voucher's name shows with it. */
 const SQUARE_SHARE = 0.5;
 
+/** In points. A thinner bar is lost when a messenger shrinks the image, and a wider one is no help. */
+const SENT_BAR = {thinnest: 1.5, widest: 3};
+const SENT_BAR_HEIGHT = 96;
+
 interface Room {
   width: number;
   /** Without it, bars are never turned. */
@@ -37,4 +41,12 @@ export function fitBars(code: Size, {width, height = 0, density}: Room) {
   return across < 1 && lengthwise > across
     ? {width: BAR_HEIGHT, height: code.width * lengthwise, turned: true}
     : {width: code.width * across, height: BAR_HEIGHT, turned: false};
+}
+
+/** An image that is sent gets resampled on its way, so width counts and whole pixels don't. */
+export function fitSentBars(code: Size, {width}: Room) {
+  const across = Math.min(width / code.width, SENT_BAR.widest);
+  return across < SENT_BAR.thinnest
+    ? {width: BAR_HEIGHT, height: code.width * SENT_BAR.thinnest, turned: true}
+    : {width: code.width * across, height: SENT_BAR_HEIGHT, turned: false};
 }

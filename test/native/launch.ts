@@ -18,3 +18,10 @@ export async function launch({ReactNative}) {
     fireEventAsync.press(await screen.findByRole('button', {name, disabled: false}));
   return {screen, press, act, waitFor};
 }
+
+/** Leaves vouchers in the phone's storage, as an earlier run would have. */
+export const storeVouchers = ({native}, items) =>
+  native.RNAsyncStorage.setValues('', [
+    {key: 'current', value: JSON.stringify({slots: {vouchers: 'a'}, staleSpares: false})},
+    {key: 'vouchers/a/0', value: JSON.stringify({version: 2, data: {items}})},
+  ]);

@@ -1,5 +1,5 @@
 import {voucher} from '../../records';
-import {launch} from '../launch';
+import {launch, storeVouchers} from '../launch';
 import {EVENT_TYPE} from '../notifications';
 import {bootPhone, PLATFORMS} from '../phone';
 
@@ -30,10 +30,7 @@ function startWithoutScreens() {
 async function killedApp(os, items) {
   const first = bootPhone(os);
   first.notifications.user.allowed = true;
-  await first.native.RNAsyncStorage.setValues('', [
-    {key: 'current', value: JSON.stringify({slots: {vouchers: 'a'}, staleSpares: false})},
-    {key: 'vouchers/a/0', value: JSON.stringify({version: 2, data: {items}})},
-  ]);
+  await storeVouchers(first, items);
   startWithoutScreens();
   await settle();
   jest.clearAllTimers();

@@ -1,5 +1,5 @@
 import {voucher} from '../../records';
-import {launch} from '../launch';
+import {launch, storeVouchers} from '../launch';
 import {bootPhone, PLATFORMS} from '../phone';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-07T12:00+09:00')}));
@@ -9,10 +9,7 @@ it.each(PLATFORMS)('is bright and awake at the till, and copies the number, on %
   const phone = bootPhone(os);
   const {native, settings} = phone;
   const usersLevel = settings.brightness;
-  await native.RNAsyncStorage.setValues('', [
-    {key: 'current', value: JSON.stringify({slots: {vouchers: 'a'}, staleSpares: false})},
-    {key: 'vouchers/a/0', value: JSON.stringify({version: 2, data: {items: [voucher()]}})},
-  ]);
+  await storeVouchers(phone, [voucher()]);
   const {screen, press, act} = await launch(phone);
   const wait = seconds => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 

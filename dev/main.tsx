@@ -13,7 +13,7 @@ async function main() {
   }
   const device = await openBrowserDevice();
   createRoot(document.getElementById('phone')!).render(<App app={startApp(device)} />);
-  createRoot(document.getElementById('panel')!).render(<DevicePanel photos={device.photos} />);
+  createRoot(document.getElementById('panel')!).render(<DevicePanel />);
 }
 
 void main();

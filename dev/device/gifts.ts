@@ -1,15 +1,55 @@
+import {createStore, get, set} from 'idb-keyval';
 import type {GiftHandOff, GiftParcel} from '../../src/shared/device';
 import {phone} from './phone';
 
-const handOffTo = (channel: string) => async (parcel: GiftParcel) =>
-  phone.set({lastHandOff: {channel, ...parcel}});
+/** Pixels to a point, as on most phones. */
+const DENSITY = 3;
+const JPEG_QUALITY = 0.92;
+const SLOW_MS = 5000;
 
-export const gifts: GiftHandOff = {
-  openSmsComposer: handOffTo('Text message (SMS)'),
-  openSmsLink: text => handOffTo('Text message (sms: link)')({text, photoName: null}),
+const messenger = createStore('dasseo-messenger', 'cards');
+
+async function handOff(channel: string, parcel: GiftParcel) {
+  await set('last', await (await fetch(parcel.cardUri)).blob(), messenger);
+  URL.revokeObjectURL(phone.get().lastHandOff?.cardUri ?? '');
+  phone.set({lastHandOff: {channel, ...parcel}});
+}
+
+const gifts: GiftHandOff = {
+  async captureCard(card) {
+    const {domToBlob} = await import('modern-screenshot');
+    const node = card.current as unknown as HTMLElement;
+    const image = await domToBlob(node, {
+      // Its own size, and not the one that it is scaled to on screen.
+      width: node.offsetWidth,
+      height: node.offsetHeight,
+      scale: DENSITY,
+      type: 'image/jpeg',
+      quality: JPEG_QUALITY,
+    });
+    return URL.createObjectURL(image);
+  },
+  async openSmsComposer(parcel) {
+    if (!phone.get().smsTakesImages) throw new Error('No SMS app takes images');
+    await handOff('Text message (SMS)', parcel);
+  },
+  openSmsLink: async text => phone.set({lastHandOff: {channel: 'Text message (sms: link)', text}}),
   canOpenKakaoTalk: async () => phone.get().kakaoTalkInstalled,
-  openKakaoTalk: handOffTo('KakaoTalk'),
-  openShareSheet: handOffTo('Share sheet'),
-  // The panel shows the stored photo itself, so there are no copies.
+  async openKakaoTalk(parcel) {
+    if (phone.get().slowKakaoTalk) await new Promise(resolve => setTimeout(resolve, SLOW_MS));
+    await handOff('KakaoTalk', parcel);
+  },
+  openShareSheet: parcel => handOff('Share sheet', parcel),
+  // The one card that is kept is the messenger's, and not the app's.
   clearSharedCopies: async () => {},
 };
+
+/** The last card outlives a restart, but its address doesn't. */
+export async function openGifts(): Promise<GiftHandOff> {
+  const {lastHandOff} = phone.get();
+  if (lastHandOff?.cardUri) {
+    const card = await get<Blob>('last', messenger);
+    phone.set({lastHandOff: {...lastHandOff, cardUri: card && URL.createObjectURL(card)}});
+  }
+  return gifts;
+}

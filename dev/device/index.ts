@@ -4,7 +4,7 @@ import {browserBackupFiles} from './backupFiles';
 import {camera} from './camera';
 import {clock} from './clock';
 import {gallery} from './gallery';
-import {gifts} from './gifts';
+import {openGifts} from './gifts';
 import {openIncomingShares} from './incomingShares';
 import {phone} from './phone';
 import {photoLibrary} from './photoLibrary';
@@ -15,7 +15,11 @@ import {storage} from './storage';
 import {system} from './system';
 
 export async function openBrowserDevice(): Promise<Device> {
-  const [photos, incomingShares] = await Promise.all([openBrowserPhotos(), openIncomingShares()]);
+  const [photos, incomingShares, gifts] = await Promise.all([
+    openBrowserPhotos(),
+    openIncomingShares(),
+    openGifts(),
+  ]);
   return {
     backupFiles: browserBackupFiles(photos),
     camera,

@@ -26,6 +26,8 @@ const FACTORY_STATE = {
   libraryAccess: 'undetermined' as LibraryAccess | 'undetermined',
   libraryCount: 0,
   kakaoTalkInstalled: true,
+  slowKakaoTalk: false,
+  smsTakesImages: true,
   hibernates: false,
   storageFull: false,
   fullBrightness: false,
@@ -36,7 +38,7 @@ const FACTORY_STATE = {
   clipboard: '',
   pending: [] as ScheduledReminder[],
   delivered: [] as ScheduledReminder[],
-  lastHandOff: null as {channel: string; text: string; photoName: string | null} | null,
+  lastHandOff: null as {channel: string; text: string; cardUri?: string} | null,
 };
 
 export type PhoneState = typeof FACTORY_STATE;

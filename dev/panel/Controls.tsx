@@ -11,6 +11,8 @@ const SWITCHES = [
   ['cameraAllowed', 'Camera allowed'],
   ['galleryAllowed', 'Gallery allowed'],
   ['kakaoTalkInstalled', 'KakaoTalk installed'],
+  ['slowKakaoTalk', 'Messenger slow to open'],
+  ['smsTakesImages', 'SMS takes images'],
   ['hibernates', 'Pauses unused apps'],
   ['storageFull', 'Storage full'],
 ] as const;

@@ -1,5 +1,4 @@
 import {useWindowDimensions} from 'react-native';
-import type {PhotoFiles} from '../../src/shared/device';
 import {ClockControls, SystemControls} from './Controls';
 import {HandOff} from './HandOff';
 import {Notifications} from './Notifications';
@@ -8,7 +7,7 @@ import {ClipboardControls, LibraryControls, ShareControls} from './Sources';
 const WIDE = 900;
 
 /** Plays the phone's part, beside the app on a wide screen. */
-export function DevicePanel({photos}: {photos: PhotoFiles}) {
+export function DevicePanel() {
   if (useWindowDimensions().width < WIDE) return null;
   return (
     <aside aria-label="Device panel">
@@ -19,7 +18,7 @@ export function DevicePanel({photos}: {photos: PhotoFiles}) {
       <LibraryControls />
       <ShareControls />
       <ClipboardControls />
-      <HandOff photos={photos} />
+      <HandOff />
     </aside>
   );
 }

@@ -1,15 +1,12 @@
-import type {PhotoFiles} from '../../src/shared/device';
 import {Section, usePhone} from './parts';
 
-export function HandOff({photos}: {photos: PhotoFiles}) {
+export function HandOff() {
   const {lastHandOff} = usePhone();
   return (
     <Section title="Last hand-off">
       <p>{lastHandOff?.channel ?? 'Nothing yet'}</p>
       {lastHandOff && <pre>{lastHandOff.text}</pre>}
-      {lastHandOff?.photoName && (
-        <img alt="Attached image" src={photos.uriOf(lastHandOff.photoName)} />
-      )}
+      {lastHandOff?.cardUri && <img alt="Attached image" src={lastHandOff.cardUri} />}
     </Section>
   );
 }

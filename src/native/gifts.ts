@@ -1,34 +1,49 @@
-import {CachesDirectoryPath, copyFile, exists, mkdir} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, copyFile, mkdir} from '@dr.pogodin/react-native-fs';
+import {nanoid} from 'nanoid/non-secure';
 import {Linking, Platform} from 'react-native';
 import Share, {Social} from 'react-native-share';
+import {captureRef, releaseCapture} from 'react-native-view-shot';
 import type {GiftHandOff, GiftParcel} from '../shared/device';
-import {fileUri, photoPath, removeIfPresent} from './files';
+import {fileUri, removeIfPresent} from './files';
 
-/** Android lets other apps read from the cache folder only. */
+/** Android lets other apps read from the inner cache only, and a capture may land in the outer. */
 const SHARED_FOLDER = `${CachesDirectoryPath}/gifts`;
+const JPEG_QUALITY = 0.92;
 const KAKAOTALK_PACKAGE = 'com.kakao.talk';
 /** What iOS rejects with when the composer or the sheet did open, and sending failed there. */
 const FAILURES_AFTER_OPENING = ['Failed to send SMS.', 'activityError'];
 
-/** Without its photo file a gift still goes, since the text has the number and the date. */
-async function contentOf({text, photoName}: GiftParcel) {
-  if (photoName === null || !(await exists(photoPath(photoName)))) return {message: text};
-  const copy = `${SHARED_FOLDER}/${photoName}`;
-  await mkdir(SHARED_FOLDER);
-  await removeIfPresent(copy);
-  await copyFile(photoPath(photoName), copy);
-  return {message: text, url: fileUri(copy), type: 'image/jpeg'};
-}
+const contentOf = ({text, cardUri}: GiftParcel) => ({
+  message: text,
+  url: cardUri,
+  type: 'image/jpeg',
+});
 
 function rethrowUnlessOpened(error: Error): void {
   if (!FAILURES_AFTER_OPENING.includes(error.message)) throw error;
 }
 
 export const gifts: GiftHandOff = {
+  async captureCard(card) {
+    // iOS's default way of drawing gives a blank image for a tall view, and reports success.
+    const capture = await captureRef(card, {
+      format: 'jpg',
+      quality: JPEG_QUALITY,
+      useRenderInContext: true,
+    });
+    // A new name each time: a messenger may still be reading the last card.
+    const copy = `${SHARED_FOLDER}/gift-${nanoid(8)}.jpg`;
+    try {
+      await mkdir(SHARED_FOLDER);
+      await copyFile(capture, copy);
+    } finally {
+      releaseCapture(capture);
+    }
+    return fileUri(copy);
+  },
   async openSmsComposer(parcel) {
-    const content = await contentOf(parcel);
     // Android reads `recipient` without checking that it is there.
-    await Share.shareSingle({...content, social: Social.Sms, recipient: ''}).catch(
+    await Share.shareSingle({...contentOf(parcel), social: Social.Sms, recipient: ''}).catch(
       rethrowUnlessOpened,
     );
   },
@@ -41,11 +56,10 @@ export const gifts: GiftHandOff = {
   async openKakaoTalk(parcel) {
     // On iOS the library never answers for a target that it doesn't know.
     if (Platform.OS === 'ios') return gifts.openShareSheet(parcel);
-    await Share.shareSingle({...(await contentOf(parcel)), social: Social.KakaoTalk});
+    await Share.shareSingle({...contentOf(parcel), social: Social.KakaoTalk});
   },
   async openShareSheet(parcel) {
-    const content = await contentOf(parcel);
-    await Share.open({...content, failOnCancel: false}).catch(rethrowUnlessOpened);
+    await Share.open({...contentOf(parcel), failOnCancel: false}).catch(rethrowUnlessOpened);
   },
   clearSharedCopies: () => removeIfPresent(SHARED_FOLDER),
 };

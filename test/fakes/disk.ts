@@ -36,7 +36,7 @@ export function fakeDisk() {
   };
 
   const photos = {
-    async measure({size}) {
+    async measure({uri, size = disk.photos.get(uri.split('/').pop())?.size}) {
       if (!size) throw new Error('Not decodable');
       return size;
     },

@@ -1,6 +1,7 @@
 const resolves = () => jest.fn(async () => {});
 
 export const fakeGifts = () => ({
+  captureCard: jest.fn(async () => 'file:///gifts/card.jpg'),
   openSmsComposer: resolves(),
   openSmsLink: resolves(),
   canOpenKakaoTalk: jest.fn(async () => true),

@@ -7,6 +7,7 @@ import {createPhotoLibrary} from './photoLibrary';
 import {createRecognitionModules} from './recognition';
 import {createSharing} from './sharing';
 import {createSystemModules, driveEvents} from './system';
+import {createViewShot} from './viewShot';
 import {createZipArchive} from './zipArchive';
 
 export type OS = 'android' | 'ios';
@@ -51,6 +52,7 @@ export function bootPhone(os: OS, {androidVersion = 36} = {}) {
     PhotoLibrary,
     RNDocumentPicker,
     RNShare: sharing.module,
+    RNViewShot: createViewShot(os, disk),
     RNZipArchive: createZipArchive(os, disk, emit),
     ShareInboxAndroid,
   };

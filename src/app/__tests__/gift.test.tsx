@@ -17,15 +17,16 @@ async function startGift(...others) {
   return device;
 }
 
-test('the recipient gets the words as typed, the photo and the footer, but never the memo', async () => {
+test('the recipient gets the words as typed, the card and the footer, but never the memo', async () => {
   const device = await startGift();
-  const words = '생일 축하해 🎂\n100% & more? #1 + you';
-  await type('Message', words);
-  expect(screen.getByText(FOOTER)).toBeOnTheScreen();
+  const words = '  생일 축하해 🎂\n100% & more? #1 + you';
+  await type('Message', ` \n${words}\n`);
+  expect(screen.getByText(/생일/).props.children).toBe(words);
+  expect(screen.queryByText(/From my ex/)).toBeNull();
   await tap('Text message');
   expect(device.gifts.openSmsComposer).toHaveBeenCalledWith({
     text: `${words}\n\n${FOOTER}`,
-    photoName: 'Americano.jpg',
+    cardUri: 'file:///gifts/card.jpg',
   });
 
   await tap('Yes');
@@ -36,12 +37,20 @@ test('the recipient gets the words as typed, the photo and the footer, but never
   expect(device.reminders.pending).toHaveLength(5);
 });
 
-test('an empty message sends the footer alone, by link when the composer fails', async () => {
+test('when the composer refuses the card, the text goes alone only if the sender agrees', async () => {
   const device = await startGift();
   device.gifts.openSmsComposer.mockRejectedValue(new Error('No composer'));
-  await type('Message', '');
+  await type('Message', ' \n ');
   await tap('Text message');
+  expect(screen.getByText(/couldn't be attached.*No composer/)).toBeOnTheScreen();
+  await tap('Cancel');
+  expect(device.gifts.openSmsLink).not.toHaveBeenCalled();
+  expect(screen.queryByText(QUESTION)).toBeNull();
+
+  await tap('Text message');
+  await tap('Send text');
   expect(device.gifts.openSmsLink).toHaveBeenCalledWith(FOOTER);
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
 });
 
 test('the counter counts as a person does, and past 300 sending waits with nothing cut', async () => {
@@ -70,6 +79,7 @@ test('own words come back after any number of templates, and Undo loses none eit
   expect(field('Message')).toHaveDisplayValue('First words');
   await tap('Undo');
   expect(field('Message')).toHaveDisplayValue('Second words');
+  expect(control('Job change', 'radio')).toBeChecked();
 });
 
 test('each voucher keeps its draft through a cancelled send and a restart', async () => {
@@ -103,24 +113,61 @@ test.each([
   [true, 'openKakaoTalk'],
   [false, 'openShareSheet'],
 ])(
-  'with KakaoTalk reachable: %s, one %s follows a double tap, and the text is copied',
+  'with KakaoTalk reachable: %s, one %s follows a double tap, and nothing is copied',
   async (reachable, way) => {
     const device = await startGift();
     device.gifts.canOpenKakaoTalk.mockResolvedValue(reachable);
     const button = control('KakaoTalk');
     await happen(() => [1, 2].forEach(() => fireEvent.press(button)));
     expect(device.gifts[way]).toHaveBeenCalledTimes(1);
-    expect(device.clipboard.copy).toHaveBeenCalledWith(device.gifts[way].mock.lastCall[0].text);
+    expect(device.clipboard.copy).not.toHaveBeenCalled();
   },
 );
 
-test('a failure to open says why, and asks nothing', async () => {
-  const device = await startGift();
-  device.gifts.openKakaoTalk.mockRejectedValue(new Error('No Activity found'));
-  await tap('KakaoTalk');
-  expect(screen.getByText(/Nothing was sent.*No Activity found/)).toBeOnTheScreen();
-  await restart(device);
-  expect(screen.queryByText(QUESTION)).toBeNull();
+test.each(['captureCard', 'openKakaoTalk'])(
+  'a failure of %s says why in short, and asks nothing',
+  async step => {
+    const device = await startGift();
+    device.gifts[step].mockRejectedValue(new Error('No Activity found\n\tat android.app.Activity'));
+    await tap('KakaoTalk');
+    expect(screen.getByText(/Nothing was sent.*No Activity found/)).not.toHaveTextContent(
+      /android/,
+    );
+    await restart(device);
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  },
+);
+
+describe('while KakaoTalk is slow to open', () => {
+  async function startSlowly() {
+    const device = await startGift();
+    const kakaoTalk = {};
+    device.gifts.openKakaoTalk.mockReturnValue(
+      new Promise((open, fail) => Object.assign(kakaoTalk, {open, fail})),
+    );
+    await tap('KakaoTalk');
+    return {device, kakaoTalk};
+  }
+
+  test('the screen says so, and a text message can go instead', async () => {
+    const {device, kakaoTalk} = await startSlowly();
+    expect(screen.getByText('Opening KakaoTalk…')).toBeOnTheScreen();
+    await tap('Text message');
+    expect(device.gifts.openSmsComposer).toHaveBeenCalledTimes(1);
+    await happen(() => kakaoTalk.fail(new Error('Too late')));
+    expect(screen.queryByText(/Nothing was sent|Opening/, {hidden: true})).toBeNull();
+    await restart(device);
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  test("a failed text message doesn't cost it the question", async () => {
+    const {device, kakaoTalk} = await startSlowly();
+    device.gifts.openSmsComposer.mockRejectedValue(new Error('No composer'));
+    await tap('Text message');
+    await tap('Cancel');
+    await happen(kakaoTalk.open);
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
 });
 
 test.each([
@@ -169,4 +216,56 @@ test('in Korean, the template and the footer are Korean', async () => {
   expect(device.gifts.openSmsComposer.mock.lastCall[0].text).toMatch(
     /^이직 축하해!.*쿠폰 번호 900012345678\n유효기간 2027년 1월 17일까지$/s,
   );
+});
+
+test('존댓말 rewrites an untouched template, spares own words and is remembered', async () => {
+  const device = await launchWith([voucher(), voucher({name: 'Latte'})], {language: 'ko-KR'});
+  await tap(/Americano/);
+  await tap('선물하기');
+  await tap('생일', 'radio');
+  await tap('존댓말', 'switch');
+  expect(field('메시지')).toHaveDisplayValue(/^생신 진심으로 축하드려요/);
+  await type('메시지', '엄마 최고');
+  await tap('존댓말', 'switch');
+  await tap('존댓말', 'switch');
+  expect(field('메시지')).toHaveDisplayValue('엄마 최고');
+
+  await restart(device);
+  await tap(/Latte/);
+  await tap('선물하기');
+  expect(control('존댓말', 'switch')).toBeChecked();
+  expect(field('메시지')).toHaveDisplayValue(/보내 드려요/);
+});
+
+test("after a change of language, an untouched template follows and isn't the user's words", async () => {
+  const device = await startGift();
+  expect(screen.queryByText('존댓말')).toBeNull();
+  await tap('Birthday', 'radio');
+  await tap('Text message');
+  device.phone.language = 'ko-KR';
+  await restart(device);
+  await tap('네');
+  await tap('쿠폰', 'tab');
+  await tap(/^사용 완료/, 'tab');
+  await tap(/^Americano/);
+  await tap('선물하기');
+  expect(field('메시지')).toHaveDisplayValue(/^생일 축하해/);
+  await tap('감사', 'radio');
+  expect(screen.queryByText(/쓰던 글을 바꿨어요|전에 보낸 메시지/)).toBeNull();
+});
+
+test('a PIN in the memo is pointed out before sending, until the message has it', async () => {
+  const device = await launchWith([voucher({memo: 'PIN 390215'})]);
+  await openGift();
+  expect(screen.getByText(/memo holds a PIN/)).toBeOnTheScreen();
+  await tap('Text message');
+  expect(device.gifts.openSmsComposer).not.toHaveBeenCalled();
+  await tap('Send anyway');
+  expect(device.gifts.openSmsComposer.mock.lastCall[0].text).not.toContain('390215');
+  await tap('No');
+
+  await type('Message', 'The PIN is 390215');
+  expect(screen.queryByText(/memo holds a PIN/)).toBeNull();
+  await tap('Text message');
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
 });

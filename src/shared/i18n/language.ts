@@ -2,7 +2,7 @@ import {createContext, use} from 'react';
 import {en, type Dictionary} from './en';
 import {ko} from './ko';
 
-const DICTIONARIES = {en, ko};
+export const DICTIONARIES = {en, ko};
 
 export type Language = keyof typeof DICTIONARIES;
 

@@ -1,49 +1,68 @@
-import {useState} from 'react';
-import {lengthOfMessage, MESSAGE_LIMIT} from '../../../entities/gift';
-import {detailedStatusOf, type Voucher} from '../../../entities/voucher';
+import {useEffect} from 'react';
 import {useStrings} from '../../../shared/i18n';
-import {failureOf} from '../../../shared/lib';
-import {selectToday, useAppDispatch, useAppSelector} from '../../../shared/store';
-import {ActionButton, ButtonRow, Notice, Dialog} from '../../../shared/ui';
-import {handOffGift, type Channel} from '../model/handOff';
+import {ActionButton, ButtonRow, Dialog, Notice, Spinner} from '../../../shared/ui';
+import type {Gift} from '../model/handOff';
+import type {Channel} from '../model/sentQuestion';
+import type {CardPhoto} from '../model/useCardPhoto';
+import {useSending} from '../model/useSending';
 
-export function SendButtons({voucher, message}: {voucher: Voucher; message: string}) {
+interface Props extends Gift {
+  photo: CardPhoto;
+  disabled: boolean;
+}
+
+export function SendButtons({photo, disabled, ...contents}: Props) {
   const {gift, common} = useStrings();
-  const dispatch = useAppDispatch();
-  const status = detailedStatusOf(voucher, useAppSelector(selectToday));
-  const [warningFor, setWarningFor] = useState<Channel>();
-  const [failure, setFailure] = useState<string>();
-  const cancel = () => setWarningFor(undefined);
-
-  const send = (channel: Channel) => {
-    cancel();
-    setFailure(undefined);
-    dispatch(handOffGift(voucher, message, channel)).catch(error =>
-      setFailure(gift.notOpened(common.cause(failureOf(error)))),
-    );
-  };
-  const tooLong = lengthOfMessage(message) > MESSAGE_LIMIT;
+  const {opening, warnings, hitch, send, ...sending} = useSending(contents, photo);
+  const latest = opening.at(-1);
+  const waiting = hitch?.kind === 'cardUnready' ? hitch.channel : undefined;
+  const progress = waiting ? gift.preparing : latest && gift.opening[latest];
+  const cancel = {label: common.cancel, onPress: sending.cancel};
   const buttonFor = (channel: Channel) => ({
     label: gift.channels[channel],
-    disabled: tooLong,
-    onPress: () => (status === 'unused' ? send(channel) : setWarningFor(channel)),
+    disabled: disabled || opening.includes(channel),
+    onPress: () => send(channel),
+  });
+
+  // A tap that came before the card was complete takes effect once it is.
+  useEffect(() => {
+    if (waiting && disabled) sending.cancel();
+    else if (waiting && photo.ready) send(waiting);
   });
 
   return (
     <>
-      {failure !== undefined && <Notice problem text={failure} />}
+      {hitch?.kind === 'notOpened' && (
+        <Notice problem text={gift.notOpened(common.cause(hitch.cause))} />
+      )}
+      {progress && <Spinner label={progress} />}
       <ButtonRow>
         <ActionButton {...buttonFor('sms')} />
         <ActionButton kind="primary" {...buttonFor('kakaoTalk')} />
       </ButtonRow>
-      {warningFor && status !== 'unused' && (
+      {hitch?.kind === 'warnings' && (
         <Dialog
           title={gift.warningTitle}
-          lines={[gift.warnings[status]]}
-          onDismiss={cancel}
+          lines={warnings.map(warning => gift.warnings[warning])}
+          onDismiss={sending.cancel}
           actions={[
-            {label: common.cancel, onPress: cancel},
-            {label: gift.sendAnyway, kind: 'primary', onPress: () => send(warningFor)},
+            cancel,
+            {
+              label: gift.sendAnyway,
+              kind: 'primary',
+              onPress: () => sending.sendAnyway(hitch.channel),
+            },
+          ]}
+        />
+      )}
+      {hitch?.kind === 'cardRefused' && (
+        <Dialog
+          title={gift.withoutCard}
+          lines={[gift.cardRefused(common.cause(hitch.cause)), gift.textStillGoes]}
+          onDismiss={sending.cancel}
+          actions={[
+            cancel,
+            {label: gift.sendText, kind: 'primary', onPress: sending.sendTextAlone},
           ]}
         />
       )}

@@ -13,8 +13,7 @@ interface Props {
 }
 
 function Question({handOff, voucher, onSent}: Props & {handOff: HandOff; voucher: Voucher}) {
-  const strings = useStrings();
-  const {common, gift} = strings;
+  const {common, gift} = useStrings();
   const dispatch = useAppDispatch();
   const [failure, setFailure] = useState<string>();
 
@@ -26,7 +25,7 @@ function Question({handOff, voucher, onSent}: Props & {handOff: HandOff; voucher
   const [confirm, saving] = useAsyncPress(async () => {
     const {startedAt, message} = handOff;
     const changes = {usedAt: startedAt, usedReason: 'gifted', giftMessage: message} as const;
-    const remembered = isOwnWords(message, strings) ? [messageSent(message)] : [];
+    const remembered = isOwnWords(message) ? [messageSent(message)] : [];
     try {
       dispatch(questionHeld(handOff));
       await dispatch(

@@ -1,7 +1,6 @@
-import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
-import {useState, type RefObject} from 'react';
+import type {RefObject} from 'react';
+import {useLeaveQuestion} from '../../features/confirm-leave';
 import {useStrings} from '../../shared/i18n';
-import {useAppNavigation} from '../../shared/routes';
 import {Dialog} from '../../shared/ui';
 
 interface Props {
@@ -13,24 +12,16 @@ interface Props {
 
 export function UnsavedChangesGuard({losses, finished}: Props) {
   const {form} = useStrings();
-  const navigation = useAppNavigation();
-  const [heldBack, setHeldBack] = useState<NavigationAction>();
-  const stay = () => setHeldBack(undefined);
-
-  usePreventRemove(losses.length > 0, ({data: {action}}) => {
-    if (finished.current) navigation.dispatch(action);
-    else setHeldBack(action);
-  });
-
-  if (!heldBack) return null;
+  const question = useLeaveQuestion(losses.length > 0, finished);
+  if (!question) return null;
   return (
     <Dialog
       title={form.discardTitle}
       lines={losses}
-      onDismiss={stay}
+      onDismiss={question.stay}
       actions={[
-        {label: form.keepEditing, onPress: stay},
-        {label: form.discard, kind: 'danger', onPress: () => navigation.dispatch(heldBack)},
+        {label: form.keepEditing, onPress: question.stay},
+        {label: form.discard, kind: 'danger', onPress: question.leave},
       ]}
     />
   );

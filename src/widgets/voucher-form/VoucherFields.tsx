@@ -26,7 +26,6 @@ interface Props extends Pick<DateFieldProps, 'DatePicker'> {
   form: VoucherForm;
   /** Scrolls with the fields, above them. */
   children?: ReactNode;
-  reading?: unknown;
 }
 
 export function VoucherFields({form: {fields}, DatePicker, children}: Props) {

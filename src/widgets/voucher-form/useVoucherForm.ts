@@ -23,7 +23,6 @@ import {useFieldState, type Edits} from './useFieldState';
 interface Options {
   /** Fills the form for a new voucher. It may arrive late. */
   reading?: Reading;
-  base?: Reading;
   /** The voucher being edited. It may change while the form is open. */
   saved?: Voucher;
   /** `changes` are the details that the user changed. */
@@ -35,7 +34,7 @@ const changesIn = (details: VoucherDetails, edits: Edits): Partial<VoucherDetail
   ...(edits.barcodeValue && {barcodeFormat: details.barcodeFormat}),
 });
 
-export function useVoucherForm({base, reading = base, saved, onSave}: Options) {
+export function useVoucherForm({reading, saved, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);

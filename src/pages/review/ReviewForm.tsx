@@ -85,13 +85,7 @@ export function ReviewForm({item, retake}: {item?: ImportItem; retake?: Action})
       onBack={navigation.goBack}
       footer={<SaveBar form={form} alternative={alternative} disabled={mustWait} />}>
       <VoucherFields form={form} DatePicker={DatePickerDialog}>
-        {item?.text !== undefined && <ReviewMessage text={item.text} />}
-        {item && item.text === undefined && (
-          <ReviewPhoto photo={item.photo} reading={stillReading} />
-        )}
-        {item?.isVoucher === false && item.reading?.name !== '' && (
-          <Notice text={review.notVoucher} />
-        )}
+        {/* First, since it decides what Save does and must never lie below the fold. */}
         {stamped && (
           <Notice title={review.stamped} text={review.stampedHint}>
             <ChipChoices
@@ -102,6 +96,13 @@ export function ReviewForm({item, retake}: {item?: ImportItem; retake?: Action})
               onChoose={setStampedAs}
             />
           </Notice>
+        )}
+        {item?.text !== undefined && <ReviewMessage text={item.text} />}
+        {item && item.text === undefined && (
+          <ReviewPhoto photo={item.photo} reading={stillReading} />
+        )}
+        {item?.isVoucher === false && item.reading?.name !== '' && (
+          <Notice text={review.notVoucher} />
         )}
         {item && (
           <ExtensionOffer item={item} typedDate={form.fields.values.expiryDate} onDone={finish} />

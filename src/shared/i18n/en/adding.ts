@@ -110,7 +110,7 @@ export const adding = {
   },
   library: {
     find: 'Find in my photos',
-    findHint: 'Asks to see your photos, to look for barcodes',
+    findHint: 'Needs access, to look for barcodes',
     why: 'Dasseo needs to see your photos to find the vouchers among them. They stay on your phone.',
     looking: 'Looking through your photos…',
     stopped: 'Stopped',

@@ -1,4 +1,5 @@
 import {selectHasVouchers} from '../../entities/voucher';
+import {NewPhotosBanner, useFindInPhotos} from '../../features/register-voucher';
 import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation} from '../../shared/routes';
@@ -10,6 +11,7 @@ import {Overview} from './Overview';
 function Welcome() {
   const {home} = useStrings();
   const navigation = useAppNavigation();
+  const findInPhotos = useFindInPhotos();
   const addFirst = {
     label: home.addFirst,
     onPress: () => navigation.navigate('Tabs', {adding: true}),
@@ -17,11 +19,12 @@ function Welcome() {
   return (
     <>
       <ReminderBanner onHome />
+      <NewPhotosBanner />
       <EmptyState
         icon="tickets"
         title={home.emptyTitle}
         hint={home.emptyHint}
-        actions={[addFirst]}
+        actions={findInPhotos ? [addFirst, findInPhotos] : [addFirst]}
       />
     </>
   );

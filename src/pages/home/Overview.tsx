@@ -2,6 +2,7 @@ import {nanoid} from 'nanoid/non-secure';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectExpiringSoon, selectUnused, selectUnusedBrands} from '../../entities/voucher';
+import {NewPhotosBanner} from '../../features/register-voucher';
 import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation, useTabSelector} from '../../shared/routes';
@@ -44,6 +45,7 @@ export function Overview() {
   const header = (
     <>
       <ReminderBanner onHome />
+      <NewPhotosBanner />
       <UnusedCount count={unused.length} />
       {brands.length > 0 && (
         <BrandChips brands={brands} chosenKey={brandKey} onChoose={setBrandKey} />

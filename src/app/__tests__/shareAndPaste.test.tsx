@@ -41,8 +41,10 @@ describe('a share', () => {
     const device = await launchWith([voucher()]);
     await pickFromGallery(device, numberedPicture(9));
     await type('Name', 'Half typ');
+    await tap(/^Barcode format/);
     await share(device, {text: voucherMessage()});
     await tap('Save');
+    await tap('CODE128', 'radio');
     await share(device, {images: numberedPictures(2)});
     await tap('Save 2 vouchers');
 

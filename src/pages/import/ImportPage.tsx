@@ -40,7 +40,7 @@ export function ImportPage({navigation}: RouteProps<'Import'>) {
       <ReadingProgress />
       <ImportList rows={rows} onAddMore={() => setAdding(true)} />
       <LeaveGuard rows={rows} />
-      {adding && focused && <AddSheet onClose={() => setAdding(false)} />}
+      {adding && <AddSheet onClose={() => setAdding(false)} />}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import type {ReactNode} from 'react';
+import {use, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import {AppText} from './AppText';
 import {IconOnlyButton} from './IconOnlyButton';
 import {layout} from './layout';
 import {useOverlay} from './overlays';
+import {ScreenFocusContext} from './screenFocus';
 
 const SPRING = {stiffness: 1400, damping: 70, mass: 1, overshootClamping: true};
 
@@ -19,8 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet, shown for as long as it is mounted. */
-export function Sheet({title, onDismiss, children}: Props) {
+function Panel({title, onDismiss, children}: Props) {
   const styles = useStyles();
   const {common} = useStrings();
   const {top, bottom} = useSafeAreaInsets();
@@ -59,6 +59,11 @@ export function Sheet({title, onDismiss, children}: Props) {
       </BottomSheet>
     </Portal>
   );
+}
+
+/** A bottom sheet, shown while it is mounted. It waits while a share opens a screen over its own. */
+export function Sheet(props: Props) {
+  return use(ScreenFocusContext) && <Panel {...props} />;
 }
 
 const useStyles = themedStyles(palette => ({

@@ -34,7 +34,7 @@ export function ImportFooter({rows}: {rows: ImportRow[]}) {
     const ticked = rows.filter(row => row.ticked).length;
     const toCheck = rows.filter(({group}) => group === 'toCheck' || group === 'extended');
     const itemId = toCheck[0]?.item.id;
-    if (ticked > 0) return {label: importList.save(ticked), onPress: save};
+    if (ticked > 0) return {label: importList.save(ticked), onPress: () => void save()};
     if (itemId) {
       const onPress = () => navigation.navigate('Review', {itemId});
       return {label: importList.checkNext(toCheck.length), onPress};

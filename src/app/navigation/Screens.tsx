@@ -43,8 +43,8 @@ export const Screens = memo(function Screens() {
       <Stack.Screen name="Edit" component={EditPage} />
       <Stack.Screen name="Gift" component={GiftPage} />
       <Stack.Screen name="Photo" component={PhotoPage} options={OWN_SWIPES} />
-      <Stack.Screen name="Alerts" component={AlertsPage} />
-      <Stack.Screen name="DueVouchers" component={DueVouchersPage} />
+      <Stack.Screen name="Alerts" component={AlertsPage} options={OWN_SWIPES} />
+      <Stack.Screen name="DueVouchers" component={DueVouchersPage} options={OWN_SWIPES} />
     </Stack.Navigator>
   );
 });

@@ -44,7 +44,7 @@ tour('import', async ({app, page, t, inspect, visit, see}) => {
   await app.choosePhotos(['not-an-image.jpg', 'no-text.jpg', 'stamped-used.jpg'], t.add.gallery);
   await expect(app.text(t.importList.summary.leftOut(2))).toBeVisible();
   await visit('leave question', t.common.back);
-  await app.tap(t.form.keepEditing);
+  await app.tap(t.importList.stay);
   await app.control(/^아이스.*2잔/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 400);

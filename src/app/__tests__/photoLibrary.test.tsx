@@ -47,7 +47,8 @@ test('it asks only when chosen, goes newest first, and reads and copies only wha
   expect(device.recognizer.recognize).toHaveBeenCalledTimes(3);
   expect(store).toHaveBeenCalledTimes(2);
   expect(disk.copies.size).toBe(0);
-  expect(screen.getByText('2 to save')).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  expect(screen.queryByText(/left out/)).toBeNull();
   expect(screen.getByText(/1 photo didn't open/)).toBeOnTheScreen();
   expect([...disk.rows.values()].join()).not.toContain(codeNumber(1));
 
@@ -105,7 +106,7 @@ test('a search goes on behind Home, where its finds wait', async () => {
   await tap('Later');
   await tap('1 new voucher in your photos');
   await goOn();
-  expect(screen.getByText('2 to save')).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
 
   device.phone.library.photos.pop();
   await restart(device);
@@ -124,7 +125,7 @@ test('what was unticked or discarded does not come back, even in a new photo', a
   [1, 3, 5].forEach(number => device.phone.library.add(numberedPicture(number)));
   await restart(device);
   await tap('1 new voucher in your photos');
-  expect(screen.getByText('1 to save')).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
   expect(control(/^Coffee 5/)).toBeOnTheScreen();
 });
 
@@ -174,7 +175,7 @@ test.each([
   expect(device.system.openSettings).toHaveBeenCalled();
   device.phone.library.access = 'full';
   await openAgain(device);
-  expect(screen.getByText('2 to save')).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   expect(device.photoLibrary.requestAccess).toHaveBeenCalledTimes(1);
 });
 

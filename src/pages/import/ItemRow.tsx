@@ -50,7 +50,7 @@ function RowControl({item, group, twin, ticked, title}: ImportRow & {title: stri
 export const ItemRow = memo(function ItemRow(row: ImportRow) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const lines = useLargeText() ? 2 : 1;
+  const large = useLargeText();
   const {title, facts, note} = useRowText(row);
   const {item, group, ticked} = row;
   const hasControl = ticked !== undefined || group === 'extended';
@@ -75,12 +75,12 @@ export const ItemRow = memo(function ItemRow(row: ImportRow) {
             </View>
           )}
           <View style={layout.fill}>
-            <AppText kind="strong" numberOfLines={lines}>
+            <AppText kind="strong" numberOfLines={large ? 2 : 1}>
               {title}
             </AppText>
             {facts.length > 0 && (
               <AppText kind="small" tone="secondary">
-                {facts.join(' · ')}
+                {facts.join(large ? '\n' : ' · ')}
               </AppText>
             )}
             {note !== undefined && (

@@ -26,7 +26,7 @@ export function LeaveGuard({rows}: {rows: ImportRow[]}) {
       actions={[
         canWait
           ? {label: importList.later, onPress: question.leave}
-          : {label: form.keepEditing, onPress: question.stay},
+          : {label: importList.stay, onPress: question.stay},
         {label: form.discard, kind: 'danger', onPress: discard},
       ]}
     />

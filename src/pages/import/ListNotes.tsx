@@ -35,9 +35,11 @@ export function ListNotes({rows}: {rows: ImportRow[]}) {
           {action && <Chip {...action} />}
         </Notice>
       ))}
-      <AppText kind="small" tone="secondary" style={layout.gutters}>
-        {summary.join(' · ')}
-      </AppText>
+      {summary.length > 1 && (
+        <AppText kind="small" tone="secondary" style={layout.gutters}>
+          {summary.join(' · ')}
+        </AppText>
+      )}
     </>
   );
 }

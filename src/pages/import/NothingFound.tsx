@@ -1,4 +1,9 @@
-import {selectImportList, selectListedSearch} from '../../features/register-voucher';
+import {
+  selectImportList,
+  selectLibraryAccess,
+  selectListedSearch,
+} from '../../features/register-voucher';
+import {canReadLibrary} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
 import {useAppSelector, type RootState} from '../../shared/store';
 import {EmptyState} from '../../shared/ui';
@@ -14,10 +19,15 @@ function selectIsSaving(state: RootState) {
 export function NothingFound({onAddMore}: {onAddMore(): void}) {
   const {library} = useStrings();
   const status = useAppSelector(state => selectListedSearch(state)?.status);
+  const canRead = canReadLibrary(useAppSelector(selectLibraryAccess));
   const obstacles = useSearchObstacles();
   if (useAppSelector(selectIsSaving) || !status) return null;
   if (status === 'looking' || status === 'stopped') {
-    return <EmptyState icon="findPhotos" title={library.find} hint={library.why} />;
+    // Without access, this lies behind the system's prompt.
+    const [title, hint] = canRead
+      ? [library.noneYet, library.noneYetHint]
+      : [library.find, library.why];
+    return <EmptyState icon="findPhotos" title={title} hint={hint} />;
   }
   return (
     <EmptyState

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {BackupRows} from '../../features/backup';
 import {ThemeChooser} from '../../features/choose-theme';
 import {DeleteAllDialog} from '../../features/delete-all-data';
+import {NewPhotosSetting} from '../../features/register-voucher';
 import {ReminderSettings, ReminderBanner} from '../../features/remind';
 import {useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
@@ -19,6 +20,8 @@ export function SettingsPage() {
         <ReminderBanner />
         <SectionTitle inset>{settings.reminders}</SectionTitle>
         <ReminderSettings />
+
+        <NewPhotosSetting />
 
         <SectionTitle inset>{settings.theme}</SectionTitle>
         <ThemeChooser />

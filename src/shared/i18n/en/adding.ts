@@ -106,6 +106,7 @@ export const adding = {
     unsaved: (count: number) => `${counted(count, 'voucher')} will not be saved.`,
     canWait: (count: number) =>
       `${counted(count, 'voucher')} can wait on Home. What you discard is not offered again.`,
+    stay: 'Keep editing',
     later: 'Later',
   },
   library: {
@@ -121,6 +122,8 @@ export const adding = {
     partial: 'Dasseo can see only the photos you allowed.',
     unopened: (count: number) =>
       `${counted(count, 'photo')} didn't open. Dasseo doesn't download what is only in the cloud.`,
+    noneYet: 'Nothing so far',
+    noneYetHint: 'Vouchers show up here as they are found. Nothing is saved until you say so.',
     noneFound: 'No new vouchers',
     noneFoundHint: 'Dasseo finds vouchers by their barcode. Add one without it from the gallery.',
     otherWays: 'Add another way',

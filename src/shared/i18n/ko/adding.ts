@@ -103,6 +103,7 @@ export const adding: typeof en = {
     done: '완료',
     unsaved: count => `쿠폰 ${count}장은 저장되지 않아요.`,
     canWait: count => `쿠폰 ${count}장은 나중에 홈에서 저장할 수 있어요. 버리면 다시 찾지 않아요.`,
+    stay: '계속하기',
     later: '나중에',
   },
   library: {
@@ -117,12 +118,14 @@ export const adding: typeof en = {
     failed: '찾다가 멈췄어요',
     partial: '접근을 허용한 사진에서만 찾았어요.',
     unopened: count => `사진 ${count}장은 열지 못했어요. 클라우드에만 있는 사진은 내려받지 않아요.`,
+    noneYet: '아직 못 찾았어요',
+    noneYetHint: '쿠폰을 찾으면 여기에 보여 드려요. 확인 없이 저장하지는 않아요.',
     noneFound: '새 쿠폰이 없어요',
     noneFoundHint: '바코드가 있는 쿠폰만 찾을 수 있어요. 다른 쿠폰은 앨범에서 골라 주세요.',
     otherWays: '다른 방법으로 등록',
     newVouchers: count => `사진에 새 쿠폰이 ${count}장 있어요`,
     section: '사진',
     setting: '새 사진에서 쿠폰 찾기',
-    settingHint: '앱을 열 때마다 이 휴대폰 안에서만 찾아요. 저장은 직접 눌러야 돼요.',
+    settingHint: '앱을 열 때마다 이 휴대폰 안에서만 찾아요. 확인 없이 저장하지는 않아요.',
   },
 };

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {field, happen, launch, launchWith, restart, tap, type} from '../../../test/app';
+import {field, happen, launch, launchWith, restart, swipe, tap, type} from '../../../test/app';
 import {backupFiles, backupOf, renamed} from '../../../test/backups';
 import {exportBackup, importBackup, pickBackup} from '../../../test/backupScreens';
 import {fakeDevice} from '../../../test/fakes/device';
@@ -7,6 +7,7 @@ import {picture, storedData, storedVouchers, voucher} from '../../../test/vouche
 import {zipOf} from '../../../test/zips';
 
 const LATER = '2026-12-20T00:00:00.000Z';
+const LATEST = '2026-12-30T00:00:00.000Z';
 const coded = (name, fields = {}) => voucher({name, barcodeValue: `code-${name}`, ...fields});
 const photoNamed = name => ({...voucher().photo, name});
 const see = text => expect(screen.getByText(text)).toBeOnTheScreen();
@@ -163,6 +164,40 @@ describe('onto a phone that has vouchers', () => {
     see('No vouchers changed');
     expect(device.storage.set).not.toHaveBeenCalled();
     expect(device.phone.disk.photos.size).toBe(5);
+  });
+
+  test.each(['phone', 'backup'])(
+    'a voucher saved again on the %s keeps its history',
+    async side => {
+      const histories = {
+        Spent: {amount: 5000, spends: [{id: 's', amount: 1200, spentAt: LATER}]},
+        Gifted: {usedAt: LATER, usedReason: 'gifted', giftMessage: '🎂'},
+        Extended: {expiryDate: '2027-04-17', differsFromPhoto: true},
+      };
+      const [known, again] = [[], []];
+      for (const [name, history] of Object.entries(histories)) {
+        known.push(coded(name, {...history, updatedAt: LATER}));
+        again.push(
+          coded(name, {id: `${name}2`, memo: 'New', createdAt: LATEST, updatedAt: LATEST}),
+        );
+      }
+      const device = await launchWith(side === 'phone' ? again : known);
+      const file = backupOf(side === 'phone' ? known : again);
+      await importBackup(device, file);
+      expect(await storedVouchers(device)).toMatchObject(
+        Object.values(histories).map(history => ({...history, memo: 'New'})),
+      );
+      await pickBackup(device, file);
+      see('0 new, 0 updated, 3 already here');
+    },
+  );
+
+  test('a change stays the later one, though the clock was ahead for the one before', async () => {
+    const stampedAhead = voucher({updatedAt: '2028-01-01T00:00:00.000Z'});
+    const device = await launchWith([stampedAhead]);
+    await swipe(/Americano/);
+    await importBackup(device, backupOf([stampedAhead]));
+    expect(await storedVouchers(device)).toMatchObject([{usedReason: 'used'}]);
   });
 
   test('a photo whose name is taken or odd is stored under another', async () => {

@@ -33,7 +33,10 @@ export function withChange(before: Voucher, change: Partial<Voucher>, now: strin
     before.differsFromPhoto ||
     expiryDate !== before.expiryDate ||
     barcodeValue !== before.barcodeValue;
-  return sortedByBalance({...before, differsFromPhoto, updatedAt: now, ...change}, before);
+  const after = sortedByBalance({...before, differsFromPhoto, updatedAt: now, ...change}, before);
+  if (now > before.updatedAt) return after;
+  // The clock is wrong, or was. A backup must still tell which change is the later one.
+  return {...after, updatedAt: new Date(Date.parse(before.updatedAt) + 1).toISOString()};
 }
 
 interface Batch {

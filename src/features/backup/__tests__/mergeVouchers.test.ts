@@ -3,13 +3,17 @@ import {voucher} from '../../../../test/records';
 import {vouchersReducer, vouchersSaved} from '../../../entities/voucher';
 import {mergeVouchers} from '../model/mergeVouchers';
 
+const stamp = fc.constantFrom(...[1, 2, 3].map(day => `2026-12-0${day}T00:00:00.000Z`));
 const vouchers = fc.uniqueArray(
   fc
     .record({
       id: fc.constantFrom(...'abcdefg'),
       barcodeValue: fc.constantFrom('', '111111', '222222'),
-      updatedAt: fc.constantFrom(...[1, 2, 3].map(day => `2026-12-0${day}T00:00:00.000Z`)),
+      usedReason: fc.constantFrom(null, 'used'),
+      createdAt: stamp,
+      updatedAt: stamp,
     })
+    .filter(({createdAt, updatedAt}) => createdAt <= updatedAt)
     .map(fields => voucher({...fields, photo: null})),
   {selector: ({id}) => id},
 );
@@ -24,7 +28,9 @@ test('a merge loses no voucher and no later change, and a second one finds nothi
       expect(items).toHaveLength(onPhone.length + counts.added);
       expect(items.length).toBeGreaterThanOrEqual(inBackup.length);
       onPhone.forEach((here, place) => {
-        expect(items[place] === here || items[place].updatedAt > here.updatedAt).toBe(true);
+        const {updatedAt, usedAt} = items[place];
+        const learntOfUse = here.updatedAt === here.createdAt && !here.usedAt && usedAt !== null;
+        expect(items[place] === here || updatedAt > here.updatedAt || learntOfUse).toBe(true);
       });
       expect(mergeVouchers(items, inBackup, photos).counts.unchanged).toBe(inBackup.length);
     }),

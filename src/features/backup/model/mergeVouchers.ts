@@ -9,15 +9,32 @@ interface Photos {
   names: Map<string, string>;
 }
 
+/** Saving a voucher again from its picture is no change: it undoes no use, spend or extension. */
+function withHistoryOf(earlier: Voucher, later: Voucher): Voucher {
+  const {createdAt, usedAt, usedReason, giftMessage, amount, spends, expiryDate} = earlier;
+  const onlySaved = later.updatedAt === later.createdAt && !later.usedAt;
+  const extended = earlier.updatedAt !== createdAt && expiryDate > later.expiryDate;
+  if (!onlySaved || !(usedAt || spends.length > 0 || extended)) return later;
+  return {
+    ...later,
+    createdAt,
+    memo: later.memo || earlier.memo,
+    ...(usedAt && {usedAt, usedReason, giftMessage}),
+    ...(spends.length > 0 && {amount, spends}),
+    ...(extended && {expiryDate, differsFromPhoto: true}),
+  };
+}
+
 /** What the backup's voucher makes of the same one here. Null when it changes nothing. */
 function updated(here: Voucher, incoming: Voucher, {onPhone}: Photos): Voucher | null {
   const lead = Date.parse(incoming.updatedAt) - Date.parse(here.updatedAt);
   const hasPhoto = here.photo !== null && onPhone.has(here.photo.name);
-  const bringsLostPhoto = lead === 0 && !hasPhoto && incoming.photo !== null;
-  if (lead <= 0 && !bringsLostPhoto) return null;
+  if (lead === 0) return !hasPhoto && incoming.photo ? {...here, photo: incoming.photo} : null;
 
+  const merged = lead > 0 ? withHistoryOf(here, incoming) : withHistoryOf(incoming, here);
+  if (merged === here) return null;
   // Alerts, drafts and reminders here go by this id.
-  const next = {...incoming, id: here.id};
+  const next = {...merged, id: here.id};
   return hasPhoto && !next.photo ? {...next, photo: here.photo, differsFromPhoto: true} : next;
 }
 
@@ -34,7 +51,7 @@ export function mergeVouchers(onPhone: Voucher[], inBackup: Voucher[], photos: P
     if (merged) {
       toSave.set(incoming.id, merged);
       counts[here ? 'updated' : 'added']++;
-      if (incoming.photo && !merged.photo) counts.missingPhotos++;
+      if (incoming.photo && !name && !merged.photo) counts.missingPhotos++;
     } else {
       counts.unchanged++;
     }

@@ -20,6 +20,7 @@ const released = part => JSON.parse(formatOne[`${part}/a/0`]).data;
 test.each([false, true])('version 1 opens whole and unannounced (full disk: %s)', async full => {
   const device = phoneFromVersionOne();
   device.phone.disk.full = full;
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   await launch(device);
   expect(device.screen.setThemeChoice).toHaveBeenCalledWith('dark');
   expect(device.phone.disk.photos.size).toBe(1);
@@ -42,6 +43,19 @@ test.each([false, true])('version 1 opens whole and unannounced (full disk: %s)'
   await tap('Used 1', 'tab');
   await tap('Film ticket, Gifted Jan 5');
   expect(screen.getByText('Enjoy!')).toBeOnTheScreen();
+});
+
+test('a voucher that version 1 deleted leaves the spare slot, and a lost one keeps its photo', async () => {
+  const device = phoneFromVersionOne();
+  const {rows, photos} = device.phone.disk;
+  rows.set('vouchers/b/0', formatOne['vouchers/a/0'].replace('0012345678905', 'DELETED-CODE'));
+  rows.set('rejected/vouchers/1799290800000-0/0', '{"version":1,"data":{"ite');
+  photos.set('lost.jpg', picture());
+  (await startHeadless(device)).stop();
+  photos.set('never-saved.jpg', picture());
+  (await startHeadless(device)).stop();
+  expect([...rows.values()].join()).not.toContain('DELETED-CODE');
+  expect([...photos.keys()]).toEqual(['cake.jpg', 'lost.jpg']);
 });
 
 test('a GS1-128 that version 1 stored with its mark becomes one', async () => {

@@ -58,7 +58,12 @@ export async function loadData(
       text ? {part, text} : [],
     ),
   );
-  if (repaired.some(({part, damaged}) => part === 'vouchers' && damaged.length > 0)) {
+  const setAsideBefore = await readRejectedVouchers(storage);
+  const mayHaveLostVouchers =
+    repaired.some(({part, damaged}) => part === 'vouchers' && damaged.length > 0) ||
+    // Version 1 named no photos when it set vouchers aside. It stopped sweeping instead.
+    (slots.rebuilt && setAsideBefore !== '');
+  if (mayHaveLostVouchers) {
     // A photo may be all that is left of a lost voucher. Naming it here keeps it from the sweep.
     const inUse = new Set(data.vouchers.items.map(({photo}) => photo?.name));
     const orphans = (await photos.list()).filter(name => !inUse.has(name));
@@ -76,7 +81,7 @@ export async function loadData(
       rejected: parts.flatMap(({rejected}) => rejected).length,
     },
     /** All that is set aside and may name a photo. */
-    rejectedText: [await readRejectedVouchers(storage), ...unreadable.map(({text}) => text)].join(),
+    rejectedText: [setAsideBefore, ...unreadable.map(({text}) => text)].join(),
   };
 }
 

@@ -36,6 +36,8 @@ async function rebuildPointer(storage: KeyValueStorage) {
     return a.length > b.length ? 'a' : 'b';
   };
   await Promise.all(STORED_PARTS.map(async part => (pointer.slots[part] = await find(part))));
+  // Version 1 left a deleted voucher in its spare slot.
+  pointer.staleSpares = Object.values(pointer.slots).some(Boolean);
   return {pointer, guessed};
 }
 
@@ -56,12 +58,21 @@ export async function openSlots(storage: KeyValueStorage) {
     pointerIsStored = true;
   }
 
+  /** Goes before any write to a slot. Without a pointer, half a write could be taken for data. */
+  async function storePointerIfNew() {
+    if (pointerIsStored) return;
+    await storePointer(pointer);
+    await storage.remove(STORED_PARTS.map(versionOnePointerKey));
+  }
+
   function pointAt(part: StoredPart, slot: Slot | undefined) {
     pointer.slots[part] = slot;
     pointerIsStored = false;
   }
 
   return {
+    /** There was no pointer to read, as in data from version 1. */
+    rebuilt: stored === undefined,
     /** The pointer was damaged, and which copy is the current one had to be guessed. */
     guessed: found.guessed,
     isCommitted,
@@ -72,11 +83,7 @@ export async function openSlots(storage: KeyValueStorage) {
     abandon: (part: StoredPart) => pointAt(part, undefined),
 
     async commit(texts: [StoredPart, string][], {deletes}: {deletes: boolean}) {
-      if (!pointerIsStored) {
-        // Without a pointer, half a commit could be taken for data.
-        await storePointer(pointer);
-        await storage.remove(STORED_PARTS.map(versionOnePointerKey));
-      }
+      await storePointerIfNew();
       const flipped = texts.map(([part]) => [part, otherThan(pointer.slots[part])] as const);
       try {
         for (const [part, text] of texts) await writeChunks(storage, spareOf(part), text);
@@ -94,6 +101,7 @@ export async function openSlots(storage: KeyValueStorage) {
     /** After a commit that deletes, makes each spare slot a copy of the current one. */
     async refreshSpares() {
       if (!pointer.staleSpares) return;
+      await storePointerIfNew();
       const unused = STORED_PARTS.map(part => (isCommitted(part) ? spareOf(part) : part));
       await removeChunks(storage, ...unused);
       for (const part of STORED_PARTS.filter(isCommitted)) {

@@ -41,6 +41,26 @@ describe('a last-day reminder comes once', () => {
     expect(tray()).toEqual(ONCE);
   });
 
+  test.each(['time', 'zone'])(
+    'and is an alert, when the %s moves there and back after an edit',
+    async moved => {
+      const {app, phone, setClock, change, tray} = await phoneWith([voucher()]);
+      await setClock('2027-01-17T08:00+09:00');
+      await change(changeVoucher('Americano', {memo: 'For lunch'}));
+      for (const [remindTime, timeZone] of [
+        ['07:00', 'Pacific/Auckland'],
+        ['09:00', 'Asia/Seoul'],
+      ]) {
+        if (moved === 'time') await change(settingsChanged({remindTime}));
+        else phone.timeZone = timeZone;
+        await setClock(phone.now + 60_000);
+        expect(app.getState().alerts.items).toMatchObject([{type: 'today'}]);
+      }
+      await setClock('2027-01-17T23:00+09:00');
+      expect(tray()).toEqual(ONCE);
+    },
+  );
+
   test('after a flight from Paris to Seoul, with the app opened that afternoon', async () => {
     const device = await phoneWith([voucher()], {timeZone: 'Europe/Paris'});
     device.app.stop();
@@ -140,10 +160,17 @@ describe('a delivered notification', () => {
     expect(tray()).toHaveLength(1);
   });
 
-  test('that version 1.0 scheduled stays until its voucher is used', async () => {
-    const {reminders, setClock, change, tray} = await phoneWith([voucher()]);
+  test.each([
+    ['its voucher is', [voucher()]],
+    [
+      'those that it counts are',
+      [...TWO_IN_A_CROWD, voucher({id: 'old', expiryDate: '2026-12-31'})],
+    ],
+  ])('that version 1.0 scheduled stays until %s used', async (_, vouchers) => {
+    const {reminders, setClock, change, tray} = await phoneWith(vouchers);
     reminders.pending.forEach(reminder => delete reminder.subject);
     await setClock(LAST_MORNING);
+    await change(changeVoucher('Latte', USED));
     expect(tray()).toHaveLength(1);
     await change(changeVoucher('Americano', USED));
     expect(tray()).toEqual([]);

@@ -1,26 +1,33 @@
-import {instantOf} from '../../../shared/lib';
+import {instantOf, wallClock} from '../../../shared/lib';
 import {selectTimeZone, selectToday, type AppThunk, type RootState} from '../../../shared/store';
 import {remindersDue, selectSettings} from '../../settings';
 import {selectHasVouchers, selectNotUsedByDay, selectVouchers, type Voucher} from '../../voucher';
 import {alertIdOf} from './alertId';
 import {alertsAnswered, alertsCaughtUp, type Alert} from './slice';
 
-const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
-
 function typeOf(daysLeft: number): Alert['type'] {
   if (daysLeft < 0) return 'expired';
   return daysLeft === 0 ? 'today' : 'soon';
 }
 
-function alertsBetween(state: RootState, after: number, now: number, timeZone: string): Alert[] {
+interface Span {
+  after: number;
+  now: number;
+  timeZone: string;
+  /** By how many milliseconds a new zone or reminder time has just brought the reminders forward. */
+  earlierBy?: number;
+}
+
+function alertsBetween(state: RootState, {after, now, timeZone, earlierBy = 0}: Span): Alert[] {
   const present = new Date(now).toISOString();
-  const span = {timeZone, after, until: now};
+  const span = {timeZone, after: after - earlierBy, until: now};
   return remindersDue(selectNotUsedByDay(state), selectSettings(state), span).flatMap(
     ({dueAt, daysLeft, group}) => {
       const firedAt = new Date(dueAt).toISOString();
+      const plannedFor = new Date(dueAt + earlierBy).toISOString();
       // One that was added or changed since is not known to have been due then.
       const unchanged = group.vouchers.filter(
-        ({updatedAt}) => updatedAt <= firedAt || updatedAt > present,
+        ({updatedAt}) => updatedAt <= plannedFor || updatedAt > present,
       );
       return unchanged.map(voucher => ({
         id: alertIdOf(voucher, daysLeft),
@@ -40,10 +47,12 @@ function missedAlerts(state: RootState, now: number): Alert[] {
   const timeZone = selectTimeZone(state);
   const after = state.alerts.alertedUpTo ?? now;
   const lastZone = state.alerts.timeZone ?? timeZone;
-  const missed = alertsBetween(state, after, now, lastZone);
+  const missed = alertsBetween(state, {after, now, timeZone: lastZone});
   if (lastZone === timeZone) return missed;
   // In a new zone, a reminder time that was still to come may lie before `alertedUpTo`.
-  return [...missed, ...alertsBetween(state, after - WIDEST_ZONE_GAP_MS, now, timeZone)];
+  const noonIn = (zone: string) => instantOf(wallClock(after, lastZone).day, '12:00', zone);
+  const earlierBy = noonIn(lastZone) - noonIn(timeZone);
+  return [...missed, ...alertsBetween(state, {after, now, timeZone, earlierBy})];
 }
 
 /** Appends what fell due since the last call. */
@@ -68,8 +77,9 @@ function skippedAlerts(before: RootState, after: RootState, now: number): Alert[
   const timeZone = selectTimeZone(after);
   const timeIn = (state: RootState) =>
     instantOf(selectToday(after), selectSettings(state).remindTime, timeZone);
-  const skipped = timeIn(before) > now && timeIn(after) <= now;
-  return skipped ? alertsBetween(after, timeIn(after) - 1, now, timeZone) : [];
+  const [oldTime, newTime] = [timeIn(before), timeIn(after)];
+  if (oldTime <= now || newTime > now) return [];
+  return alertsBetween(after, {after: oldTime - 1, now, timeZone, earlierBy: oldTime - newTime});
 }
 
 function usedExtendedOrDeleted(before: Voucher[], after: Voucher[]): Voucher[] {

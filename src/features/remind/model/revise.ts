@@ -3,17 +3,28 @@ import {selectNotUsedByDay, type Voucher} from '../../../entities/voucher';
 import type {ScheduledReminder} from '../../../shared/device';
 import {DAY_MS, daysBetween, instantOf, wallClock, type Day} from '../../../shared/lib';
 import {selectTimeZone, type RootState} from '../../../shared/store';
+import {LAST_DAYS} from './summaries';
 import {hasAny, putIntoWords} from './wording';
 
 // The plan looks only ahead. This file keeps true the notifications whose time has come.
 
-/** The vouchers that a notification still stands for, most urgent first. */
-export function vouchersOf({voucherId, subject}: ScheduledReminder, state: RootState): Voucher[] {
-  return selectNotUsedByDay(state)
-    .filter(group => subject?.expiryDates.includes(group.day) ?? true)
-    .flatMap(group => group.vouchers)
-    .filter(({id}) => voucherId === null || id === voucherId);
+function expiryGroupsOf({voucherId, subject, fireAt, silent}: ScheduledReminder, state: RootState) {
+  const groups = selectNotUsedByDay(state);
+  if (subject) return groups.filter(({day}) => subject.expiryDates.includes(day));
+  if (voucherId) return groups;
+  // A shared one from version 1.0 doesn't say which it counts, but these are all that it could.
+  const sentOn = wallClock(fireAt, selectTimeZone(state)).day;
+  return groups.filter(({day}) => {
+    const daysLeft = daysBetween(sentOn, day);
+    return silent ? daysLeft === -1 : daysLeft >= 0 && daysLeft < LAST_DAYS;
+  });
 }
+
+/** The vouchers that a notification still stands for, most urgent first. */
+export const vouchersOf = (reminder: ScheduledReminder, state: RootState): Voucher[] =>
+  expiryGroupsOf(reminder, state)
+    .flatMap(group => group.vouchers)
+    .filter(({id}) => reminder.voucherId === null || id === reminder.voucherId);
 
 /** What it should say on `day`: itself if that is the same, and null if nothing is left to say. */
 function reworded(reminder: ScheduledReminder, day: Day, state: RootState) {

@@ -1,7 +1,7 @@
 // In this file a day is a number: how many days it lies after today.
 
 /** A voucher counts as announced by a notification in its last 14 days. */
-const LAST_DAYS = 14;
+export const LAST_DAYS = 14;
 
 /** A summary on day `from` counts every voucher that expires from then up to day `to`. */
 export interface SummarySpan {

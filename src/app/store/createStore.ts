@@ -1,4 +1,5 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
+import {selectImportList} from '../../features/register-voucher';
 import {createReminderSync} from '../../features/remind';
 import type {Device} from '../../shared/device';
 import type {AppDispatch, RootState, Services} from '../../shared/store';
@@ -8,10 +9,13 @@ import {rootReducer} from './rootReducer';
 
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
+const unsavedPhotosOf = (state: RootState) =>
+  selectImportList(state).items.flatMap(({photo}) => photo?.name ?? []);
+
 export function createStore(device: Device) {
   const persistence = createPersistence(device, rootReducer);
   const reminderSync = createReminderSync();
-  const services: Services = {device, persistence};
+  const services: Services = {device, persistence, unsavedPhotosOf};
   const store: AppStore = configureStore({
     reducer: persistence.reducer,
     middleware: defaultMiddleware =>

@@ -17,6 +17,8 @@ export interface Persistence {
 export interface Services {
   device: Device;
   persistence: Persistence;
+  /** The names of the photos that were taken in, and whose vouchers are still to be saved. */
+  unsavedPhotosOf(state: RootState): string[];
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -94,3 +94,14 @@ test('a spend that cannot be stored is named, keeps what was typed and counts on
   await tap('Save');
   expect(await stored()).toMatchObject({usedReason: 'used', spends: [{amount: 5000}]});
 });
+
+test.each(['Use part', 'Extended'])(
+  'a notification\'s "Mark used" closes the dialog of "%s" for good',
+  async opener => {
+    const {reminders} = await openVoucher({amount: 5000});
+    await tap(opener);
+    await happen(() => reminders.markUsed(reminders.pending[0]));
+    await tap('Undo used');
+    expect(screen.queryByText('Cancel')).toBeNull();
+  },
+);

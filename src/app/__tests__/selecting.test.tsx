@@ -60,6 +60,15 @@ test('a selected voucher that the search hides is left alone', async () => {
   expect(await stored(device)).toEqual(['Cake unused', 'Mocha gifted']);
 });
 
+test('the question about deleting closes when midnight takes its vouchers off the tab', async () => {
+  const device = await openList();
+  await hold(/^Cake/);
+  await tap('Delete');
+  await happen(() => device.phone.setClock('2027-01-18T00:00+09:00'));
+  expect(screen.queryByText('Cancel')).toBeNull();
+  expect(await stored(device)).toEqual(AT_FIRST);
+});
+
 test('on a full disk none of them moves, and the cause is named', async () => {
   const device = await openList();
   await tap('Select');

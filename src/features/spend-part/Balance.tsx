@@ -19,7 +19,10 @@ export function Balance({voucher, onSpent}: Props) {
   const balance = balanceOf(voucher);
   if (voucher.amount === null || balance === null) return null;
   // Used, given or refunded whole, it no longer has what its spends would leave.
-  if (voucher.usedAt && balance > 0) return null;
+  const isGone = voucher.usedAt !== null && balance > 0;
+  // A notification's "Mark used" can come while the dialog is open.
+  if (isGone && spending) setSpending(false);
+  if (isGone) return null;
   return (
     <View style={[layout.stack, styles.balance]}>
       <View style={[layout.wrap, styles.apart]}>

@@ -44,7 +44,7 @@ function Details({voucher}: {voucher: Voucher}) {
           <RemindersLeft {...voucher} />
         </>
       )}
-      <IssuerNotice voucher={voucher} />
+      {!voucher.usedAt && <IssuerNotice voucher={voucher} />}
       {drawnFormatOf(voucher) && voucher.photo && (
         <>
           <SectionTitle>{detail.photo}</SectionTitle>
@@ -74,7 +74,7 @@ export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
                 onPress={() => navigation.navigate('Edit', {id})}
               />
               <DeleteButton voucher={voucher} onDelete={navigation.goBack} />
-              <MoreMenu voucher={voucher} />
+              {!voucher.usedAt && <MoreMenu voucher={voucher} />}
             </Fragment>
           }
           footer={<MainActions key={id} voucher={voucher} />}>

@@ -15,6 +15,8 @@ export function SelectionActions({selection, tab}: {selection: Selection; tab: S
   const [asking, setAsking] = useState(false);
   const {vouchers, hasAll, stop} = selection;
   const disabled = vouchers.length === 0;
+  // Midnight, or a notification's "Mark used", has taken the last of them off this tab.
+  if (asking && disabled) setAsking(false);
 
   const {system} = useDevice();
   const focused = use(ScreenFocusContext);

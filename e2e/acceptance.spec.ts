@@ -117,7 +117,7 @@ test('Gift template', async ({app}) => {
 
   const handOff = app.panel.getByRole('region', {name: 'Last hand-off'});
   await expect(handOff).toContainText(/Text message.*Happy birthday!.*\nExtra sauce & all\n\n/);
-  await expect(handOff.getByRole('img')).toHaveJSProperty('naturalWidth', 1080);
+  await expect(handOff.getByRole('img')).toHaveJSProperty('naturalWidth', 720);
   await expect(app.text('Gifted Jan 7')).toBeVisible();
 });
 

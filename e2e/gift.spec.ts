@@ -78,7 +78,7 @@ test('the card grows by each line of 300 characters, and has no box for none', a
   for (const message of ['', '축하해 🎂', '축하해 👨‍👩‍👧\n'.repeat(50)]) {
     const card = await sendCard(app, () => app.field('Message').fill(message));
     expect(await scan(card)).toMatchObject({value: voucher().barcodeValue});
-    heights.push((await sharp(card).metadata()).height / 3);
+    heights.push((await sharp(card).metadata()).height / 2);
   }
   expect([heights[1] - heights[0], heights[2] - heights[1]]).toEqual([66, 49 * 24]);
 });

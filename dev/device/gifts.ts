@@ -2,32 +2,32 @@ import {createStore, get, set} from 'idb-keyval';
 import type {GiftHandOff, GiftParcel} from '../../src/shared/device';
 import {phone} from './phone';
 
-/** Pixels to a point, as on most phones. */
-const DENSITY = 3;
+/** Pixels to a point, as on the coarsest phones. */
+const DENSITY = 2;
 const JPEG_QUALITY = 0.92;
 const SLOW_MS = 5000;
 
 const messenger = createStore('dasseo-messenger', 'cards');
 
-async function handOff(channel: string, parcel: GiftParcel) {
-  await set('last', await (await fetch(parcel.cardUri)).blob(), messenger);
+async function handOff(channel: string, {text, cardUri}: GiftParcel) {
+  const card = await (await fetch(cardUri)).blob();
+  await set('last', card, messenger);
   URL.revokeObjectURL(phone.get().lastHandOff?.cardUri ?? '');
-  phone.set({lastHandOff: {channel, ...parcel}});
+  phone.set({lastHandOff: {channel, text, cardUri: URL.createObjectURL(card)}});
 }
 
 const gifts: GiftHandOff = {
   async captureCard(card) {
-    const {domToBlob} = await import('modern-screenshot');
+    // Not `domToBlob`, which encodes in idle time, of which the spinner leaves little.
+    const {domToJpeg} = await import('modern-screenshot');
     const node = card.current as unknown as HTMLElement;
-    const image = await domToBlob(node, {
+    return domToJpeg(node, {
       // Its own size, and not the one that it is scaled to on screen.
       width: node.offsetWidth,
       height: node.offsetHeight,
       scale: DENSITY,
-      type: 'image/jpeg',
       quality: JPEG_QUALITY,
     });
-    return URL.createObjectURL(image);
   },
   async openSmsComposer(parcel) {
     if (!phone.get().smsTakesImages) throw new Error('No SMS app takes images');

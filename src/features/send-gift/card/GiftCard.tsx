@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import type {TemplateKey} from '../../../entities/gift';
 import type {Voucher} from '../../../entities/voucher';
@@ -21,6 +22,9 @@ interface Props {
 
 /** The gift as a printed ticket. What is sent is a capture of this very view. */
 export function GiftCard({ref, voucher, template, message, photo}: Props) {
+  // The screen opens first, and the card follows a frame later.
+  const screenIsOpen = useDeferredValue(true, false);
+  if (!screenIsOpen) return null;
   return (
     <ShrinkToFit width={CARD_WIDTH}>
       <CardPaper ref={ref}>

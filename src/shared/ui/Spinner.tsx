@@ -7,7 +7,9 @@ export function Spinner({label}: {label: string}) {
   return (
     <View style={[layout.row, layout.centered]} aria-live="polite">
       <ActivityIndicator size={20} aria-label={label} />
-      <AppText kind="smallStrong">{label}</AppText>
+      <AppText kind="smallStrong" style={layout.shrink}>
+        {label}
+      </AppText>
     </View>
   );
 }

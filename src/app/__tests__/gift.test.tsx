@@ -87,7 +87,9 @@ test('each voucher keeps its draft through a cancelled send and a restart', asyn
   const before = await storedVouchers(device);
   await type('Message', 'Half a thought');
   await tap('Text message');
+  device.gifts.clearSharedCopies.mockClear();
   await tap('No');
+  expect(device.gifts.clearSharedCopies).toHaveBeenCalled();
   expect(await storedVouchers(device)).toEqual(before);
 
   await restart(device);

@@ -20,7 +20,7 @@ export function useDraft(voucherId: string) {
   const dispatch = useAppDispatch();
   const {politeGifts} = useAppSelector(selectSettings);
   const {templates} = (politeGifts && gift.polite) || gift;
-  const sentMessages = useAppSelector(selectSentMessages);
+  const sentMessages = useAppSelector(selectSentMessages).filter(isOwnWords);
   const stored = useAppSelector(state => selectDraft(state, voucherId));
   // Held here too, so that the text stays in its box when a write is rolled back.
   const [typed, setTyped] = useState<GiftDraft>();

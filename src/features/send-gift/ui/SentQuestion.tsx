@@ -2,9 +2,10 @@ import {useState} from 'react';
 import {handOffEnded, isOwnWords, messageSent, type HandOff} from '../../../entities/gift';
 import {saveVouchers, selectVoucher, type Voucher} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
-import {failureOf} from '../../../shared/lib';
+import {failureOf, fireAndForget} from '../../../shared/lib';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
 import {Dialog, Notice, useAsyncPress} from '../../../shared/ui';
+import {clearOldSharedCopies} from '../model/handOff';
 import {questionAnswered, questionHeld, selectUnansweredHandOff} from '../model/sentQuestion';
 
 interface Props {
@@ -20,6 +21,7 @@ function Question({handOff, voucher, onSent}: Props & {handOff: HandOff; voucher
   function decline() {
     dispatch(handOffEnded());
     dispatch(questionAnswered());
+    fireAndForget(dispatch(clearOldSharedCopies()));
   }
 
   const [confirm, saving] = useAsyncPress(async () => {

@@ -1,14 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {
-  control,
-  field,
-  happen,
-  launch,
-  launchWith,
-  pickFromGallery,
-  tap,
-  type,
-} from '../../../test/app';
+import {control, happen, launch, launchWith, pickFromGallery, tap, type} from '../../../test/app';
 import {
   codeNumber,
   framedPicture,

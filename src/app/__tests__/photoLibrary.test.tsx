@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {control, happen, launch, pickFromGallery, restart, tap, type} from '../../../test/app';
 import {startHeadless} from '../../../test/headless';
-import {codeNumber, numberedPicture, ordinaryPicture} from '../../../test/pictures';
+import {codeNumber, framedPicture, numberedPicture, ordinaryPicture} from '../../../test/pictures';
 import {deviceWith, picture, storedData, storedVouchers, voucher} from '../../../test/vouchers';
 
 const CARTON = ordinaryPicture('Fresh whole milk', [{value: '8801234567893', format: 'EAN13'}]);
@@ -130,12 +130,20 @@ test('what was unticked or discarded does not come back, even in a new photo', a
 });
 
 test('a voucher that came from the gallery and was deleted is not found', async () => {
-  const device = await launchWithPhotos([picture()], {vouchers: [voucher()]});
+  await launchWithPhotos([picture()], {vouchers: [voucher()]});
   await tap(/^Americano/);
   await tap('Delete');
   await tap('Delete');
   await tap('Find in my photos');
   expect(screen.getByText('No new vouchers')).toBeOnTheScreen();
+});
+
+test('a voucher that another photo shows stamped as used is not news', async () => {
+  await launchWithPhotos([picture(), framedPicture({extra: ['사용완료']}), picture()]);
+  await find();
+  await tap('Done');
+  expect(control('Add your first voucher')).toBeOnTheScreen();
+  expect(banner()).toBeUndefined();
 });
 
 test('Settings turns the look off, and another search does not turn it back on', async () => {

@@ -18,7 +18,7 @@ export const libraryMemorySchema = z.object({
   putOff: z.array(z.string()),
   /** Vouchers found among the photos, which the user has yet to save or dismiss. */
   finds: z.array(findSchema),
-  /** The marks of vouchers that the user saved, dismissed or deleted, wherever they came from. */
+  /** The marks of vouchers saved, dismissed, deleted or seen used, wherever they came from. */
   answered: z.array(z.int()),
 });
 

@@ -1,4 +1,9 @@
-import {markOf, selectLibraryMemory, type Find} from '../../../entities/library-memory';
+import {
+  markOf,
+  selectLibraryMemory,
+  vouchersAnswered,
+  type Find,
+} from '../../../entities/library-memory';
 import type {Reading} from '../../../entities/reading';
 import {recognizeInTime, type LibraryPhoto, type PickedImage} from '../../../shared/device';
 import {fireAndForget} from '../../../shared/lib';
@@ -9,7 +14,7 @@ import {importPhoto} from '../list/importPhoto';
 import {newItem, splitItem} from '../list/item';
 import {readInput} from '../list/readItems';
 import {itemsAdded} from '../list/slice';
-import {selectListedSearch} from './slice';
+import {selectListedSearch, selectSearch} from './slice';
 
 // As wide as most screenshots, whose bars then stay sharp.
 const SHORT_EDGE = 1080;
@@ -59,6 +64,9 @@ export const lookAtPhoto =
       if (offered.length > 0 && selectListedSearch(getState())) {
         await dispatch(addToList(photo.id, image, offered));
       }
+      // Its other pictures, from before it was used, must not count as news.
+      if (selectSearch(getState()))
+        dispatch(vouchersAnswered(offered.filter(({looksUsed}) => looksUsed)));
       return offered
         .filter(reading => isNews(getState(), reading))
         .map(reading => ({

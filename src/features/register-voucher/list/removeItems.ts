@@ -14,8 +14,7 @@ export const removeItems =
     dispatch(itemsRemoved(going.map(({id}) => id)));
 
     for (const {image, photo} of going) if (image && !photo) fireAndForget(photos.release(image));
-    const kept = new Set(selectImportItems(getState()).map(({photo}) => photo?.name));
-    const names = going.flatMap(({photo}) => (photo && !kept.has(photo.name) ? photo.name : []));
+    const names = going.flatMap(({photo}) => photo?.name ?? []);
     fireAndForget(dispatch(removeUnusedPhotos(names)));
   };
 

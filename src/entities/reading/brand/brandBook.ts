@@ -76,8 +76,7 @@ function allowedCost(shape: string): number {
 function costOfReading(shape: string, known: string): number {
   const spareLength = known.length >= LONG.toLoseOne ? 1 : 0;
   if (Math.abs(shape.length - known.length) > spareLength) return Infinity;
-  const cost = misreadCost(shape, known);
-  return cost <= allowedCost(known) ? cost : Infinity;
+  return misreadCost(shape, known, allowedCost(known));
 }
 
 function costOfScrap(shape: string, known: string): number {

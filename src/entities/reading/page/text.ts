@@ -56,8 +56,11 @@ export function openingCost(word: string, text: string): number {
   return cost <= WHOLE_CHARACTER ? cost : Infinity;
 }
 
-/** Edit distance in syllable parts, so that 스티벅스 is 1 from 스타벅스 and 교환권 is 3 from 교환처. */
-export function misreadCost(a: string, b: string): number {
+/**
+ * Edit distance in syllable parts, so that 스티벅스 is 1 from 스타벅스 and 교환권 is 3 from 교환처.
+ * Past `most` it is infinite, and quick to tell.
+ */
+export function misreadCost(a: string, b: string, most = Infinity): number {
   if (a === b) return 0;
   const row: number[] = [];
   for (let j = 0; j <= b.length; j++) row.push(j * WHOLE_CHARACTER);
@@ -69,14 +72,15 @@ export function misreadCost(a: string, b: string): number {
       diagonal = row[j]!;
       row[j] = Math.min(swapped, Math.min(diagonal, row[j - 1]!) + WHOLE_CHARACTER);
     }
+    if (Math.min(...row) > most) return Infinity;
   }
-  return row[b.length]!;
+  return row[b.length]! > most ? Infinity : row[b.length]!;
 }
 
 /** Whether two keys can be readings of the same printed words. */
 export function readAlike(a: string, b: string): boolean {
   if (!a || !b || Math.abs(a.length - b.length) > 1) return false;
-  return misreadCost(a, b) <= Math.min(a.length, b.length) - 1;
+  return misreadCost(a, b, Math.min(a.length, b.length) - 1) < Infinity;
 }
 
 /** The item with the lowest cost, the earliest of equals. An infinite cost rules an item out. */

@@ -2,7 +2,7 @@ import type {Day} from '../../shared/lib';
 import {isAside} from './barcode/chooseCodes';
 import {isRetail, isSquare, type FoundCode} from './barcode/findCodes';
 import {datesIn} from './expiry/datesIn';
-import {isIssuerMark, namesDish} from './name/wording';
+import {isIssuerMark, namesDish, soundsLikeProduct} from './name/wording';
 import {count} from './page/text';
 import type {Fields} from './readFields';
 
@@ -28,6 +28,9 @@ const hasBarsOrLabelledCode: Sign = ({codes}) =>
 const hasDeadline: Sign = ({expiry: {value, mention}, today}) =>
   value > today || (mention !== undefined && mention.evidence !== 'none');
 
+const hasCodeWithDeadline: Sign = ({codes, expiry}) =>
+  codes.some(({label}) => label !== 'other') && expiry.mention?.evidence === 'until';
+
 const labelsItsExpiry: Sign = ({expiry, page}) =>
   expiry.mention?.evidence === 'label' || page.lines.some(({label}) => label?.kind === 'expiry');
 
@@ -45,13 +48,14 @@ const callsItselfVoucher: Sign = ({page}) => page.lines.some(({text}) => VOUCHER
 const hasIssuerMark: Sign = ({page}) =>
   page.lines.some(line => isIssuerMark(line) && !/11번가|g마켓/.test(line.key));
 
-/** A receipt names a brand's dishes too, but is dated in the past. */
-const promisesDish: Sign = subject => {
-  const {page, book, name, brand, today} = subject;
+/** A receipt names a brand's products too, but is dated in the past. */
+const promisesProduct: Sign = subject => {
+  const {page, book, title, name, brand, today} = subject;
   return (
     (hasCode(subject) || !brand.unsure) &&
-    namesDish(name.value) &&
-    book.named(brand.value) !== undefined &&
+    (book.named(brand.value)
+      ? soundsLikeProduct(name.value)
+      : title.heading !== '' && namesDish(name.value)) &&
     !page.lines.some(({text}) =>
       datesIn(text, page, today).some(({day, guess}) => day && !guess && day <= today),
     )
@@ -69,9 +73,10 @@ const WEIGHTS: [Sign, number][] = [
   [hasCode, 1],
   [hasBarsOrLabelledCode, 1],
   [hasDeadline, 1],
+  [hasCodeWithDeadline, 1],
   [callsItselfVoucher, 1],
   [hasIssuerMark, 1],
-  [promisesDish, 1],
+  [promisesProduct, 1],
   [isIllegible, 1],
 ];
 

@@ -23,7 +23,8 @@ export interface FoundDate {
 
 type Meaning = Pick<FoundDate, 'day' | 'guess'> & {otherDays?: Day[]};
 type Parts = [string, string, string];
-type Interpret = (parts: Parts, context: DateContext) => Meaning;
+/** `previous` is the date to the left, which may start a range. */
+type Interpret = (parts: Parts, context: DateContext, previous: Meaning) => Meaning;
 
 /** Two digits are taken for a year only this near today. */
 const NEAR_YEARS = 10;
@@ -65,11 +66,11 @@ function soonestOf(days: Day[], today: Day): Meaning {
 const yearLast: Interpret = (parts, {today}) => soonestOf(yearLastDays(parts), today);
 
 /** Outside Korean, 28/02/27 is read year first only if no other order gives a nearer day to come. */
-const yearAtEitherEnd: Interpret = (parts, context) => {
+const yearAtEitherEnd: Interpret = (parts, context, previous) => {
   const {today, isKorean} = context;
   const mayBeYear = (part: string) =>
     part.length === 2 && Math.abs(fullYear(part) - Number(today.slice(0, 4))) <= NEAR_YEARS;
-  const usual = yearFirst(parts, context);
+  const usual = yearFirst(parts, context, previous);
   const rivals = yearLastDays(parts).filter(day => day !== usual.day);
   if (isKorean || !mayBeYear(parts[2]) || rivals.length === 0) return usual;
   if (!mayBeYear(parts[0])) return soonestOf(rivals, today);
@@ -80,11 +81,19 @@ const yearAtEitherEnd: Interpret = (parts, context) => {
     : {...usual, otherDays: rivals};
 };
 
-const yearless: Interpret = ([month, date], {yearlessFrom}) => {
-  const hasPassed = `${month.padStart(2, '0')}-${date.padStart(2, '0')}` < yearlessFrom.slice(5);
-  const year = Number(yearlessFrom.slice(0, 4)) + Number(hasPassed);
-  return {day: dayOf(year, Number(month), Number(date)), guess: 'year'};
+const yearless: Interpret = ([month, date], {yearlessFrom}, previous) => {
+  const rangeStart = previous.guess === 'year' ? null : previous.day;
+  const from = rangeStart ?? yearlessFrom;
+  const hasPassed = `${month.padStart(2, '0')}-${date.padStart(2, '0')}` < from.slice(5);
+  const year = Number(from.slice(0, 4)) + Number(hasPassed);
+  return {day: dayOf(year, Number(month), Number(date)), guess: rangeStart ? undefined : 'year'};
 };
+
+/** The end of a range within one month. */
+const monthless: Interpret = ([date], _, {day, guess}) => ({
+  day: day && dayFrom(day.slice(0, 4), day.slice(5, 7), date),
+  guess,
+});
 
 const spelling = (source: string, interpret: Interpret, isMisread = false) => ({
   pattern: new RegExp(`(^|\\D)${source}(?:${BEFORE_TIME}|(?!\\d))`, 'gi'),
@@ -113,6 +122,8 @@ const SPELLINGS = [
   spelling('(\\d\\d?) ?월 ?(\\d\\d?)(?= ?일)', yearless),
   spelling('(\\d\\d?)[./] ?(\\d\\d?)(?=\\.? ?(?:$|까지|~|\\([월화수목금토일]))', yearless),
   spelling('(?<=~ ?)(\\d\\d)-(\\d\\d)(?!-)', yearless),
+  // A # stands for a date already taken.
+  spelling('(\\d\\d?)(?=일(?!간)|\\(.\\))(?<=#(?:일|일?\\(.\\)) ?~ ?\\d+)', monthless),
 ];
 
 /** Puts digits in place of the letters that they are misread as, keeping the text's length. */
@@ -148,13 +159,10 @@ function spansIn(text: string, isExact: boolean) {
 /** Every date in a line of print or typing, from left to right. */
 export function findDates(text: string, context: DateContext): FoundDate[] {
   if (!/\d.*\d/.test(text)) return [];
-  let rangeStart: Day | null = null;
+  let previous: Meaning = {day: null};
   return spansIn(text, context.isExact).map(({parts, interpret, start, end}) => {
-    const meaning: Meaning =
-      interpret === yearless && rangeStart
-        ? {day: yearless(parts, {...context, yearlessFrom: rangeStart}).day}
-        : interpret(parts, context);
-    rangeStart = meaning.guess === 'year' ? null : meaning.day;
+    const meaning = interpret(parts, context, previous);
+    previous = meaning;
     return {otherDays: [], ...meaning, start, end};
   });
 }

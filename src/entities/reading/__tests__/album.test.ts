@@ -30,6 +30,7 @@ describe('what is a voucher', () => {
       CODE,
     ],
     ['a chat', ['스타벅스 아메리카노 기프티콘 보냈어!', '3월 2일까지 써야 해']],
+    ['a library notice', ['반납예정일: 2027.01.15까지', '회원번호: 769488791102']],
     ['a poster', ['겨울 축제', '2027.02.01 ~ 2027.02.14'], bars('https://example.com', 'QR')],
   ])('%s is not', (_, lines, ...barcodes) => {
     expect(readAll(lines, {barcodes}).isVoucher).toBe(false);
@@ -44,6 +45,13 @@ describe('what is a voucher', () => {
     ['a card whose code is cut off', ['[던킨] 도넛 6개', '2027년 02월 26일까지', 'SendBee']],
     ['a paper coupon without a code', ['골목식당 식사권', '유효기간 2027.03.15']],
     ['an unlabelled card from an unknown shop', ['솔숲공방', '손뜨개 목도리', '2027.03.15'], CODE],
+    ['a card whose table is cut off', ['솔숲제과', '약과 세트', '7694 8879 1102'], CODE],
+    [
+      'goods from a known shop, undated',
+      ['GS25', '광동)비타민 워터 100ml', '7694 8879 1102'],
+      CODE,
+    ],
+    ['only a number and a last day', ['수세미', '7694 8879 1102', '~27.03.15']],
     ['bars whose print is illegible', ['7694 8879 1102'], CODE],
   ])('%s is', (_, lines, ...barcodes) => {
     expect(readAll(lines, {barcodes}).isVoucher).toBe(true);

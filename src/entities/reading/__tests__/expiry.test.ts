@@ -156,3 +156,13 @@ test('reads any day of the next five years in any common spelling', () => {
     {seed: 3, numRuns: 300},
   );
 });
+
+test.each([
+  [
+    'the expiry has lost its label',
+    ['새해 적금', '2027.04.30까지', '카페 라떼', '2027년 03월 15일'],
+  ],
+  ['the label has lost its date', ['새해 적금', '2027.04.30까지', '카페 라떼', '유효기간']],
+])('the last day of a banner needs a check when %s', (_, lines) => {
+  expect(read(lines).unsure).toContain('expiryDate');
+});

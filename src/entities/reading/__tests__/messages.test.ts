@@ -47,6 +47,91 @@ test.each([
   });
 });
 
+test.each([
+  ['쿠폰번호 : 0731 5526 9048 27.03.15까지', '073155269048'],
+  ['쿠폰번호 : 0731 5526 9048 5,000원', '073155269048'],
+  ['쿠폰번호 : 0731 5526 9048 27', '07315526904827'],
+  ['쿠폰 : 073155269048', '073155269048'],
+  ['코드 : AB12CD34EF', 'AB12CD34EF'],
+  ['새우버거/No.073155269048/2027.03.15', '073155269048'],
+  ['멤버십 카드번호 : 6104123456789012\n쿠폰번호 : 073155269048', '073155269048'],
+  ['바코드 : https://example.com/a\n1588-0000', ''],
+])('the code in %j is %j', (text, barcodeValue) => {
+  expect(first(text).barcodeValue).toBe(barcodeValue);
+  expect(first(text).unsure).not.toContain('barcodeValue');
+});
+
+test('a booking number stands in for a missing code, for a check', () => {
+  expect(first('예매번호 : 07315526')).toMatchObject({
+    barcodeValue: '07315526',
+    unsure: ['barcodeValue'],
+  });
+});
+
+test.each([
+  ['유효기간 : 2027.03.15 (2027.02.06~2027.02.09 사용 불가)', '2027-03-15'],
+  ['2027.03.15까지\n2027.04.06~2027.04.09 휴무', '2027-03-15'],
+  ['유효기간과 관계없이 2027.01.14까지만 취소돼요\n2027.03.15까지 사용', '2027-03-15'],
+  ['입금기한 : 2027.01.14\n사용일 : 2027.03.15까지', '2027-03-15'],
+  ['2027.03.15까지 사용할 수 있고 환불은 안 돼요', '2027-03-15'],
+  ['~2027.03.15 연장 불가', '2027-03-15'],
+  ['유효기간 : 2027년 3월 1일(월) ~ 15일(월)', '2027-03-15'],
+  ['유효기간 내 미사용 시 2027.04.30까지 환불', ''],
+  ['유효기간 : 2027년 1월 7일 ~ 30일간', ''],
+  ['유효기간 : 2027년 13월 1일 ~ 15일', ''],
+  ['유효기간 : 30일 (발행일 2027.01.07)', ''],
+])('the expiry in %j is %j', (text, expiryDate) => {
+  expect(first(text).expiryDate).toBe(expiryDate);
+  expect(first(text).unsure).not.toContain('expiryDate');
+});
+
+test.each([
+  ['유효기간 : 2027.01.08 이후 60일', '2027-03-08'],
+  ['기간 : 4월 1일~9일', '2027-04-09'],
+])('the expiry in %j is %j, for a check', (text, expiryDate) => {
+  expect(first(text)).toMatchObject({expiryDate, unsure: ['expiryDate']});
+});
+
+test.each([
+  '상품정보 : 수세미',
+  '구매내역 : 수세미',
+  '증정품 : 수세미',
+  '교환권명 : 수세미',
+  '상품 : 수세미 수량 : 1',
+])('%j labels the name', text => {
+  expect(first(text)).toMatchObject({name: '수세미', unsure: []});
+});
+
+test.each([
+  '교환처 : 상품별 상이',
+  '사용처 : 직영점 및 가맹점',
+  '사용 매장 조회 : https://example.com',
+  '교환처 사정에 따라 조기 품절',
+  '쿠폰 : 1인 1매 사용 가능',
+  '잔액 1,000원 이하는 환불 가능',
+  '최대 충전금액 : 500,000원',
+])('the note %j gives no field', note => {
+  expect(first(`[할리스] 모바일 금액권\n- 쿠폰번호 : 073155269048\n- ${note}`)).toMatchObject({
+    name: '모바일 금액권',
+    brand: '할리스',
+    amount: null,
+  });
+});
+
+test.each(['안녕하세요, 솔숲다방입니다.', '<솔숲다방> 쿠폰이 왔어요', '[솔숲다방 모바일쿠폰]'])(
+  'the opening %j suggests the brand',
+  opening => {
+    expect(first(`${opening}\n상품명 : 쌍화차`)).toMatchObject({
+      brand: '솔숲다방',
+      unsure: ['brand'],
+    });
+  },
+);
+
+test('a heading that only says 쿠폰 is not the name', () => {
+  expect(first('[CU]모바일쿠폰\n바나나우유\n073155269048').name).toBe('바나나우유');
+});
+
 test('a masked number is no code', () => {
   expect(first('쿠폰번호: 7403-1882-****\n유효기간: 2027.03.15').barcodeValue).toBe('');
 });

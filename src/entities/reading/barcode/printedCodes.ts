@@ -11,14 +11,17 @@ export interface PrintedCode {
 
 const LABELLED_CODE = /[A-Z0-9]{2,}(?:(?: ?- ?| )[A-Z0-9]+)*/;
 const EXACT_CODE = /^\W*([A-Za-z0-9]{10,}(?:-[A-Za-z0-9]+)*|[A-Za-z0-9-]{6,}(?![\w-]| [\dA-Z-]))/;
-/** A count, a date, a PIN or a help line after the number. */
+/** A count, a sum, a date, a PIN or a help line after the number. */
 const AFTER_CODE =
-  /[ (](?:pin|핀|인증|비밀|문의|고객|\d\d?[매장개명인회]|20\d\d(?:년|[./-]\d\d?[./-])).*/i;
+  /[ (](?:pin|핀|인증|비밀|문의|고객|\d\d?(?:[매장개명인회년월만천]|[./]\d\d?\b)|[\d,]+원|20\d\d(?:년|[./-]\d\d?[./-])).*/i;
 const CODE_ALONE = /^[A-Z0-9]{2,}(?:-[A-Z0-9]+)*$/;
-const DIGIT_GROUPS = /(?:^|[^\w.,/:=+])(\d{3,}(?:(?: ?- ?| )\d+)*)(?![\w.,/:원])/;
+const DIGIT_GROUPS = /(?:^|\bNo\.|[^\w.,/:=+])(\d{3,}(?:(?: ?- ?| )\d+)*)(?![\w.,/:원])/;
 const PHONE_NUMBER = /^(?:0\d\d?|050\d)[ -]+\d{3,4}[ -]+\d{4}$/;
+const HELP_LINE = /^1[568]\d\d-\d{4}$/;
+/** A ticket may have no other number to show. */
+const BOOKING_LABEL = /^예[약매] ?번호/;
 const MASKED = /\w[ -]?\*{2}/;
-const ABOUT_ANOTHER_NUMBER = /주문|전화|문의|센터|계좌|은행|송장|사업자|order|call|tel\b/i;
+const ABOUT_ANOTHER_NUMBER = /주문|전화|문의|센터|계좌|은행|송장|사업자|회원|order|call|tel\b/i;
 const SHORTEST_LABELLED = 6;
 const FEWEST_LABELLED_DIGITS = 4;
 // Order numbers have 10 digits and phone numbers up to 11.
@@ -38,9 +41,9 @@ function labelledCode(value: string, isExact: boolean): string[] {
 
 function labelledCodes(value: string, isExact: boolean): string[] {
   const list = value.replace(AFTER_CODE, '').replace(/(\d{4})\.(?=\d{4})/g, '$1 ');
-  return (isExact ? list.split(/[,/]| (?=\d{10})/) : [list]).flatMap(item =>
-    labelledCode(item, isExact),
-  );
+  return (isExact ? list.split(/[,/]| (?=\d{10})/) : [list])
+    .flatMap(item => labelledCode(item, isExact))
+    .filter(code => !HELP_LINE.test(code));
 }
 
 function bareCode(text: string): string[] {
@@ -60,6 +63,8 @@ export function printedCodes(page: Page): PrintedCode[] {
       codes.map(code => ({value: joined(code), line, label}));
     const field = page.fieldOn(line);
     if (MASKED.test(line.text)) return [];
+    if (page.isExact && BOOKING_LABEL.test(line.text))
+      return found(labelledCodes(line.text, true), 'other');
     if (!field) return found(bareCode(line.text), /\D ?:/.test(line.text) ? 'other' : undefined);
     const {kind, value} = field;
     return kind === 'code' || kind === 'pin' ? found(labelledCodes(value, page.isExact), kind) : [];

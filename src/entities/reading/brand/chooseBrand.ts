@@ -5,7 +5,7 @@ import type {Finding, Page} from '../page/page';
 import {cheapest, hasLetters, keyOf, misreadCost, WHOLE_CHARACTER} from '../page/text';
 import type {BrandBook} from './brandBook';
 import {isMisreadingOf} from './nearMatch';
-import {labelledBrand, openingBracket, withoutExtras} from './printedBrand';
+import {labelledBrand, openingBracket, senderOf, withoutExtras} from './printedBrand';
 
 interface Brand extends Finding {
   /** The known brand that the print resembles, or the print that was mended. */
@@ -157,6 +157,11 @@ const gluedToName: Rule = ({book, name}) => {
     : undefined;
 };
 
+const senderOfMessage: Rule = ({page}) => {
+  const value = senderOf(page);
+  return value ? {value, unsure: true} : undefined;
+};
+
 /** The first rule that gives a brand decides. */
 const RULES = [
   whereBrandsArePrinted,
@@ -167,6 +172,7 @@ const RULES = [
   labelAsPrinted,
   guessFromTitle,
   gluedToName,
+  senderOfMessage,
 ];
 
 export function chooseBrand(page: Page, book: BrandBook, {name, heading}: Title): Brand {

@@ -36,11 +36,18 @@ function countedFromIssue(page: Page, today: string): string[] {
 const isOneDigitOff = (a: string, b: string) =>
   [...a].filter((digit, index) => digit !== b[index]).length === 1;
 
-const rivals = (other: Mention, best: Mention, {isExact}: Page) =>
+const rivals = (other: Mention, best: Mention, {isExact}: Page, today: string) =>
   other.day !== best.day &&
   (other.evidence === best.evidence ||
     other.line === best.line ||
+    // A banner's 까지 is no better than a date whose label went unread.
+    (best.evidence === 'until' && other.day > today) ||
     (!isExact && isOneDigitOff(other.day, best.day)));
+
+/** The real expiry went unread, then, and any date found is likely a notice's. */
+const hasLabelWithoutDate = ({lines, fields}: Page) =>
+  lines.filter(({label}) => label?.kind === 'expiry').length >
+  fields.filter(({kind}) => kind === 'expiry').length;
 
 export function chooseExpiry(page: Page, today: string): Expiry {
   const weight = ({evidence, day}: Mention) =>
@@ -58,9 +65,10 @@ export function chooseExpiry(page: Page, today: string): Expiry {
     best?.day === value &&
     best.evidence !== 'none' &&
     !best.guessed &&
+    !hasLabelWithoutDate(page) &&
     // A day already here may be the start of a range whose end went unread.
     (value > today || page.isExact) &&
     isPlausible(value, today) &&
-    !ranked.some(other => rivals(other, best, page));
+    !ranked.some(other => rivals(other, best, page, today));
   return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS), mention: best};
 }

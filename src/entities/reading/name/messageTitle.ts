@@ -48,7 +48,9 @@ export function messageTitle(page: Page, book: BrandBook, codeLines: ReadonlySet
       .before(line)
       .slice(0, 1)
       .find(({text}) => isBrand(text))?.text ?? '';
-  const namesProduct = (text: string) => soundsLikeProduct(text) || isBrand(brandTagOf(text));
+  const namesProduct = (text: string) =>
+    soundsLikeProduct(text) ||
+    (isBrand(brandTagOf(text)) && isWorded(text.replace(brandTagOf(text), '')));
   const standing = free
     .filter(({text}) => !isSentence(text) && !isNote(text) && !LABELLED_OR_ADDRESSED.test(text))
     .map(line => ({line, name: withoutCategory(unbracketed(line.text)), isWhole: true}));

@@ -52,10 +52,11 @@ const COINED: [LabelKind, RegExp][] = [
     'expiry',
     /(유효|사용|이용|교환|등록|관람|입장|수령)(가능)?(기간|기한|마감일?)$|(만료|소멸)(예정)?일[자시]?$/,
   ],
+  ['otherNumber', /(멤버십|회원|적립|결제)(카드)?번호$/],
   ['pin', /(pin|핀|인증|비밀|스크래치|보안)(번호|코드)$|[가-힣]pin$/],
   [
     'code',
-    /(쿠폰|바코드|교환|권|카드|티켓|선물|콘|쇼|바우처|등록|리딤|할인|기프트|프로모션|시리얼)(번호|코드|no)$/,
+    /(쿠폰|바코드|교환|권|카드|티켓|선물|콘|쇼|바우처|등록|리딤|할인|기프트|프로모션|시리얼|입장)(번호|코드|no)$|^코드$/,
   ],
   [
     'brand',
@@ -63,9 +64,10 @@ const COINED: [LabelKind, RegExp][] = [
   ],
   [
     'name',
-    /^(구매|주문|선물|교환|당첨|예약|이용)?(상품|쿠폰|경품|선물|티켓|이용권|메뉴|혜택)(명|이름|내용)?$/,
+    /^(구[매입]|주문|선물|교환|당첨|예[약매]|이용|[지발]급|발송|증정|모바일)?([상경제물]품|(사은|증정|답례)품|품목|쿠폰|선물|티켓|..권|메뉴|혜택)(명|이름|내[용역]|정보|종류)?(수량)?$/,
   ],
-  ['amount', /(충전|권면|액면|상품권|카드|사용가능)(금액|잔액)$/],
+  ['name', /^(구매|주문|예매|당첨)내[역용]$|^(카드|공연|전시)명$/],
+  ['amount', /(충전|권면|액면|상품권|카드|사용가능)[금잔]?액$/],
   [
     'person',
     /^(보낸|보내는|보내신|받는|받으시는)(사람|분|이|곳)$|^(발신|수신|예약|구매|주문)[자인]명?$/,
@@ -73,6 +75,8 @@ const COINED: [LabelKind, RegExp][] = [
 ];
 const BEFORE_COLON = /^([^:]{2,24}?)(?: ?\([^():]*\))? ?:(.*)/;
 const LONGEST_COINED = 10;
+/** 쿠폰 labels a name or a number. */
+const ONLY_A_CODE = /^(?=(?:\D*\d){6})[\dA-Z -]+$/;
 
 const SPELLINGS = (Object.keys(KOREAN) as LabelKind[])
   .flatMap(kind => words(KOREAN[kind]).map(word => ({kind, word})))
@@ -86,7 +90,10 @@ const syllablesOf = (word: string) =>
 const BY_SYLLABLE = indexBy(SPELLINGS, ({word}) => syllablesOf(word));
 
 const LONG_WORDS = SPELLINGS.map(({word}) => word).filter(word => word.length > 2);
-const LATER_LABEL = new RegExp(`[^가-힣](?:${LONG_WORDS.join('|')}) ?[:~\\d]`, 'g');
+const LATER_LABEL = new RegExp(
+  `[^가-힣](?:${LONG_WORDS.join('|')}) ?[:~\\d]| (?:수량|금액|가격|문의)(?<=:.+) ?:`,
+  'g',
+);
 // A bullet is often read as one stray character.
 const BULLET = /^[^0-9a-z가-힣]*(?:[0-9a-z]{1,2}[^0-9a-z가-힣]*(?=[가-힣]{3}))?/i;
 const BULLET_AS_SYLLABLE = /^[가-힣] ?(?=[가-힣]{3,4}([ :~\d]|$))/;
@@ -131,7 +138,7 @@ function coinedLabel(text: string): Label | undefined {
   const key = keyOf(head).replace(/^\d+|\d+$/g, '');
   if (!key || key.length > LONGEST_COINED) return undefined;
   const kind = KINDS.get(key) ?? COINED.find(([, pattern]) => pattern.test(key))?.[0];
-  return kind && {kind, rest};
+  return kind && {kind: kind === 'name' && ONLY_A_CODE.test(rest) ? 'code' : kind, rest};
 }
 
 function englishLabel(text: string): Label | undefined {

@@ -8,7 +8,7 @@ const BULLET = /^(?:[^\p{L}\p{N}[(【<'"‘“「~₩$]|[\u1100-\u11ff]|o )+/u;
 const TRAILING_SIGNS = /[\s/|,(\p{So}※-]+$/u;
 /** In a message sent as one line: a slash, a bar or a bullet before a label, a date or a number. */
 const ITEM_BREAK =
-  /[/|](?= ?(?:[가-힣A-Z][가-힣A-Z ]{1,9}:|~|20\d\d[년./-] ?\d|\d{4}[ -]?\d{4}[ -]?\d{4}))| (?=[■-◿※])/;
+  /[/|](?= ?(?:[가-힣A-Z][가-힣A-Z ]{1,9}:|~|20\d\d[년./-] ?\d|(?:No\. ?)?\d{4}[ -]?\d{4}[ -]?\d{4}))| (?=[■-◿※])/;
 const LINK = /https?:\/\/\S+/g;
 const NUMBER_IN_SENTENCE = /(번호|코드)[은는] (?=\W?[\dA-Z]{4})/;
 
@@ -17,7 +17,9 @@ function labelIn(text: string): Label | undefined {
   const label = labelOf(text, true);
   const [head = '', value] = text.split(':');
   if (label?.kind === 'name' || label?.kind === 'brand') {
-    return isSentence(head) || isNote(head) ? undefined : label;
+    // 상품명 may be followed by any words, but 상품 or 쿠폰 may head a note.
+    const wording = label.kind === 'name' && !head.includes('명') ? text : head;
+    return isSentence(wording) || isNote(wording) ? undefined : label;
   }
   const holdsNumber = label?.kind === 'code' || label?.kind === 'pin';
   return holdsNumber && value === undefined && /^[가-힣]/.test(label.rest) ? undefined : label;

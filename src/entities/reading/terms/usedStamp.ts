@@ -1,3 +1,6 @@
+import {isScreenText} from '../name/wording';
+import {shareRow} from '../page/geometry';
+import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
 import {keyOf, openingCost} from '../page/text';
 
@@ -8,9 +11,20 @@ const UNUSED = /^(?:사용가능|미사용|사용안함|사용전)$/;
 /** A round stamp's two words may come with this many other lines between them. */
 const MOST_LINES_BETWEEN = 2;
 
-export const isUsedStamp = (word: string) =>
-  USED.test(word) ||
+const readsLikeStamp = (word: string) =>
   STAMPS.some(stamp => word.length === stamp.length && openingCost(stamp, word) <= 1);
+
+export const isUsedStamp = (word: string) => USED.test(word) || readsLikeStamp(word);
+
+const isAmongButtons = (line: Line, {before, after}: Page) =>
+  [...before(line), ...after(line)].some(
+    other =>
+      line.frame &&
+      shareRow(line.frame, other.frame!) &&
+      !/\d/.test(other.key) &&
+      !isUsedStamp(other.key) &&
+      isScreenText(other),
+  );
 
 /** Whether a stamp or a status says so. The same words in a sentence are only small print. */
 export function looksUsed(page: Page): boolean {
@@ -21,9 +35,9 @@ export function looksUsed(page: Page): boolean {
   if (words.some(word => UNUSED.test(word))) return false;
   return words.some(
     (word, index) =>
-      isUsedStamp(word) ||
+      (isUsedStamp(word) && !isAmongButtons(page.lines[index]!, page)) ||
       words
         .slice(index + 1, index + 2 + MOST_LINES_BETWEEN)
-        .some(later => STAMPS.includes(word + later)),
+        .some(later => word.length === later.length && readsLikeStamp(word + later)),
   );
 }

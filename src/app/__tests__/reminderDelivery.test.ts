@@ -61,16 +61,22 @@ describe('a last-day reminder comes once', () => {
     },
   );
 
-  test('after a flight from Paris to Seoul, with the app opened that afternoon', async () => {
-    const device = await phoneWith([voucher()], {timeZone: 'Europe/Paris'});
-    device.app.stop();
-    device.phone.timeZone = 'Asia/Seoul';
-    await device.setClock('2027-01-17T14:00+09:00');
-    await startHeadless(device);
-    expect(device.tray()).toEqual(ONCE);
-    await device.setClock('2027-01-17T23:00+09:00');
-    expect(device.tray()).toEqual(ONCE);
-  });
+  test.each(['Europe/Paris', 'America/Los_Angeles'])(
+    'after a flight from %s to Seoul, with the app opened that afternoon',
+    async timeZone => {
+      const device = await phoneWith([voucher()], {timeZone});
+      // The phone is off in the air.
+      device.reminders.dozing = true;
+      device.app.stop();
+      device.phone.timeZone = 'Asia/Seoul';
+      await device.setClock('2027-01-17T14:00+09:00');
+      await startHeadless(device);
+      expect(device.tray()).toEqual(ONCE);
+      device.reminders.dozing = false;
+      await device.setClock('2027-01-17T23:00+09:00');
+      expect(device.tray()).toEqual(ONCE);
+    },
+  );
 
   test('after a flight from Seoul to Paris, where it is 09:00 again', async () => {
     const {phone, setClock, tray} = await phoneWith([voucher()]);

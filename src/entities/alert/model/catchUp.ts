@@ -51,7 +51,7 @@ function missedAlerts(state: RootState, now: number): Alert[] {
   if (lastZone === timeZone) return missed;
   // In a new zone, a reminder time that was still to come may lie before `alertedUpTo`.
   const noonIn = (zone: string) => instantOf(wallClock(after, lastZone).day, '12:00', zone);
-  const earlierBy = noonIn(lastZone) - noonIn(timeZone);
+  const earlierBy = Math.max(0, noonIn(lastZone) - noonIn(timeZone));
   return [...missed, ...alertsBetween(state, {after, now, timeZone, earlierBy})];
 }
 

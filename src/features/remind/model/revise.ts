@@ -53,17 +53,20 @@ function isOverdue({fireAt, silent, subject}: ScheduledReminder, state: RootStat
   return instantOf(day, time, timeZone) <= now && expiryDates.some(isSwitchedOn);
 }
 
+const messageOf = ({voucherId, title, body}: ScheduledReminder) => [voucherId, title, body].join();
+
 /** An overdue reminder is left to the phone while it is true and on its way, or else sent anew. */
 export function reviseOverdue(pending: ScheduledReminder[], state: RootState, now: number) {
   const today = wallClock(now, selectTimeZone(state)).day;
   const toKeep: ScheduledReminder[] = [];
-  const toDeliver: ScheduledReminder[] = [];
+  // After a long flight east, yesterday's and today's can come to say the same.
+  const toDeliver = new Map<string, ScheduledReminder>();
   for (const reminder of pending.filter(one => isOverdue(one, state, now))) {
     const current = reworded(reminder, today, state);
     if (current === reminder && reminder.fireAt <= now) toKeep.push(reminder);
-    else if (current) toDeliver.push({...current, fireAt: now});
+    else if (current) toDeliver.set(messageOf(current), {...current, fireAt: now});
   }
-  return {toKeep, toDeliver};
+  return {toKeep, toDeliver: [...toDeliver.values()]};
 }
 
 /** A delivered notification that no longer holds is cleared, or corrected if it is today's. */

@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
 import {
   AddSheet,
   closeList,
@@ -18,15 +18,16 @@ import {ReadingProgress, SearchProgress} from './Progress';
 export function ImportPage({navigation}: RouteProps<'Import'>) {
   const {importList} = useStrings();
   const dispatch = useAppDispatch();
-  const focused = useIsFocused();
   const rows = useAppSelector(selectImportRows);
   const finished = useAppSelector(state => selectImportList(state).isFinished);
   const [adding, setAdding] = useState(false);
 
   useEffect(() => () => dispatch(closeList()), [dispatch]);
-  useEffect(() => {
-    if (finished && focused) navigation.goBack();
-  }, [finished, focused, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (finished) navigation.goBack();
+    }, [finished, navigation]),
+  );
 
   return (
     <Page

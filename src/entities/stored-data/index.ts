@@ -1,2 +1,1 @@
 export * from './format';
-export {FORMAT_VERSION} from './migrations';

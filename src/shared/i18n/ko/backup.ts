@@ -12,7 +12,7 @@ export const backup: typeof en = {
     exportTitle: '백업 내보내기',
     lastBackup: date => `마지막 백업: ${date}`,
     noBackup: '아직 백업한 적이 없어요',
-    exportHint: count => `쿠폰 ${count}개와 사진, 설정을 파일 하나로 묶어 원하는 곳에 저장해요.`,
+    exportHint: count => `쿠폰 ${count}장과 사진, 설정을 파일 하나로 묶어 원하는 곳에 저장해요.`,
     exportWarning: '이 파일만 있으면 누구나 쿠폰을 쓸 수 있어요.',
     passwordHint: '비워 둬도 돼요. 잊어버리면 파일을 열 수 없어요.',
     export: '내보내기',
@@ -25,16 +25,16 @@ export const backup: typeof en = {
     opening: '파일을 여는 중…',
     locked: '비밀번호가 걸린 백업이에요.',
     open: '열기',
-    holds: (count, date) => `${date}에 백업한 쿠폰 ${count}개`,
+    holds: (count, date) => `${date}에 백업한 쿠폰 ${count}장`,
     changes: (added, updated, unchanged) =>
-      `추가 ${added}개, 변경 ${updated}개, 이미 있음 ${unchanged}개`,
+      `추가 ${added}장, 변경 ${updated}장, 이미 있음 ${unchanged}장`,
     mergeHint: '지워지는 쿠폰은 없어요. 양쪽에 있는 쿠폰은 나중에 바꾼 내용이 남아요.',
     settingsHint: '백업에 담긴 설정도 함께 가져와요.',
-    missingPhotos: count => `쿠폰 ${count}개는 파일에 사진이 없어요.`,
-    unreadable: count => `손상된 쿠폰 ${count}개는 빼고 가져와요.`,
+    missingPhotos: count => `쿠폰 ${count}장은 파일에 사진이 없어요.`,
+    unreadable: count => `손상된 쿠폰 ${count}장은 빼고 가져와요.`,
     import: '가져오기',
     importing: '가져오는 중…',
-    imported: count => (count === 0 ? '바뀐 쿠폰이 없어요' : `쿠폰 ${count}개를 가져왔어요`),
+    imported: count => (count === 0 ? '바뀐 쿠폰이 없어요' : `쿠폰 ${count}장을 가져왔어요`),
     notImported: '가져올 수 없어요',
 
     problems: {
@@ -48,7 +48,7 @@ export const backup: typeof en = {
       oversized: '압축을 풀면 비정상적으로 커져 안전하지 않은 파일이에요.',
     },
     tooMany: (total, limit) =>
-      `가져오면 쿠폰이 ${groupThousands(total)}개가 되는데, ${groupThousands(limit)}개까지만 담을 수 있어요. 사용했거나 만료된 쿠폰을 먼저 지워 주세요.`,
+      `가져오면 쿠폰이 ${groupThousands(total)}장이 되는데, ${groupThousands(limit)}장까지만 담을 수 있어요. 사용했거나 만료된 쿠폰을 먼저 지워 주세요.`,
     noRoom: megabytes => `휴대폰 저장 공간이 부족해요. ${megabytes}MB 이상 비운 뒤 다시 해 주세요.`,
   },
 };

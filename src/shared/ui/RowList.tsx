@@ -1,6 +1,7 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
+import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View, type ViewProps} from 'react-native';
+import {Inert} from './Inert';
 import {layout} from './layout';
 import {useTextScale} from './textSize';
 
@@ -8,6 +9,10 @@ import {useTextScale} from './textSize';
 const FREE_TO_MOVE = {disabled: true};
 /** Pixels drawn ahead. Most views are replaced unscrolled, as a search's are at each keystroke. */
 const DRAWN_AHEAD = {atFirst: 10, onceScrolled: 200};
+// By default a new list draws two rows at a time, and measures them all after each pair.
+const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: 16};
+// Scrolling leaves rows over for recycling, and each is refilled, out of sight, by every new view.
+const SPARE_ROWS = 1;
 
 /** A record, or a heading given as text. */
 type Entry = {id: string} | string;
@@ -28,6 +33,27 @@ function keysFor(view: string, entries: Entry[]) {
  * and is only needed where enlarged text can make a row wrap by itself.
  */
 const UnwatchedCell = (cell: ViewProps) => <View {...cell} onLayout={undefined} />;
+
+/** While `frozen`, it keeps the children that it last drew. */
+const Freeze = memo(
+  ({children}: {frozen: boolean; children: ReactNode}) => children,
+  (_, {frozen}) => frozen,
+);
+
+/** Under `empty` the last rows wait unseen, as refilling them is quicker than mounting new ones. */
+function RowsOrEmpty({empty, children}: {empty: ReactNode; children: ReactNode}) {
+  const isEmpty = Boolean(empty);
+  return (
+    <View style={layout.fill}>
+      <Inert covered={isEmpty}>
+        <View collapsable={false} style={[layout.fill, isEmpty && styles.unseen]}>
+          <Freeze frozen={isEmpty}>{children}</Freeze>
+        </View>
+      </Inert>
+      {isEmpty && <View style={StyleSheet.absoluteFill}>{empty}</View>}
+    </View>
+  );
+}
 
 export interface RowListOptions {
   /** Names what is listed, such as the tab, order and search. */
@@ -57,14 +83,15 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
     if (ref.current?.getAbsoluteLastScrollOffset()) ref.current.scrollToTop({animated: false});
   }, [scrollsToTopOn]);
 
-  // An empty list stays mounted: a new one would draw and measure its rows two at a time.
   return (
-    <View style={layout.fill}>
+    <RowsOrEmpty empty={list.data.length === 0 && empty}>
       <FlashList
         ref={ref}
         keyExtractor={keys.keyOf}
         CellRendererComponent={textScale === 1 ? UnwatchedCell : undefined}
         drawDistance={scrolledView === view ? DRAWN_AHEAD.onceScrolled : DRAWN_AHEAD.atFirst}
+        overrideProps={A_SCREENFUL_AT_ONCE}
+        maxItemsInRecyclePool={SPARE_ROWS}
         maintainVisibleContentPosition={FREE_TO_MOVE}
         keyboardShouldPersistTaps="handled"
         onScroll={() => setScrolledView(view)}
@@ -79,9 +106,11 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
         }
         {...list}
       />
-      {empty && list.data.length === 0 && <View style={StyleSheet.absoluteFill}>{empty}</View>}
-    </View>
+    </RowsOrEmpty>
   );
 }
 
-const styles = StyleSheet.create({rows: {paddingBottom: 20}});
+const styles = StyleSheet.create({
+  rows: {paddingBottom: 20},
+  unseen: {opacity: 0, pointerEvents: 'none'},
+});

@@ -107,7 +107,10 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
         <AppPressable
           role="button"
           aria-label={action.label}
-          onPress={action.onPress}
+          onPress={() => {
+            setOpen(false);
+            action.onPress();
+          }}
           style={({pressed}) => [
             layout.centered,
             styles.action,

@@ -18,10 +18,18 @@ import {flagOf} from './readingFlags';
 export type Edits = Partial<VoucherFormValues>;
 
 /** What the fields show. It stays the same through Formik's bookkeeping, so they aren't redrawn. */
-export function useFieldState(formik: FormikProps<Edits>, reading?: Reading, saved?: Voucher) {
+export function useFieldState(
+  formik: FormikProps<Edits>,
+  refusals: number,
+  reading?: Reading,
+  saved?: Voucher,
+) {
   const strings = useStrings();
   const [scroller] = useState(createFieldScroller);
   const {values: edits, errors, touched, submitCount, setFieldValue, setFieldTouched} = formik;
+  // These only decide when an error shows, so without one they change nothing.
+  const triedToSave = !formik.isValid && submitCount > 0;
+  const left = formik.isValid ? undefined : touched;
 
   return useMemo(() => {
     const unedited = formValuesOf(saved ?? reading);
@@ -33,11 +41,12 @@ export function useFieldState(formik: FormikProps<Edits>, reading?: Reading, sav
       scroller,
       flagOn,
       values: {...unedited, ...edits},
-      attempts: submitCount,
+      /** How often Save has met an error. */
+      refusals,
       firstWrongField: FORM_FIELDS.find(field => errors[field]),
       /** An error waits until the user has finished with the field, or tries to save. */
       noteOn(field: FormField): FieldNote | undefined {
-        const error = (submitCount > 0 || (touched[field] && field in edits)) && errors[field];
+        const error = (triedToSave || (left?.[field] && field in edits)) && errors[field];
         return error ? {text: error, problem: true} : flagOn(field);
       },
       /** A field that is put back as it was counts as unedited again. */
@@ -52,8 +61,9 @@ export function useFieldState(formik: FormikProps<Edits>, reading?: Reading, sav
     scroller,
     edits,
     errors,
-    touched,
-    submitCount,
+    left,
+    triedToSave,
+    refusals,
     setFieldValue,
     setFieldTouched,
   ]);

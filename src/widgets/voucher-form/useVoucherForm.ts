@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Reading} from '../../entities/reading';
 import {
@@ -40,6 +40,7 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
   const today = useAppSelector(selectToday);
   const [warnings, setWarnings] = useState<SaveWarning[]>([]);
   const [failure, setFailure] = useState<string>();
+  const [refusals, setRefusals] = useState(0);
   // The last flagged field that Save brought into view, in place of saving.
   const [revealed, setRevealed] = useState<FormField>();
 
@@ -55,9 +56,11 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
     validateOnBlur: false,
     onSubmit: async (): Promise<unknown> => revealNextFlag() || save({warn: true}),
   });
-  const {values: edits, validateForm} = formik;
-  useEffect(() => void validateForm(), [validateForm, reading, saved, strings]);
-  const fields = useFieldState(formik, reading, saved);
+  const edits = formik.values;
+  // Formik's `validateForm` would redraw the form twice, even when the errors stay the same.
+  const checkAgain = useEffectEvent(() => formik.setErrors(check(edits).errors));
+  useEffect(() => checkAgain(), [reading, saved, strings]);
+  const fields = useFieldState(formik, refusals, reading, saved);
   const {flagOn, scroller} = fields;
 
   function revealNextFlag(): boolean {
@@ -95,7 +98,10 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
     valid: formik.isValid,
     changed: formik.dirty,
     fieldToCheck: revealed && flagOn(revealed) && revealed,
-    submit: () => void formik.submitForm(),
+    submit() {
+      if (!check(edits).details) setRefusals(refusals + 1);
+      void formik.submitForm();
+    },
     saveAnyway: () => save({warn: false}),
     dismissWarnings: () => setWarnings([]),
   };

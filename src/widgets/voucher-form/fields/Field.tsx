@@ -36,8 +36,8 @@ export function Field({fields, name, understood, alternatives, note, onBlur, ...
     scroller.scrollTo(name);
   });
   useEffect(() => {
-    if (fields.attempts > 0) revealError();
-  }, [fields.attempts]);
+    if (fields.refusals > 0) revealError();
+  }, [fields.refusals]);
 
   return (
     <View ref={scroller.attach(name)} style={layout.stack}>

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectByExpiry, selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
@@ -43,10 +43,16 @@ export function CalendarPage() {
     return next.length > 0 ? [...expiring, calendar.next, ...next] : expiring;
   }, [calendar, day, expiring, unused]);
 
-  function markOf(date: Day) {
-    const vouchers = byDay.get(date) ?? [];
-    return {count: vouchers.length, live: vouchers.some(one => statusOf(one, today) === 'unused')};
-  }
+  const markOf = useCallback(
+    (date: Day) => {
+      const vouchers = byDay.get(date) ?? [];
+      return {
+        count: vouchers.length,
+        live: vouchers.some(one => statusOf(one, today) === 'unused'),
+      };
+    },
+    [byDay, today],
+  );
 
   function showToday() {
     setTappedDay(null);

@@ -8,6 +8,15 @@ import {layout, PageScrollView, useMeasuredSize} from '../../shared/ui';
 import {Heading} from './Heading';
 import {TillTicket} from './TillTicket';
 
+/** A component of its own, so that a dialog or screen opening above doesn't redraw the ticket. */
+function TillMode({shown}: {shown: string | null}) {
+  useTillMode(shown);
+  return null;
+}
+
+/** The ticket is drawn first, and what lies under it a moment later. */
+const AfterTicket = ({children}: {children: ReactNode}) => useDeferredValue(children, null);
+
 /**
  * The heading and the ticket, with `children` under them. It opens with the code wholly in view,
  * and is in till mode until that scrolls away.
@@ -18,9 +27,6 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
   const scroller = useRef<ScrollView>(null);
   const ticketEnd = useRef(Infinity);
   const [inView, setInView] = useState(true);
-  // The ticket is drawn first, and what lies under it a moment later.
-  const rest = useDeferredValue(children, null);
-  useTillMode(inView && (voucher.barcodeValue || voucher.photo) ? voucher.id : null);
 
   function revealTicket(event: LayoutChangeEvent) {
     const {y, height} = event.nativeEvent.layout;
@@ -33,6 +39,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
 
   return (
     <View {...measured} style={layout.fill}>
+      <TillMode shown={inView && (voucher.barcodeValue || voucher.photo) ? voucher.id : null} />
       <PageScrollView
         ref={scroller}
         scrollEventThrottle={16}
@@ -42,7 +49,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
           <View key={voucher.id} onLayout={revealTicket}>
             {room && <TillTicket voucher={voucher} {...room} />}
           </View>
-          {rest}
+          <AfterTicket>{children}</AfterTicket>
         </BrandSwipe>
       </PageScrollView>
     </View>

@@ -55,7 +55,7 @@ interface Props {
   markOf?(day: Day): DayMark;
 }
 
-export function MonthGrid({month, onMonthChange, ...grid}: Props) {
+export const MonthGrid = memo(function MonthGrid({month, onMonthChange, ...grid}: Props) {
   const {calendar} = useStrings();
   const dates = useDates();
   const today = useAppSelector(selectToday);
@@ -76,7 +76,7 @@ export function MonthGrid({month, onMonthChange, ...grid}: Props) {
       </GridContext>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   weekdays: {flexDirection: 'row', paddingTop: 4, paddingBottom: 8},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ScheduledReminder} from '../../src/shared/device';
 import {faults, pressMarkUsed, setFault, tapNotification} from '../device/reminders';
 import {stamp, usePhone} from './parts';
@@ -7,8 +8,10 @@ const FAULTS = [
   ['refuses', 'Refuses to schedule'],
 ] as const;
 
-const textOf = ({fireAt, title, body, silent}: ScheduledReminder) =>
-  `${stamp(fireAt)} ${title}: ${body}${silent ? ' (silent)' : ''}`;
+// The panel shares the app's thread, and asking the browser for its zone is slow.
+const Words = memo(function Words({fireAt, title, body, silent}: ScheduledReminder) {
+  return `${stamp(fireAt)} ${title}: ${body}${silent ? ' (silent)' : ''}`;
+});
 
 export function Notifications() {
   const {pending, delivered} = usePhone();
@@ -30,7 +33,9 @@ export function Notifications() {
       <ul aria-label="Delivered notifications">
         {delivered.map((reminder, place) => (
           <li key={place}>
-            <button onClick={() => tapNotification(reminder)}>{textOf(reminder)}</button>{' '}
+            <button onClick={() => tapNotification(reminder)}>
+              <Words {...reminder} />
+            </button>{' '}
             {reminder.voucherId !== null && (
               <button onClick={() => pressMarkUsed(reminder)}>Mark used</button>
             )}
@@ -40,7 +45,9 @@ export function Notifications() {
       <h2>Pending notifications ({pending.length})</h2>
       <ul aria-label="Pending notifications" tabIndex={0}>
         {pending.map(reminder => (
-          <li key={reminder.id}>{textOf(reminder)}</li>
+          <li key={reminder.id}>
+            <Words {...reminder} />
+          </li>
         ))}
       </ul>
     </>

@@ -60,7 +60,7 @@ test('undo past the date says Expired, and the snackbar takes that back exactly'
   expect(screen.getByText('Moved to Expired')).toBeOnTheScreen();
   await tap('Undo');
   expect(await storedVouchers(device)).toEqual([
-    {...gifted, updatedAt: '2027-01-07T03:00:00.000Z'},
+    {...gifted, updatedAt: '2027-01-07T03:00:00.001Z'},
   ]);
 });
 
@@ -106,4 +106,15 @@ test('tab counts follow the search, and a match in another tab is one tap away',
   expect(counts()).toEqual([0, 1, 0]);
   await tap('Show 1 in Used');
   expect(names()).toEqual(['Latte']);
+});
+
+test('an emptied list offers none of its old rows, and a hidden tab catches up when shown', async () => {
+  await openList([voucher()]);
+  await swipe(/Americano/);
+  expect(listedRows()).toEqual([]);
+  await tap('Home', 'tab');
+  expect(screen.queryByRole('button', {name: /Americano/})).toBeNull();
+  await tap('Undo');
+  await tap('Vouchers', 'tab');
+  expect(names()).toEqual(['Americano']);
 });

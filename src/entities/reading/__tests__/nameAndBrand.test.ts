@@ -190,3 +190,31 @@ describe('the name', () => {
     expect(read(lines)).toMatchObject({name: '', brand: ''});
   });
 });
+
+describe('a row that was read in pieces', () => {
+  const after = ({frame}, text, {size = frame.height, drop = 0} = {}) =>
+    lineAt(frame.left + frame.width + 20, frame.top + drop, size, text);
+  const NAME = lineAt(80, 790, 38, '치즈떡볶이 세트');
+
+  test('gives the whole brand', () => {
+    const first = lineAt(500, 100, 27, 'Salt');
+    const sign = after(first, '&');
+    const lines = [after(sign, 'Straw'), lineAt(100, 100, 27, '교환처'), first, sign];
+    expect(read(lines).brand).toBe('Salt & Straw');
+  });
+
+  test('flags a brand that a number follows', () => {
+    const shop = lineAt(100, 100, 27, '교환처: 이마트');
+    expect(read([shop, after(shop, '24')]).unsure).toContain('brand');
+  });
+
+  test.each([
+    ['a size', after(NAME, 'L', {size: 30, drop: 6}), '치즈떡볶이 세트 L', true],
+    ['a count', after(NAME, '2인분'), '치즈떡볶이 세트 2인분', true],
+    ['a logo on its baseline', after(NAME, 'YUMMY'), '치즈떡볶이 세트', true],
+    ['a logo in other type', after(NAME, '맛집', {size: 22}), '치즈떡볶이 세트', false],
+  ])('gives the name that %s follows', (_, piece, name, flagged) => {
+    const reading = read([...tableCard(), piece]);
+    expect([reading.name, reading.unsure.includes('name')]).toEqual([name, flagged]);
+  });
+});

@@ -2,6 +2,7 @@ import {brandTagOf} from '../name/brandTag';
 import type {Title} from '../name/chooseTitle';
 import {hasStraySigns, isCampaign} from '../name/wording';
 import type {Finding, Page} from '../page/page';
+import {mayBeCutShort} from '../page/pieces';
 import {cheapest, hasLetters, keyOf, misreadCost, WHOLE_CHARACTER} from '../page/text';
 import type {BrandBook} from './brandBook';
 import {isMisreadingOf} from './nearMatch';
@@ -182,5 +183,9 @@ export function chooseBrand(page: Page, book: BrandBook, {name, heading}: Title)
   const isTag = !isCampaign(tag) && (!page.isExact || name.startsWith('[') || book.named(tag));
   const printed = [labelled, withoutExtras(heading), isTag ? tag : ''].filter(Boolean);
   const sources = {page, book, name, labelled, printed};
-  return firstResult(RULES, rule => rule(sources)) ?? {value: '', unsure: false};
+  const brand = firstResult(RULES, rule => rule(sources)) ?? {value: '', unsure: false};
+  const isCut = page.fields.some(
+    ({kind, line}) => kind === 'brand' && mayBeCutShort(line, page.lines),
+  );
+  return {...brand, unsure: brand.unsure || isCut};
 }

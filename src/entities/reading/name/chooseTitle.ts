@@ -3,6 +3,7 @@ import {labelledBrand} from '../brand/printedBrand';
 import {medianOf, sitsUnder} from '../page/geometry';
 import type {Line} from '../page/lines';
 import type {Page} from '../page/page';
+import {mayBeCutShort} from '../page/pieces';
 import {hasHangul, hasLetters, keyOf, readAlike} from '../page/text';
 import {scoreOf, sizeOf, type Candidate, type Scene} from './clues';
 import {isBoilerplate, isSentence, joinWrapped} from './wording';
@@ -30,6 +31,10 @@ const textOf = (first: string, block: Line[]) =>
     .slice(1)
     .reduce((name, {text}) => joinWrapped(name, text), first)
     .replace(SPECKS, '');
+
+/** Print that runs on along a name's row may be its end or a logo, whether it was joined or not. */
+const hasUnclearEnd = (block: Line[], {lines}: Page) =>
+  block.some(line => line.isPieced || mayBeCutShort(line, lines));
 
 function headingOver(line: Line, page: Page, free: ReadonlySet<Line>): Line | undefined {
   const {frame} = line;
@@ -74,7 +79,8 @@ export function chooseTitle(page: Page, book: BrandBook, codeLines: ReadonlySet<
   if (field) {
     const block = wrappedFrom(field.line, page, details);
     const name = textOf(field.value, block);
-    const unsure = repeats.some(({value}) => !keyOf(name).includes(keyOf(value)));
+    const unsure =
+      hasUnclearEnd(block, page) || repeats.some(({value}) => !keyOf(name).includes(keyOf(value)));
     return {name, heading: '', unsure, lines: block};
   }
 
@@ -109,7 +115,10 @@ export function chooseTitle(page: Page, book: BrandBook, codeLines: ReadonlySet<
   return {
     name: best.text,
     heading: best.heading?.text ?? '',
-    unsure: best.score < SURE_SCORE || best.score - (second?.score ?? 0) < SURE_LEAD,
+    unsure:
+      hasUnclearEnd(best.block, page) ||
+      best.score < SURE_SCORE ||
+      best.score - (second?.score ?? 0) < SURE_LEAD,
     lines: best.heading ? [best.heading, ...best.block] : best.block,
   };
 }

@@ -28,6 +28,18 @@ export const overlap = (a: Frame, b: Frame) =>
 export const shareRow = (a: Frame, b: Frame) =>
   Math.abs(middleOf(a) - middleOf(b)) < Math.max(a.height, b.height) / 2;
 
+/** Whether `next` follows `first` after no more than a space, in like type on the same baseline. */
+export function runsOn(first: Frame, next: Frame): boolean {
+  const height = Math.max(first.height, next.height);
+  const gap = next.left - rightOf(first);
+  return (
+    gap > 0 &&
+    gap < height &&
+    Math.abs(bottomOf(first) - bottomOf(next)) < height / 5 &&
+    Math.min(first.height, next.height) > 0.7 * height
+  );
+}
+
 /** Whether `lower` is set flush left with `upper` or centred on it, within `gap` line heights. */
 export function sitsUnder(upper: Frame, lower: Frame, gap: number): boolean {
   const height = Math.max(upper.height, lower.height);

@@ -1,6 +1,7 @@
 import type {Frame, TextLine} from '../../../shared/device';
 import {levelled, medianOf, middleOf, widthInSyllables} from './geometry';
 import {labelOf, laterLabelOffsets, type Label} from './labels';
+import {joinPieces} from './pieces';
 import {keyOf, tidy} from './text';
 
 export interface Line extends TextLine {
@@ -8,6 +9,8 @@ export interface Line extends TextLine {
   label?: Label;
   /** Where it lies in the picture, while `frame` is levelled. */
   place?: Frame;
+  /** The recogniser gave it in pieces. */
+  isPieced?: boolean;
 }
 
 type PlacedLine = Line & {frame: Frame};
@@ -63,20 +66,26 @@ export const topDown = (placed: Line[]) =>
     (a, b) => middleOf(a.frame!) - middleOf(b.frame!) || a.frame!.left - b.frame!.left,
   );
 
+const standsAlone = ({key, text}: Line) => key !== '' || /^[)\]]$/.test(text);
+
 /** Clean lines: all with level frames and from the top down, or all without and as they came. */
 export function linesOf(recognized: readonly TextLine[]): Line[] {
-  const lines: Line[] = recognized
+  const pieces: Line[] = recognized
     .flatMap(({text, frame}) => splitAtLabels({text: tidy(text.slice(0, LONGEST_LINE)), frame}))
     .map(line => ({...line, key: keyOf(line.text), label: labelOf(line.text, false)}))
-    .filter(({key, text}) => key || /^[)\]]$/.test(text));
+    .filter(line => standsAlone(line) || /^[&+]$/.test(line.text));
+  const lines = pieces.filter(standsAlone);
   const placed = lines.filter(isPlaced);
   if (placed.length < lines.length || liesOnItsSide(placed)) {
     return lines.map(({frame, ...line}) => line);
   }
   const slope = tiltOf(placed);
-  return topDown(
-    placed.map(line => ({...line, place: line.frame, frame: levelled(line.frame, slope)})),
+  const level = topDown(
+    pieces
+      .filter(isPlaced)
+      .map(line => ({...line, place: line.frame, frame: levelled(line.frame, slope)})),
   );
+  return joinPieces(level, neighboursIn(level)).filter(standsAlone);
 }
 
 /** Lines further apart than this have nothing to do with each other, which keeps long pages quick. */

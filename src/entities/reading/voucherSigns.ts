@@ -16,7 +16,7 @@ type Sign = (subject: Subject) => boolean;
 
 const VOUCHER_WORD =
   /(?:쿠폰|(?:교환|상품|금액|이용|관람|할인|식사|입장|예매|원)권|기프티콘|기프트 ?카드|바우처)(?!함| ?할인|[ :(-]*\d[\d,]{0,5}[장개]?\)?$)|voucher|coupon|gift ?(?:card|certificate)|redeem/i;
-/** With fewer words than this read, nothing says what the bars are. */
+/** With fewer words than this read, nothing says what a code is for. */
 const FEWEST_WORDS = 3;
 const SCORE = {doubtful: 3, sure: 4};
 
@@ -62,10 +62,9 @@ const promisesProduct: Sign = subject => {
   );
 };
 
-const isIllegible: Sign = subject =>
-  hasBarsOrLabelledCode(subject) &&
-  count(subject.page.lines.map(({text}) => text).join(' '), /[가-힣]{2,}|[a-z]{4,}/gi) <
-    FEWEST_WORDS;
+const isCodeAlone: Sign = ({codes, page}) =>
+  codes.some(code => code.lines.length > 0 || !isSquare(code)) &&
+  count(page.lines.map(({text}) => text).join(' '), /[가-힣]{2,}|[a-z]{4,}/gi) < FEWEST_WORDS;
 
 const WEIGHTS: [Sign, number][] = [
   [labelsItsExpiry, 2],
@@ -77,7 +76,6 @@ const WEIGHTS: [Sign, number][] = [
   [callsItselfVoucher, 1],
   [hasIssuerMark, 1],
   [promisesProduct, 1],
-  [isIllegible, 1],
 ];
 
 /** Whether this has what vouchers have: a code, a deadline, a place to spend it, and their words. */
@@ -93,5 +91,5 @@ export function voucherVerdict(
     if (sign(subject)) score += weight;
     if (score >= SCORE.sure) return 'yes';
   }
-  return score >= SCORE.doubtful ? 'maybe' : 'no';
+  return score >= SCORE.doubtful || isCodeAlone(subject) ? 'maybe' : 'no';
 }

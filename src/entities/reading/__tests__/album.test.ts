@@ -53,6 +53,8 @@ describe('what is a voucher', () => {
     ],
     ['only a number and a last day', ['수세미', '7694 8879 1102', '~27.03.15']],
     ['bars whose print is illegible', ['7694 8879 1102'], CODE],
+    ['only digits, under bars that are too blurred to scan', ['7694 8879 1102']],
+    ['only a square code and its digits', ['7694 8879 1102'], bars('769488791102', 'QR')],
   ])('%s is', (_, lines, ...barcodes) => {
     expect(readAll(lines, {barcodes}).isVoucher).toBe(true);
   });

@@ -96,3 +96,9 @@ test.each([
     ['9261 2926 7153'],
   ]);
 });
+
+test("a pack's voucher has no crop while another's bars may be anywhere", () => {
+  const lines = tableCard().filter(({text}) => text !== '4410 8827 3051');
+  const pack = {barcodes: [...barcodes, bars('926129267153')], size: {width: 760, height: 1560}};
+  expect(readAll(lines, pack).readings).toMatchObject([{crop: null}, {crop: null}]);
+});

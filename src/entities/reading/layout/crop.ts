@@ -123,11 +123,13 @@ export function cropOf(
   const known = new Set(sureLinesOf(fields));
   const bars = (code && picture.codes.get(code)) ?? [];
   const anchor = code?.lines[code.lines.length - 1]?.place ?? bars[0] ?? expiry.mention?.line.place;
-  if (!anchor) return null;
+  const otherCodes = [...picture.codes.values()].filter(areas => areas !== bars);
+  // A code with no known place may lie inside any crop.
+  if (!anchor || otherCodes.some(areas => areas.length === 0)) return null;
 
   // A rectangle can't go round these, so it ends at the nearest above the code and below it.
   const barriers = [
-    ...[...picture.codes.values()].filter(areas => areas !== bars).flat(),
+    ...otherCodes.flat(),
     ...placesOf(page.lines.filter(line => !known.has(line) && isPrivate(line, page))),
   ];
   const lineHeight = medianOf(placesOf(page.lines).map(({height}) => height));

@@ -55,6 +55,7 @@ function readingsOf(fields: Fields, chosen: ChosenCode[], isInDoubt: boolean) {
     expiryDate: expiry.value,
     amount: amount.value,
     looksUsed: looksUsed(page),
+    looksExpired: expiry.isPast,
     noExtension: rulesOutExtension(page),
     otherDates: expiry.others,
     otherBrand: brand.other && brand.other !== brand.value ? cut(brand.other, LIMITS.brand) : null,

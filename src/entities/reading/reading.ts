@@ -39,6 +39,8 @@ export interface Reading {
   memo: string;
   /** It bears a "used" stamp or status. */
   looksUsed: boolean;
+  /** Its last day is past, and is plainly printed as such. */
+  looksExpired: boolean;
   noExtension: boolean;
   /** The whole picture when that is the card alone. Null when the voucher's place is not known. */
   crop: Photo['crop'];

@@ -166,3 +166,18 @@ test.each([
 ])('the last day of a banner needs a check when %s', (_, lines) => {
   expect(read(lines).unsure).toContain('expiryDate');
 });
+
+test.each([
+  [['유효기간 2026.12.01'], true],
+  [['2026.09.01 ~ 2026.12.01'], true],
+  [['2022년 3월 1일까지'], true],
+  [['유효기간 26.12.01'], true],
+  [['2026.12.01'], false],
+  [['유효기간 12월 1일'], false],
+  [['유효기간 2026.12.01 ~ 2O2?.0#.0l'], false],
+  [['유효기간 2026.12.01 2027.33.01'], false],
+  [['유효기간 2026.12.01', '2?27.0#.01까지'], false],
+  [['유효기간 2026.12.01', '2027.03.01'], false],
+])('whether %j is plainly past: %s', (lines, looksExpired) => {
+  expect(read(lines)).toMatchObject({looksExpired});
+});

@@ -57,6 +57,7 @@ test('a photo with nothing on it gives empty fields', () => {
     amount: null,
     memo: '',
     looksUsed: false,
+    looksExpired: false,
     noExtension: false,
     crop: null,
     unsure: [],

@@ -5,6 +5,7 @@ import {mentionsOn, type Evidence, type Mention} from './mentions';
 
 export interface Expiry extends Finding {
   others: string[];
+  isPast: boolean;
   /** The likeliest date in print. */
   mention?: Mention;
 }
@@ -13,6 +14,8 @@ const STRENGTH: Record<Evidence, number> = {label: 2, until: 1, none: 0};
 const YEARS_BACK = 1;
 const YEARS_AHEAD = 5;
 const MOST_OTHERS = 3;
+const LINES_TO_RANGE_END = 2;
+const RANGE_END = /^~.*|^.*\d.*까지$/;
 const PERIOD = /(?:부터|후) ?(\d{1,4}) ?일|(\d{1,4}) days (?:from|after)/i;
 
 function isPlausible(day: string, today: string): boolean {
@@ -49,6 +52,16 @@ const hasLabelWithoutDate = ({lines, fields}: Page) =>
   lines.filter(({label}) => label?.kind === 'expiry').length >
   fields.filter(({kind}) => kind === 'expiry').length;
 
+/** Just after it comes a ~ or 까지 whose date could not be read. */
+const hasUnreadEnd = ({line}: Mention, page: Page, today: string) =>
+  page
+    .after(line)
+    .slice(0, LINES_TO_RANGE_END)
+    .some(({text}) => {
+      const end = RANGE_END.exec(text)?.[0];
+      return end !== undefined && !datesIn(end, page, today).some(({day}) => day);
+    });
+
 export function chooseExpiry(page: Page, today: string): Expiry {
   const weight = ({evidence, day}: Mention) =>
     2 * STRENGTH[evidence] + Number(isPlausible(day, today));
@@ -61,14 +74,15 @@ export function chooseExpiry(page: Page, today: string): Expiry {
     ...counted,
     ...ranked.flatMap(({day, otherDays}) => [day, ...otherDays]),
   ]);
+  const isStated =
+    best?.day === value && best.evidence !== 'none' && !best.guessed && !hasLabelWithoutDate(page);
   const isSure =
-    best?.day === value &&
-    best.evidence !== 'none' &&
-    !best.guessed &&
-    !hasLabelWithoutDate(page) &&
+    isStated &&
     // A day already here may be the start of a range whose end went unread.
     (value > today || page.isExact) &&
     isPlausible(value, today) &&
     !ranked.some(other => rivals(other, best, page, today));
-  return {value, unsure: !isSure, others: others.slice(0, MOST_OTHERS), mention: best};
+  const isPast =
+    isStated && [value, ...others].every(day => day < today) && !hasUnreadEnd(best, page, today);
+  return {value, unsure: !isSure, isPast, others: others.slice(0, MOST_OTHERS), mention: best};
 }

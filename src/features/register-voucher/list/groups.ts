@@ -29,10 +29,6 @@ export function fieldsToCheck(reading: Reading, today: Day): ReadField[] {
   return [...fields];
 }
 
-/** While any date in it is still to come, that one may be the expiry. */
-const hasExpired = ({expiryDate, otherDates}: Reading, today: Day) =>
-  expiryDate !== '' && [expiryDate, ...otherDates].every(day => day < today);
-
 /** Where a reading belongs, whatever else is in the list. */
 export function groupOf(
   candidate: Candidate & {isVoucher?: boolean},
@@ -46,6 +42,6 @@ export function groupOf(
   if (extendedBy(candidate, saved, today)) return dateIsSure ? 'extended' : 'toCheck';
   if (savedTwinOf(candidate, saved)) return 'duplicate';
   if (!isVoucher) return 'notVoucher';
-  if (reading.looksUsed || hasExpired(reading, today)) return 'spent';
+  if (reading.looksUsed || reading.looksExpired) return 'spent';
   return doubts.length > 0 ? 'toCheck' : 'ready';
 }

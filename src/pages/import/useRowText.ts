@@ -29,6 +29,7 @@ export function useRowText({item, group, twin}: ImportRow): RowText {
       case 'extended':
         return twin && importList.savedUntil(dates.brief(twin.expiryDate, today));
       case 'duplicate':
+        if (twin && !twin.usedAt && reading.looksUsed) return review.stamped;
         return twin ? importList.savedAs[detailedStatusOf(twin, today)] : importList.twiceInList;
       case 'spent':
         return reading.looksUsed ? review.stamped : strings.voucher.status.expired;

@@ -7,18 +7,19 @@ import type {Day} from '../../../shared/lib';
 export interface Candidate {
   reading: Reading;
   photo?: Photo;
+  isOneOfSeveral?: boolean;
 }
 
-// The crop tells apart the vouchers of one picture.
-const pictureKeyOf = (photo: Photo | null | undefined) =>
-  photo?.fingerprint ? `${photo.fingerprint} ${photo.crop?.left} ${photo.crop?.top}` : '';
+/** A picture of several vouchers stands for none of them. */
+const pictureKeyOf = ({photo, isOneOfSeveral}: Candidate) =>
+  (!isOneOfSeveral && photo?.fingerprint) || '';
 
 const wordsKeyOf = ({name, expiryDate}: Pick<Voucher, 'name' | 'expiryDate'>) =>
   `${name}\n${expiryDate}`;
 
 /** The same for the same voucher: its code, or else its picture, or else what a message calls it. */
-export const identityOf = ({reading, photo}: Candidate): string =>
-  reading.barcodeValue || pictureKeyOf(photo) || wordsKeyOf(reading);
+export const identityOf = (candidate: Candidate): string =>
+  candidate.reading.barcodeValue || pictureKeyOf(candidate) || wordsKeyOf(candidate.reading);
 
 export type SavedIndex = ReadonlyMap<string, Voucher>;
 
@@ -27,7 +28,7 @@ export const selectSavedIndex = createSelector([selectByExpiry], (vouchers): Sav
   const index = new Map<string, Voucher>();
   for (const voucher of vouchers) {
     index.set(voucher.barcodeValue || wordsKeyOf(voucher), voucher);
-    if (voucher.photo?.fingerprint) index.set(pictureKeyOf(voucher.photo), voucher);
+    if (voucher.photo?.fingerprint) index.set(voucher.photo.fingerprint, voucher);
   }
   return index;
 });
@@ -36,8 +37,7 @@ export function savedTwinOf(candidate: Candidate, saved: SavedIndex): Voucher | 
   // The user may have corrected a guessed code, but it is still the same picture.
   const guessed = candidate.reading.unsure.includes('barcodeValue');
   return (
-    saved.get(identityOf(candidate)) ??
-    (guessed ? saved.get(pictureKeyOf(candidate.photo)) : undefined)
+    saved.get(identityOf(candidate)) ?? (guessed ? saved.get(pictureKeyOf(candidate)) : undefined)
   );
 }
 

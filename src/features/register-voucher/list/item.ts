@@ -23,6 +23,7 @@ export interface ImportItem {
   photo?: Photo;
   reading?: Reading;
   isVoucher?: boolean;
+  isOneOfSeveral?: boolean;
   failure?: Refusal | Failure;
 
   /** The user's own choice, where they made one. */
@@ -50,4 +51,5 @@ export const splitItem = (
     photo: item.photo && {...item.photo, crop: reading.crop},
     reading,
     isVoucher,
+    isOneOfSeveral: readings.length > 1,
   }));

@@ -56,7 +56,7 @@ function GiftComposer({voucher}: {voucher: Voucher}) {
 export function GiftPage({route}: RouteProps<'Gift'>) {
   return (
     <RequireVoucher id={route.params.id}>
-      {voucher => <GiftComposer key={voucher.id} voucher={voucher} />}
+      {voucher => <GiftComposer key={`${voucher.id} ${voucher.photo?.name}`} voucher={voucher} />}
     </RequireVoucher>
   );
 }

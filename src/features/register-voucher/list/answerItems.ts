@@ -68,6 +68,11 @@ export const saveTicked = (): AppThunk<Promise<Voucher[]>> => (dispatch, getStat
   return dispatch(saveItems(items, {add}));
 };
 
+const overrules = (details: VoucherDetails, reading: Reading | undefined) =>
+  (['expiryDate', 'barcodeValue'] as const).some(
+    field => reading?.[field] && reading[field] !== details[field],
+  );
+
 /** With no item, the voucher was typed by hand. */
 export const saveReviewed =
   (
@@ -80,6 +85,7 @@ export const saveReviewed =
     const voucher: NewVoucher = {
       ...details,
       ...unseenFieldsOf(item),
+      differsFromPhoto: overrules(details, item?.reading),
       ...(asUsed && {usedAt: timestampOf(device.clock), usedReason: 'used'}),
     };
     return dispatch(saveItems(item ? [item] : [], {add: [voucher]}));

@@ -138,6 +138,53 @@ test('a voucher that came from the gallery and was deleted is not found', async 
   expect(screen.getByText('No new vouchers')).toBeOnTheScreen();
 });
 
+test('a voucher that was deleted and then extended is new again', async () => {
+  await launchWithPhotos([picture({expiry: '2027.04.10'})], {vouchers: [voucher()]});
+  await tap(/^Americano/);
+  await tap('Delete');
+  await tap('Delete');
+  await find();
+  expect(control('Save 1 voucher')).toBeOnTheScreen();
+});
+
+test('an extension waits on Home through an edit of its voucher', async () => {
+  await launchWithPhotos([picture({expiry: '2027.04.17'})], {vouchers: [voucher()]});
+  await find();
+  await tap('Back');
+  await tap('Later');
+  await tap(/^Americano/);
+  await tap('Edit');
+  await type('Memo', 'For Friday');
+  await tap('Save');
+  await tap('Back');
+  await tap('1 new voucher in your photos');
+  await tap('Update');
+  expect(banner()).toBeUndefined();
+});
+
+test('a voucher whose only date is a past guess is news, to be checked', async () => {
+  const device = await launchWithPhotos(scenery(1));
+  await find();
+  await tap('Back');
+  const issued = picture();
+  issued.content.lines[2] = {text: '2026.12.20'};
+  device.phone.library.add(issued);
+  await openAgain(device);
+  await tap('1 new voucher in your photos');
+  await tap('Check 1 voucher');
+  await tap('Skip');
+  expect(banner()).toBeUndefined();
+});
+
+test('a photo whose reading failed is read again by the next search', async () => {
+  const device = await launchWithPhotos([picture()]);
+  device.recognizer.recognize.mockRejectedValueOnce(new Error('Out of memory'));
+  await find();
+  await tap('Back');
+  await find();
+  expect(control('Save 1 voucher')).toBeOnTheScreen();
+});
+
 test('a voucher that another photo shows stamped as used is not news', async () => {
   await launchWithPhotos([picture(), framedPicture({extra: ['사용완료']}), picture()]);
   await find();

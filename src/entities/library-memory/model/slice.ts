@@ -1,15 +1,16 @@
 import {createSelector, createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
+import {compareText} from '../../../shared/lib';
 import {allDataDeleted, selectToday, type RootState} from '../../../shared/store';
 import {vouchersDeleted, vouchersSaved} from '../../voucher';
 import {markOf, type Markable} from './mark';
 
-const findSchema = z.object({
-  photoId: z.string(),
+const sightingSchema = z.object({
   mark: z.int(),
-  /** The latest date that was read in it, or empty. */
+  /** Its expiry date, or empty where that is not known. */
   lastDay: z.string(),
 });
+const findSchema = sightingSchema.extend({photoId: z.string()});
 
 export const libraryMemorySchema = z.object({
   /** The ids of the photos that were looked at. */
@@ -18,11 +19,12 @@ export const libraryMemorySchema = z.object({
   putOff: z.array(z.string()),
   /** Vouchers found among the photos, which the user has yet to save or dismiss. */
   finds: z.array(findSchema),
-  /** The marks of vouchers saved, dismissed, deleted or seen used, wherever they came from. */
-  answered: z.array(z.int()),
+  /** Vouchers saved, dismissed, deleted or seen used, wherever they came from. */
+  answered: z.array(sightingSchema),
 });
 
 type LibraryMemory = z.infer<typeof libraryMemorySchema>;
+type Sighting = z.infer<typeof sightingSchema>;
 export type Find = z.infer<typeof findSchema>;
 
 declare module '../../../shared/store' {
@@ -43,17 +45,28 @@ function without(ids: string[], unwanted: string[]) {
   return ids.filter(id => !dropped.has(id));
 }
 
-function findsWithout<Key extends keyof Find>(finds: Find[], key: Key, values: Find[Key][]) {
-  const dropped = new Set(values);
-  return finds.filter(find => !dropped.has(find[key]));
+function findsOutside(finds: Find[], photoIds: string[]) {
+  const dropped = new Set(photoIds);
+  return finds.filter(({photoId}) => !dropped.has(photoId));
 }
+
+const answerFor = (voucher: Markable): Sighting => ({
+  mark: markOf(voucher),
+  lastDay: voucher.expiryDate,
+});
+
+/** An answer holds until the voucher is seen with a later date, as it was extended then. */
+export const isAnswered = ({mark, lastDay}: Sighting, answers: Sighting[]): boolean =>
+  answers.some(one => one.mark === mark && (one.lastDay === '' || one.lastDay >= lastDay));
 
 function answer(draft: LibraryMemory, {payload}: PayloadAction<Markable[]>): LibraryMemory {
   const memory = plain(draft);
   if (payload.length === 0) return memory;
-  const marks = payload.map(markOf);
-  const finds = findsWithout(memory.finds, 'mark', marks);
-  return {...memory, finds, answered: union(memory.answered, marks)};
+  const answers = payload.map(answerFor);
+  const finds = memory.finds.filter(find => !isAnswered(find, answers));
+  const byDay = [...memory.answered, ...answers].sort((a, b) => compareText(a.lastDay, b.lastDay));
+  const latest = new Map(byDay.map(one => [one.mark, one]));
+  return {...memory, finds, answered: [...latest.values()]};
 }
 
 const slice = createSlice({
@@ -70,7 +83,7 @@ const slice = createSlice({
         ...memory,
         seen: union(without(memory.seen, unopened), opened),
         putOff: union(without(memory.putOff, opened), unopened),
-        finds: [...findsWithout(memory.finds, 'photoId', [...opened, ...unopened]), ...finds],
+        finds: [...findsOutside(memory.finds, [...opened, ...unopened]), ...finds],
       };
     },
     photosPutOff(draft, {payload}: PayloadAction<string[]>) {
@@ -83,7 +96,7 @@ const slice = createSlice({
         ...memory,
         seen: without(memory.seen, payload),
         putOff: without(memory.putOff, payload),
-        finds: findsWithout(memory.finds, 'photoId', payload),
+        finds: findsOutside(memory.finds, payload),
       };
     },
     vouchersAnswered: answer,
@@ -95,7 +108,8 @@ const slice = createSlice({
       .addCase(vouchersSaved, (draft, {payload}) => {
         const memory = plain(draft);
         if (memory.finds.length === 0) return memory;
-        const finds = findsWithout(memory.finds, 'mark', payload.map(markOf));
+        const answers = payload.map(answerFor);
+        const finds = memory.finds.filter(find => !isAnswered(find, answers));
         return finds.length < memory.finds.length ? {...memory, finds} : memory;
       })
       .addCase(allDataDeleted, () => NO_LIBRARY_MEMORY),

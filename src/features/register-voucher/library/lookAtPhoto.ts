@@ -1,4 +1,5 @@
 import {
+  isAnswered,
   markOf,
   selectLibraryMemory,
   vouchersAnswered,
@@ -21,26 +22,30 @@ const SHORT_EDGE = 1080;
 
 /** Text costs many times what the look for a barcode does, so it is read only after one. */
 const readIfBarcoded =
-  (image: PickedImage): AppThunk<Promise<Reading[]>> =>
+  (image: PickedImage): AppThunk<Promise<Reading[] | null>> =>
   async (dispatch, _, {device: {photos, recognizer}}) => {
     if (!(await recognizer.hasBarcode(image.uri))) return [];
     const size = await photos.measure(image);
     const recognized = await recognizeInTime(recognizer, image.uri);
+    // Not even the barcode that was just seen, so the recogniser failed or ran out of time.
+    if (recognized.lines.length + recognized.barcodes.length === 0) return null;
     const {isVoucher, readings} = dispatch(readInput({...recognized, size}));
     return isVoucher ? readings : [];
   };
 
+const sightingOf = (reading: Reading) => ({
+  mark: markOf(reading),
+  lastDay: reading.unsure.includes('expiryDate') ? '' : reading.expiryDate,
+});
+
 const wasDismissedOrDeleted = (state: RootState, reading: Reading) =>
-  selectLibraryMemory(state).answered.includes(markOf(reading)) &&
+  isAnswered(sightingOf(reading), selectLibraryMemory(state).answered) &&
   !savedTwinOf({reading}, selectSavedIndex(state));
 
 function isNews(state: RootState, reading: Reading) {
   const group = groupOf({reading, isVoucher: true}, selectSavedIndex(state), selectToday(state));
   return group !== 'duplicate' && group !== 'spent';
 }
-
-const lastDayOf = ({expiryDate, otherDates}: Reading) =>
-  otherDates.reduce((last, day) => (day > last ? day : last), expiryDate);
 
 const addToList =
   (libraryId: string, image: PickedImage, readings: Reading[]): AppThunk<Promise<void>> =>
@@ -69,11 +74,7 @@ export const lookAtPhoto =
         dispatch(vouchersAnswered(offered.filter(({looksUsed}) => looksUsed)));
       return offered
         .filter(reading => isNews(getState(), reading))
-        .map(reading => ({
-          photoId: photo.id,
-          mark: markOf(reading),
-          lastDay: lastDayOf(reading),
-        }));
+        .map(reading => ({photoId: photo.id, ...sightingOf(reading)}));
     } finally {
       fireAndForget(photos.release(image));
     }

@@ -1,13 +1,8 @@
 import {test as base, expect} from '@playwright/test';
-import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
+import {scan} from '../test/scanner';
 
 const NOW = Date.parse('2027-01-07T12:00+09:00');
-
-prepareZXingModule({
-  overrides: {wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'))},
-});
 
 async function prepareDevice({rows, phone}) {
   localStorage.phone = JSON.stringify(phone);
@@ -79,10 +74,7 @@ function driverOf(page, textScale) {
     /** Reads the screen as a till's scanner would. */
     async scan() {
       await expect(control('Barcode', 'img')).toBeVisible();
-      const found = await readBarcodes(new Uint8Array(await screen.screenshot()), {
-        maxNumberOfSymbols: 1,
-      });
-      return found.map(({format, text}) => `${format} ${text}`).join();
+      return scan(await screen.screenshot());
     },
   };
 }

@@ -16,7 +16,7 @@ test.describe('on the dev server', () => {
     await expect(app.rows()).toHaveText([/BHC.*Jul 10/]);
     await app.panel.getByText('To next reminder').click();
     await app.panel.getByRole('button', {name: /Expires in 7 days/}).click();
-    expect(await app.scan()).toBe('Code128 32210324947927');
+    expect(await app.scan()).toEqual({format: 'CODE128', value: '32210324947927'});
     await expect(app.screen.getByAltText('Voucher photo')).not.toHaveJSProperty('naturalWidth', 0);
   });
 });
@@ -39,12 +39,12 @@ test('rotated, transparent and very long photos are read, past a file that is no
 });
 
 const CODES = [
-  ['CODE128', '001234567890123456', 'Code128'],
-  ['CODE128', 'AB12-CD34 EF56', 'Code128'],
-  ['EAN13', '8801234567893', 'EAN13'],
-  ['QR', '쿠폰 https://example.com/?a=1&b=^065', 'QRCode'],
-  ['PDF417', '9000123456789012', 'PDF417'],
-  ['PDF417', 'Ab1-'.repeat(16), 'PDF417'],
+  ['CODE128', '001234567890123456'],
+  ['CODE128', 'AB12-CD34 EF56'],
+  ['EAN13', '8801234567893'],
+  ['QR', '쿠폰 https://example.com/?a=1&b=^065'],
+  ['PDF417', '9000123456789012'],
+  ['PDF417', 'Ab1-'.repeat(16)],
 ];
 
 for (const colorScheme of ['light', 'dark']) {
@@ -61,9 +61,9 @@ for (const colorScheme of ['light', 'dark']) {
         ),
       );
       await app.tap('Vouchers', 'tab');
-      for (const [index, [, value, scannedAs]] of CODES.entries()) {
+      for (const [index, [format, value]] of CODES.entries()) {
         await app.tap(new RegExp(`^Code ${index}`));
-        expect(await app.scan()).toBe(`${scannedAs} ${value}`);
+        expect(await app.scan()).toEqual({format, value});
         await app.tap('Back');
       }
     });

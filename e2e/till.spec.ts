@@ -1,7 +1,6 @@
 import {readFileSync} from 'node:fs';
 import sharp from 'sharp';
 import {prepareZXingModule, writeBarcode} from 'zxing-wasm/writer';
-import {scan} from '../test/scanner';
 import {expect, test, voucher} from './app';
 import {CODES} from './codes';
 import {LONG} from './tour/vouchers';
@@ -24,7 +23,7 @@ async function pictureOf(text, format, options = '') {
 
 async function scanAtTill(app) {
   await expect(app.control('Barcode', 'img')).toBeInViewport({ratio: 1});
-  return scan(await app.screen.screenshot());
+  return app.scan();
 }
 
 test('each symbology goes from a picture to the till as the same code', async ({app, page}) => {

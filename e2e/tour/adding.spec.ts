@@ -22,6 +22,9 @@ tour('adding', async ({app, t, inspect, visit, see}) => {
   await app.choosePhotos(['ean13-2025-12-31.png'], t.add.gallery);
   await expect(app.field(t.form.expiryDate)).toHaveValue('2025-12-31');
   await inspect('review');
+  // Or Save would first bring the flagged date into view.
+  await app.field(t.form.expiryDate).evaluate(field => field.scrollIntoView({block: 'center'}));
+  await inspect('flagged date');
   await visit('save warning', t.common.save);
   await app.tap(t.form.saveAnyway);
   await see('notification question', t.reminders.askTitle);
@@ -39,6 +42,10 @@ tour('import', async ({app, page, t, inspect, visit, see}) => {
   await app.tap(t.add.title);
   await visit('list', t.add.paste);
   await visit('extension', /^제주 말차 라테/);
+  await app.tap(t.common.back);
+  await app.tap(/^더블 치즈버거/);
+  await app.text(t.form.otherDates).evaluate(label => label.scrollIntoView({block: 'center'}));
+  await inspect('other date');
   await app.tap(t.common.back);
   await app.tap(t.importList.addMore);
   await app.choosePhotos(['not-an-image.jpg', 'no-text.jpg', 'stamped-used.jpg'], t.add.gallery);

@@ -16,8 +16,10 @@ tour('backup', async ({app, page, t, visit, see}) => {
   await app.tap(t.backup.open);
   await see('wrong password', t.backup.problems.wrongPassword);
   await app.field(t.backup.password).fill('right');
-  await visit('preview', t.backup.open);
-  await visit('imported', t.backup.import);
+  await app.tap(t.backup.open);
+  await see('preview', t.backup.settingsHint);
+  await app.tap(t.backup.import);
+  await see('imported', t.backup.imported(5));
 
   await visit('export', t.backup.exportTitle);
   await app.field(t.backup.password).fill('right');

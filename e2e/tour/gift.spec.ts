@@ -23,6 +23,7 @@ tour('gift cards', async ({app, t, inspect}) => {
   await app.open([], {path: '/?samples=3'});
   await app.tap(starting('케이크'));
   await app.tap(t.gift.title);
+  await inspect('with a photo');
   for (const [template, name] of Object.entries(t.gift.templateNames)) {
     await app.tap(name, 'radio');
     await app.control(t.gift.preview, 'heading').evaluate(title => title.scrollIntoView());

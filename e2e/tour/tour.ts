@@ -35,7 +35,8 @@ export const starting = text => new RegExp(`^${text}`);
 export function tour(area, walk) {
   for (const [variant, {axe, ...options}] of Object.entries(VARIANTS)) {
     test.describe(variant, () => {
-      test.use(options);
+      // A snackbar caught while it fades in would fail the contrast check.
+      test.use({...options, contextOptions: {reducedMotion: 'reduce'}});
       test(`tour of ${area}`, async ({app, page}) => {
         const t = options.locale === 'ko-KR' ? ko : en;
         async function inspect(place) {

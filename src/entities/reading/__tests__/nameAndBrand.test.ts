@@ -209,8 +209,9 @@ describe('a row that was read in pieces', () => {
   });
 
   test.each([
-    ['a size', after(NAME, 'L', {size: 30, drop: 6}), '치즈떡볶이 세트 L', true],
-    ['a count', after(NAME, '2인분'), '치즈떡볶이 세트 2인분', true],
+    ['a size', after(NAME, 'L', {size: 30, drop: 6}), '치즈떡볶이 세트 L', false],
+    ['a count', after(NAME, '2인분'), '치즈떡볶이 세트 2인분', false],
+    ['a word', after(NAME, '곱빼기'), '치즈떡볶이 세트 곱빼기', true],
     ['a logo on its baseline', after(NAME, 'YUMMY'), '치즈떡볶이 세트', true],
     ['a logo in other type', after(NAME, '맛집', {size: 22}), '치즈떡볶이 세트', false],
   ])('gives the name that %s follows', (_, piece, name, flagged) => {

@@ -34,7 +34,7 @@ const textOf = (first: string, block: Line[]) =>
 
 /** Print that runs on along a name's row may be its end or a logo, whether it was joined or not. */
 const hasUnclearEnd = (block: Line[], {lines}: Page) =>
-  block.some(line => line.isPieced || mayBeCutShort(line, lines));
+  block.some(line => line.mayHoldLogo || mayBeCutShort(line, lines));
 
 function headingOver(line: Line, page: Page, free: ReadonlySet<Line>): Line | undefined {
   const {frame} = line;

@@ -9,8 +9,8 @@ export interface Line extends TextLine {
   label?: Label;
   /** Where it lies in the picture, while `frame` is levelled. */
   place?: Frame;
-  /** The recogniser gave it in pieces. */
-  isPieced?: boolean;
+  /** A word that was read apart has been joined on. */
+  mayHoldLogo?: boolean;
 }
 
 type PlacedLine = Line & {frame: Frame};

@@ -3,6 +3,8 @@ import {labelOf} from './labels';
 import type {Line, Neighbours} from './lines';
 import {hasHangul, keyOf} from './text';
 
+const SIZE_OR_COUNT = /^(?:[SMLR]$|[\d(+&])/;
+
 /** Labels, dates and numbers have their own ways of joining, and capitals after Korean may be a logo. */
 const isNextPiece = (line: Line, next: Line) =>
   runsOn(line.frame!, next.frame!) &&
@@ -33,7 +35,7 @@ export function joinPieces(lines: Line[], {before, after}: Neighbours): Line[] {
       label: labelOf(text, false),
       frame: boxAround([line.frame!, rest.frame!]),
       place: boxAround([line.place!, rest.place!]),
-      isPieced: true,
+      mayHoldLogo: rest.mayHoldLogo || !SIZE_OR_COUNT.test(next.text),
     };
   };
   return lines.filter(line => !taken.has(line)).map(withRest);

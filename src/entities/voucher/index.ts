@@ -2,6 +2,7 @@ export * from './model/balance';
 export * from './model/barcode';
 export * from './model/brand';
 export * from './model/changes';
+export {codeKeyOf} from './model/codeKey';
 export * from './model/extension';
 export * from './model/form';
 export * from './model/knownBrands';

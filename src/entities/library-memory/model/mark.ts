@@ -1,4 +1,4 @@
-import type {Voucher} from '../../voucher';
+import {codeKeyOf, type Voucher} from '../../voucher';
 
 export type Markable = Pick<Voucher, 'barcodeValue' | 'name' | 'expiryDate'>;
 
@@ -7,7 +7,7 @@ const MARKS = 16_777_213;
 
 /** A number to know a voucher again by, too short to give its code away. */
 export const markOf = ({barcodeValue, name, expiryDate}: Markable): number =>
-  [...(barcodeValue || name + expiryDate)].reduce(
+  [...(codeKeyOf({barcodeValue, name}) || name + expiryDate)].reduce(
     (mark, character) => (mark * 131 + character.charCodeAt(0)) % MARKS,
     0,
   );

@@ -1,5 +1,6 @@
 import {withoutInvisibles} from '../../../shared/lib';
 import {groupDigits, GS1_SEPARATOR, isBars} from './barcode';
+import {isWebAddress} from './codeKey';
 import type {BarcodeFormat} from './voucher';
 
 /** The barcode's box, with the scanned or stored code that it began as. */
@@ -23,7 +24,6 @@ export const typedCodeOf = (code: string, format: BarcodeFormat): TypedCode => (
 /** 880 is Korea's prefix. The check digit may still be wrong. */
 export const looksLikeKoreanEan = (code: string): boolean => /^880\d{10}$/.test(code);
 
-const isWebAddress = (code: string) => /^https?:\/\//i.test(code);
 const isNumber = (text: string) => /^\d*$/.test(text.replace(DIGIT_SPACERS, ''));
 
 /** Nearly every voucher uses Code 128, so a code gets that unless its shape says otherwise. */

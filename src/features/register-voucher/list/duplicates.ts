@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Reading} from '../../../entities/reading';
-import {selectByExpiry, type Photo, type Voucher} from '../../../entities/voucher';
+import {codeKeyOf, selectByExpiry, type Photo, type Voucher} from '../../../entities/voucher';
 import type {Day} from '../../../shared/lib';
 
 /** What was read, and in which picture. */
@@ -19,7 +19,7 @@ const wordsKeyOf = ({name, expiryDate}: Pick<Voucher, 'name' | 'expiryDate'>) =>
 
 /** The same for the same voucher: its code, or else its picture, or else what a message calls it. */
 export const identityOf = (candidate: Candidate): string =>
-  candidate.reading.barcodeValue || pictureKeyOf(candidate) || wordsKeyOf(candidate.reading);
+  codeKeyOf(candidate.reading) || pictureKeyOf(candidate) || wordsKeyOf(candidate.reading);
 
 export type SavedIndex = ReadonlyMap<string, Voucher>;
 
@@ -27,7 +27,7 @@ export type SavedIndex = ReadonlyMap<string, Voucher>;
 export const selectSavedIndex = createSelector([selectByExpiry], (vouchers): SavedIndex => {
   const index = new Map<string, Voucher>();
   for (const voucher of vouchers) {
-    index.set(voucher.barcodeValue || wordsKeyOf(voucher), voucher);
+    index.set(codeKeyOf(voucher) || wordsKeyOf(voucher), voucher);
     if (voucher.photo?.fingerprint) index.set(voucher.photo.fingerprint, voucher);
   }
   return index;
@@ -43,7 +43,7 @@ export function savedTwinOf(candidate: Candidate, saved: SavedIndex): Voucher | 
 
 /** The saved voucher that this one extends: the same code, in another picture, with a later date. */
 export function extendedBy({reading, photo}: Candidate, saved: SavedIndex, today: Day) {
-  const twin = saved.get(reading.barcodeValue);
+  const twin = saved.get(codeKeyOf(reading));
   if (!twin || twin.usedAt || reading.looksUsed) return undefined;
   const samePicture = Boolean(photo?.fingerprint) && photo?.fingerprint === twin.photo?.fingerprint;
   const later = reading.expiryDate > twin.expiryDate && reading.expiryDate >= today;

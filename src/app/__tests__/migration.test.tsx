@@ -5,8 +5,9 @@ import {settle, startHeadless} from '../../../test/headless';
 import {picture, storedData} from '../../../test/vouchers';
 import {settingsChanged} from '../../entities/settings';
 import {saveVouchers} from '../../entities/voucher';
-// What format version 1 left on phones. Never edit it.
+// What each format version left on phones. Never edit them.
 import formatOne from './fixtures/format-1.json';
+import formatTwo from './fixtures/format-2.json';
 
 function phoneFromVersionOne() {
   const device = fakeDevice();
@@ -96,4 +97,13 @@ test('killed at any step of its first commit, version 1 reopens before or after 
     outcomes.add(`${vouchers.items[1].noExtension} ${settings.remind30}`);
   }
   expect([...outcomes]).toEqual(['false false', 'true true']);
+});
+
+test('version 2 opens whole', async () => {
+  const device = fakeDevice();
+  Object.entries(formatTwo).forEach(([key, value]) => device.phone.disk.rows.set(key, value));
+  const opened = await storedData(device);
+  for (const part of Object.keys(JSON.parse(formatTwo.current).slots)) {
+    expect(opened[part]).toMatchObject(JSON.parse(formatTwo[`${part}/a/0`]).data);
+  }
 });

@@ -3,7 +3,7 @@ import type {Finding, Page} from '../page/page';
 import {datesIn} from './datesIn';
 import {mentionsOn, type Evidence, type Mention} from './mentions';
 
-export interface Expiry extends Finding {
+interface Expiry extends Finding {
   others: string[];
   isPast: boolean;
   /** The likeliest date in print. */

@@ -22,7 +22,7 @@ export function offsetsOf(settings: Settings): number[] {
 export const reminderTimeOf = (settings: Settings, {expired}: {expired: boolean}): string =>
   expired ? JUST_EXPIRED.time : settings.remindTime;
 
-export interface DueReminder<Group> {
+interface DueReminder<Group> {
   dueAt: number;
   /** -1 for the morning after the last day. */
   daysLeft: number;

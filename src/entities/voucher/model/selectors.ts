@@ -52,7 +52,7 @@ export function selectDuplicate(state: RootState, code: string): Voucher | undef
   return selectUnused(state).find(matches) ?? selectVouchers(state).find(matches);
 }
 
-export interface ExpiryGroup {
+interface ExpiryGroup {
   day: Day;
   vouchers: [Voucher, ...Voucher[]];
 }

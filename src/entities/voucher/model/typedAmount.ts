@@ -1,7 +1,7 @@
 import {withoutInvisibles} from '../../../shared/lib';
 import {LIMITS} from './voucher';
 
-export type AmountProblem = 'missing' | 'unreadable' | 'ambiguous' | 'zero' | 'tooLarge';
+type AmountProblem = 'missing' | 'unreadable' | 'ambiguous' | 'zero' | 'tooLarge';
 
 const UNITS: Record<string, number> = {천: 1000, 백: 100, 십: 10};
 const NUMERALS = '영일이삼사오육칠팔구';

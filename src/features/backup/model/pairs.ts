@@ -1,7 +1,7 @@
 import type {Voucher} from '../../../entities/voucher';
 
 /** A backup's voucher, and the same voucher on this phone. */
-export interface Pair {
+interface Pair {
   incoming: Voucher;
   here: Voucher | undefined;
 }

@@ -1,6 +1,7 @@
 import {nanoid} from 'nanoid/non-secure';
 import type {StoredPart} from '../../entities/stored-data';
 import type {KeyValueStorage} from '../../shared/device';
+import {compareText} from '../../shared/lib';
 import {keysUnder, writeChunks} from './chunks';
 
 const REJECTED = 'rejected';
@@ -16,7 +17,7 @@ export const setAside = (storage: KeyValueStorage, {part, text}: RejectedText) =
 
 export async function readRejectedVouchers(storage: KeyValueStorage): Promise<string> {
   const keys = await keysUnder(storage, `${REJECTED}/vouchers`);
-  keys.sort((a, b) => a.length - b.length || (a < b ? -1 : 1));
+  keys.sort((a, b) => a.length - b.length || compareText(a, b));
   return (await Promise.all(keys.map(key => storage.get(key)))).join('');
 }
 

@@ -31,13 +31,15 @@ const IN_USE = {
   zoomOut: 'interface-essential-zoom-out',
 };
 
-function pathsOf(name: string): string[] {
+/** As one path, since each costs a native view. */
+function pathOf(name: string): string {
   const paths = icons.icons[name]?.body.match(/(?<= d=")[^"]+/g);
   if (!paths) throw new Error(`Streamline Pixel has no icon named ${name}`);
-  return paths;
+  // A path may start with a relative move, which counts from the origin.
+  return paths.join('M0 0');
 }
 
-const extracted = Object.entries(IN_USE).map(([ours, theirs]) => [ours, pathsOf(theirs)]);
+const extracted = Object.entries(IN_USE).map(([ours, theirs]) => [ours, pathOf(theirs)]);
 writeFileSync(
   'src/shared/ui/icons/streamline.json',
   `${JSON.stringify(Object.fromEntries(extracted), null, 2)}\n`,

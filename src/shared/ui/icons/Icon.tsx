@@ -19,9 +19,7 @@ export const Icon = memo(function Icon({name, size = 24, tone = 'foreground'}: P
   const fill = usePalette()[tone];
   return (
     <Svg width={size} height={size} viewBox="0 0 32 32" aria-hidden>
-      {ICONS[name].map((path, index) => (
-        <Path key={index} d={path} fill={fill} />
-      ))}
+      <Path d={ICONS[name]} fill={fill} />
     </Svg>
   );
 });

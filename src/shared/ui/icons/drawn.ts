@@ -2,7 +2,7 @@ const CELL = 2.5;
 const BOX = 32;
 
 /** A centred bitmap as one path, with a square for each `#`. */
-function draw(rows: string[]): string[] {
+function draw(rows: string[]): string {
   const squares = rows.flatMap((row, y) =>
     [...row].flatMap((cell, x) => {
       const left = BOX / 2 + (x - row.length / 2) * CELL;
@@ -10,7 +10,7 @@ function draw(rows: string[]): string[] {
       return cell === '#' ? `M${left} ${top}h${CELL}v${CELL}h-${CELL}z` : [];
     }),
   );
-  return [squares.join('')];
+  return squares.join('');
 }
 
 const CHEVRON = ['...##', '..##.', '.##..', '##...', '.##..', '..##.', '...##'];

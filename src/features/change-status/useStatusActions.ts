@@ -15,10 +15,11 @@ import {useCommit, useToast} from '../../shared/ui';
 
 /** The change that leads back from `after`, and touches no other field. */
 function changeBack(before: Voucher, after: Voucher): VoucherChange {
-  const differing = Object.entries(before).filter(
-    ([key, value]) => key !== 'updatedAt' && value !== after[key as keyof Voucher],
-  );
-  return {...Object.fromEntries(differing), id: before.id};
+  const change: Record<string, unknown> & VoucherChange = {id: before.id};
+  for (const key of Object.keys(before) as (keyof Voucher)[]) {
+    if (key !== 'updatedAt' && before[key] !== after[key]) change[key as string] = before[key];
+  }
+  return change;
 }
 
 /** Moves vouchers between Unused, Used and Expired, says where they went, and offers the way back. */

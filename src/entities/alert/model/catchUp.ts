@@ -83,8 +83,11 @@ function skippedAlerts(before: RootState, after: RootState, now: number): Alert[
 }
 
 function usedExtendedOrDeleted(before: Voucher[], after: Voucher[]): Voucher[] {
-  const current = new Map(after.map(voucher => [voucher.id, voucher]));
-  return before.filter(({id, expiryDate, usedAt}) => {
+  if (before === after) return [];
+  // Most vouchers stay as and where they were, and need no looking up.
+  const differs = (_: Voucher, place: number) => before[place] !== after[place];
+  const current = new Map(after.filter(differs).map(voucher => [voucher.id, voucher]));
+  return before.filter(differs).filter(({id, expiryDate, usedAt}) => {
     const voucher = current.get(id);
     return voucher?.expiryDate !== expiryDate || (voucher.usedAt !== null && usedAt === null);
   });

@@ -28,7 +28,7 @@ const created = (fields: NewVoucher, now: string): Voucher =>
 
 /** The voucher as `change` leaves it, with all that follows from the change. */
 export function withChange(before: Voucher, change: Partial<Voucher>, now: string): Voucher {
-  const {expiryDate, barcodeValue} = {...before, ...change};
+  const {expiryDate = before.expiryDate, barcodeValue = before.barcodeValue} = change;
   const differsFromPhoto =
     before.differsFromPhoto ||
     expiryDate !== before.expiryDate ||

@@ -1,6 +1,6 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {addDays, compareText, type Day} from '../../../shared/lib';
+import {addDays, type Day} from '../../../shared/lib';
 import {selectToday, type RootState} from '../../../shared/store';
 import {groupByBrand} from './brand';
 import {groupByStatus} from './status';
@@ -18,8 +18,18 @@ export const selectHasVouchers = (state: RootState): boolean => selectVouchers(s
 export const selectIsFull = (state: RootState): boolean =>
   selectVouchers(state).length >= LIMITS.vouchers;
 
-export const selectByExpiry = createSelector([selectVouchers], vouchers =>
-  [...vouchers].sort((a, b) => compareText(a.expiryDate, b.expiryDate)),
+/** Soonest day first. */
+export const selectVouchersByDay = createSelector([selectVouchers], vouchers => {
+  const byDay = new Map<Day, Voucher[]>();
+  // Sorting the days alone takes a fraction of the comparisons.
+  const days = [...new Set(vouchers.map(({expiryDate}) => expiryDate))].sort();
+  for (const day of days) byDay.set(day, []);
+  for (const voucher of vouchers) byDay.get(voucher.expiryDate)?.push(voucher);
+  return byDay;
+});
+
+export const selectByExpiry = createSelector([selectVouchersByDay], byDay =>
+  [...byDay.values()].flat(),
 );
 
 export const selectUnused = createSelector(
@@ -66,12 +76,6 @@ function groupByExpiry(sorted: Voucher[]): ExpiryGroup[] {
   }
   return groups;
 }
-
-export const selectVouchersByDay = createSelector(
-  [selectByExpiry],
-  sorted =>
-    new Map<Day, Voucher[]>(groupByExpiry(sorted).map(group => [group.day, group.vouchers])),
-);
 
 /** The vouchers that reminders and alerts are about, soonest day first. */
 export const selectNotUsedByDay = createSelector([selectByExpiry], sorted =>

@@ -24,8 +24,13 @@ const slice = createSlice({
   reducers: {
     /** Each replaces the voucher with its id, or is added. */
     vouchersSaved(state, {payload}: PayloadAction<Voucher[]>) {
-      const byId = new Map([...itemsOf(state), ...payload].map(voucher => [voucher.id, voucher]));
-      return {items: [...byId.values()]};
+      const fresh = new Map(payload.map(voucher => [voucher.id, voucher]));
+      const items = itemsOf(state).map(voucher => {
+        const saved = fresh.get(voucher.id) ?? voucher;
+        fresh.delete(voucher.id);
+        return saved;
+      });
+      return {items: [...items, ...fresh.values()]};
     },
     vouchersDeleted(state, {payload}: PayloadAction<Voucher[]>) {
       const ids = new Set(payload.map(voucher => voucher.id));

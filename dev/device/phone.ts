@@ -51,13 +51,20 @@ let state: PhoneState = {
   keptAwake: false,
 };
 
+let stored = state;
+
+// Once for a run of changes, as when 50 reminders are scheduled: it takes the app's own thread.
+function store() {
+  if (stored !== state) localStorage.setItem('phone', JSON.stringify((stored = state)));
+}
+
 /** What the operating system would know. Like it, this outlives a restart of the app. */
 export const phone = {
   get: () => state,
   onChange: changes.on,
   set(update: Partial<PhoneState>) {
     state = {...state, ...update};
-    localStorage.setItem('phone', JSON.stringify(state));
+    queueMicrotask(store);
     changes.emit();
   },
 };

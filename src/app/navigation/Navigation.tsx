@@ -1,5 +1,6 @@
 import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {useMemo, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import type {StackRoutes} from '../../shared/routes';
 import {navigationThemeOf, usePalette} from '../../shared/theme';
 import {ToastHost} from '../../shared/ui';
@@ -25,6 +26,8 @@ export function Navigation() {
     const anotherVoucher = name === 'Voucher' && depth === last.depth && params !== last.params;
     // On a newly opened screen or voucher, a snackbar could cover the barcode or seem to be about it.
     if (depth > last.depth || anotherVoucher) toast.current?.dismiss();
+    // So could the keyboard of a search.
+    if (depth > last.depth) Keyboard.dismiss();
     shown.current = {depth, params};
   }
 

@@ -3,7 +3,14 @@ import {View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
 import type {TabRoutes} from '../../shared/routes';
 import {CORNER_RADIUS, themedStyles} from '../../shared/theme';
-import {AppPressable, AppText, Icon, type IconName} from '../../shared/ui';
+import {
+  AppPressable,
+  AppText,
+  Icon,
+  memoExceptPress,
+  type Action,
+  type IconName,
+} from '../../shared/ui';
 import {ADD_BUTTON_SIZE, TabBarAddButton} from './TabBarAddButton';
 
 const TABS: {name: keyof TabRoutes; icon: IconName}[] = [
@@ -13,39 +20,52 @@ const TABS: {name: keyof TabRoutes; icon: IconName}[] = [
   {name: 'Settings', icon: 'cog'},
 ];
 
+interface TabProps extends Action {
+  icon: IconName;
+  current: boolean;
+  afterGap: boolean;
+}
+
+const Tab = memoExceptPress(function Tab({label, icon, current, afterGap, onPress}: TabProps) {
+  const styles = useStyles();
+  const tone = current ? 'foreground' : 'secondary';
+  return (
+    <AppPressable
+      role="tab"
+      aria-label={label}
+      aria-selected={current}
+      onPress={onPress}
+      style={[styles.tab, afterGap && styles.afterGap]}>
+      {({pressed}) => (
+        <>
+          <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
+            <Icon name={icon} size={26} tone={tone} />
+          </View>
+          <AppText kind={current ? 'tinyStrong' : 'tiny'} tone={tone} maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+        </>
+      )}
+    </AppPressable>
+  );
+});
+
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const {tabs} = useStrings();
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({name, icon}, index) => {
-          const current = state.routes[state.index]?.name === name;
-          const tone = current ? 'foreground' : 'secondary';
-          return (
-            <AppPressable
-              key={name}
-              role="tab"
-              aria-label={tabs[name]}
-              aria-selected={current}
-              onPress={() => navigation.navigate(name, undefined, {merge: true})}
-              style={[styles.tab, index === TABS.length / 2 && styles.afterGap]}>
-              {({pressed}) => (
-                <>
-                  <View style={[styles.pill, pressed && styles.pressed, current && styles.current]}>
-                    <Icon name={icon} size={26} tone={tone} />
-                  </View>
-                  <AppText
-                    kind={current ? 'tinyStrong' : 'tiny'}
-                    tone={tone}
-                    maxFontSizeMultiplier={1.3}>
-                    {tabs[name]}
-                  </AppText>
-                </>
-              )}
-            </AppPressable>
-          );
-        })}
+        {TABS.map(({name, icon}, index) => (
+          <Tab
+            key={name}
+            label={tabs[name]}
+            icon={icon}
+            current={state.routes[state.index]?.name === name}
+            afterGap={index === TABS.length / 2}
+            onPress={() => navigation.navigate(name, undefined, {merge: true})}
+          />
+        ))}
       </View>
       <TabBarAddButton />
     </View>

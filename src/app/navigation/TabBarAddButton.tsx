@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation} from '../../shared/routes';
 import {PRESSED, raised, themedStyles} from '../../shared/theme';
@@ -6,7 +7,7 @@ import {AppPressable, Icon, layout} from '../../shared/ui';
 export const ADD_BUTTON_SIZE = 56;
 
 /** Floats over a gap in the tab bar. Over a list, it would always hide some row's D-day. */
-export function TabBarAddButton() {
+export const TabBarAddButton = memo(function TabBarAddButton() {
   const styles = useStyles();
   const {add} = useStrings();
   const navigation = useAppNavigation();
@@ -19,7 +20,7 @@ export function TabBarAddButton() {
       <Icon name="plus" size={32} tone="background" />
     </AppPressable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   button: {

@@ -5,7 +5,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-nati
 import {scheduleOnRN} from 'react-native-worklets';
 import type {Voucher} from '../../entities/voucher';
 import {GUTTER} from '../../shared/theme';
-import {layout} from '../../shared/ui';
+import {layout, memoExceptChildren} from '../../shared/ui';
 import {useBrandSteps} from './useBrandSteps';
 
 const STEP_DISTANCE = 64;
@@ -13,13 +13,17 @@ const FLING_SECONDS = 0.1;
 /** The content follows the finger only so far, since no neighbour is drawn beside it. */
 const FOLLOW = 0.4;
 
-/** A sideways swipe on `children` shows the brand's next or previous voucher. */
-export function BrandSwipe({voucher, children}: {voucher: Voucher; children: ReactNode}) {
-  const {count, step} = useBrandSteps(voucher);
+interface SwipeProps {
+  enabled: boolean;
+  step(by: number): void;
+  children: ReactNode;
+}
+
+const Swipe = memoExceptChildren(function Swipe({enabled, step, children}: SwipeProps) {
   const shift = useSharedValue(0);
   const shifted = useAnimatedStyle(() => ({transform: [{translateX: shift.get()}]}));
   const swipe = Gesture.Pan()
-    .enabled(count > 1)
+    .enabled(enabled)
     .activeOffsetX([-16, 16])
     .failOffsetY([-16, 16])
     // Leaves the edge to iOS's swipe back.
@@ -34,6 +38,16 @@ export function BrandSwipe({voucher, children}: {voucher: Voucher; children: Rea
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View style={[layout.stack, styles.content, shifted]}>{children}</Animated.View>
     </GestureDetector>
+  );
+});
+
+/** A sideways swipe on `children` shows the brand's next or previous voucher. */
+export function BrandSwipe({voucher, children}: {voucher: Voucher; children: ReactNode}) {
+  const {count, step} = useBrandSteps(voucher);
+  return (
+    <Swipe enabled={count > 1} step={step}>
+      {children}
+    </Swipe>
   );
 }
 

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import useLatestCallback from 'use-latest-callback';
 import {brandKeyOf, selectByExpiry, statusOf, type Voucher} from '../../entities/voucher';
 import {useAppNavigation} from '../../shared/routes';
 import {selectToday, useAppSelector, type RootState} from '../../shared/store';
@@ -22,7 +23,8 @@ export function useBrandSteps(voucher: Voucher) {
   const vouchers = useAppSelector(state => selectBrandVouchers(state, voucher));
   const index = vouchers.findIndex(({id}) => id === voucher.id);
   const count = vouchers.length;
-  const step = (by: number) =>
-    navigation.navigate('Voucher', {id: (vouchers.at((index + by) % count) ?? voucher).id});
+  const step = useLatestCallback((by: number) =>
+    navigation.navigate('Voucher', {id: (vouchers.at((index + by) % count) ?? voucher).id}),
+  );
   return {index, count, step};
 }

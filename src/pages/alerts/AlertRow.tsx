@@ -40,23 +40,22 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
       action={{label: common.delete, onPress: () => commit(alertDeleted(alert.id))}}
       onPress={open}>
       <Icon name={ICONS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
-      <View style={layout.fill}>
+      <View style={[layout.lines, styles.apart]}>
         {brand !== '' && (
-          <AppText kind="small" tone="secondary" numberOfLines={1}>
+          <AppText kind="small" tone="secondary" numberOfLines={1} style={layout.wholeLine}>
             {brand}
           </AppText>
         )}
-        <AppText kind={alert.read ? 'plain' : 'strong'} numberOfLines={1}>
+        <AppText kind={alert.read ? 'plain' : 'strong'} numberOfLines={1} style={layout.wholeLine}>
           {name}
         </AppText>
-        <View style={styles.facts}>
-          <AppText kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">
-            {news}
-          </AppText>
-          <AppText kind="small" tone="secondary">
-            {when}
-          </AppText>
-        </View>
+
+        <AppText kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">
+          {news}
+        </AppText>
+        <AppText kind="small" tone="secondary">
+          {when}
+        </AppText>
       </View>
       <View style={[styles.dot, !alert.read && styles.unread]} />
     </SwipeRow>
@@ -64,7 +63,7 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
 });
 
 const useStyles = themedStyles(palette => ({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8},
+  apart: {justifyContent: 'space-between', columnGap: 8},
   dot: {width: 8, height: 8},
   unread: {backgroundColor: palette.danger},
 }));

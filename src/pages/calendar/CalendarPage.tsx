@@ -1,6 +1,6 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {selectByExpiry, selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
+import {selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {useTabSelector} from '../../shared/routes';
@@ -17,7 +17,6 @@ export function CalendarPage() {
   const {calendar, tabs} = useStrings();
   const dates = useDates();
   const today = useAppSelector(selectToday);
-  const all = useTabSelector(selectByExpiry);
   const byDay = useTabSelector(selectVouchersByDay);
   const unused = useTabSelector(selectUnused);
   // Null follows today, across midnight too.
@@ -26,18 +25,13 @@ export function CalendarPage() {
   const [todayTaps, setTodayTaps] = useState(0);
   const chosen = tappedDay ?? today;
   const month = steppedTo ?? chosen;
-  // A new grid takes most of a frame, so its rows follow in the next.
-  const listedMonth = useDeferredValue(month);
   // In any month but the chosen day's, the list is of the whole month.
-  const day = inSameMonth(chosen, listedMonth) ? chosen : null;
+  const day = inSameMonth(chosen, month) ? chosen : null;
 
-  const expiring = useMemo(
-    () =>
-      all.filter(({expiryDate}) =>
-        day ? expiryDate === day : inSameMonth(expiryDate, listedMonth),
-      ),
-    [all, day, listedMonth],
-  );
+  const expiring = useMemo(() => {
+    const days = day ? [day] : [...byDay.keys()].filter(other => inSameMonth(other, month));
+    return days.flatMap(one => byDay.get(one) ?? []);
+  }, [byDay, day, month]);
   const entries = useMemo(() => {
     const next = day ? unused.filter(({expiryDate}) => expiryDate > day).slice(0, COMING_UP) : [];
     return next.length > 0 ? [...expiring, calendar.next, ...next] : expiring;
@@ -83,7 +77,7 @@ export function CalendarPage() {
     <Page title={tabs.Calendar} tools={<Chip label={calendar.today} onPress={showToday} />}>
       <VoucherList
         entries={entries}
-        view={`${listedMonth} ${day}`}
+        view={`${month} ${day}`}
         scrollsToTopOn={todayTaps}
         header={header}
       />

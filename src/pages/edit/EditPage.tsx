@@ -28,7 +28,11 @@ function EditForm({voucher}: {voucher: Voucher}) {
   });
 
   return (
-    <Page title={strings.edit.title} onBack={navigation.goBack} footer={<SaveBar form={form} />}>
+    <Page
+      avoidsKeyboard
+      title={strings.edit.title}
+      onBack={navigation.goBack}
+      footer={<SaveBar form={form} />}>
       <VoucherFields form={form} DatePicker={DatePickerDialog} />
       <UnsavedChangesGuard
         losses={form.changed ? [strings.form.discardChanges] : []}

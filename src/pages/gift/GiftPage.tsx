@@ -25,6 +25,7 @@ function GiftComposer({voucher}: {voucher: Voucher}) {
   const message = trimMessage(draft.text);
   return (
     <Page
+      avoidsKeyboard
       title={gift.title}
       onBack={navigation.goBack}
       footer={

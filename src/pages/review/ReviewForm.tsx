@@ -81,6 +81,7 @@ export function ReviewForm({item, retake}: {item?: ImportItem; retake?: Action})
 
   return (
     <Page
+      avoidsKeyboard
       title={item ? review.title : review.manualTitle}
       onBack={navigation.goBack}
       footer={<SaveBar form={form} alternative={alternative} disabled={mustWait} />}>

@@ -1,10 +1,10 @@
-import {useDeferredValue, useRef, useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
 import {drawnFormatOf, type Voucher} from '../../entities/voucher';
 import {useTillMode} from '../../features/show-at-till';
 import {BrandSwipe} from '../../features/step-through-brand';
 import {GUTTER, SHADOW_OFFSET} from '../../shared/theme';
-import {layout, PageScrollView, useMeasuredSize} from '../../shared/ui';
+import {layout, NextFrame, PageScrollView, useMeasuredSize} from '../../shared/ui';
 import {Heading} from './Heading';
 import {TillTicket} from './TillTicket';
 
@@ -13,9 +13,6 @@ function TillMode({shown}: {shown: string | null}) {
   useTillMode(shown);
   return null;
 }
-
-/** The ticket is drawn first, and what lies under it a moment later. */
-const AfterTicket = ({children}: {children: ReactNode}) => useDeferredValue(children, null);
 
 /**
  * The heading and the ticket, with `children` under them. It opens with the code wholly in view,
@@ -49,7 +46,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
           <View key={voucher.id} onLayout={revealTicket}>
             {room && <TillTicket voucher={voucher} {...room} />}
           </View>
-          <AfterTicket>{children}</AfterTicket>
+          <NextFrame>{children}</NextFrame>
         </BrandSwipe>
       </PageScrollView>
     </View>

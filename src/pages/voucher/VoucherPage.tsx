@@ -1,13 +1,12 @@
-import {Fragment} from 'react';
 import {drawnFormatOf, statusOf, type Voucher} from '../../entities/voucher';
 import {useStatusActions} from '../../features/change-status';
 import {DeleteButton} from '../../features/delete-voucher';
 import {RemindersLeft} from '../../features/remind';
 import {Balance, SpendList} from '../../features/spend-part';
 import {useStrings} from '../../shared/i18n';
-import type {RouteProps} from '../../shared/routes';
+import {useAppNavigation, type RouteProps} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {AppText, IconOnlyButton, Page, SectionTitle} from '../../shared/ui';
+import {AppText, IconOnlyButton, NextFrame, Page, SectionTitle} from '../../shared/ui';
 import {RequireVoucher} from '../../widgets/require-voucher';
 import {IssuerNotice, MoreMenu} from './IssuerOptions';
 import {MainActions} from './MainActions';
@@ -55,6 +54,22 @@ function Details({voucher}: {voucher: Voucher}) {
   );
 }
 
+function Tools({voucher}: {voucher: Voucher}) {
+  const {detail} = useStrings();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <IconOnlyButton
+        icon="pencil"
+        label={detail.edit}
+        onPress={() => navigation.navigate('Edit', {id: voucher.id})}
+      />
+      <DeleteButton voucher={voucher} onDelete={navigation.goBack} />
+      {!voucher.usedAt && <MoreMenu voucher={voucher} />}
+    </>
+  );
+}
+
 export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
   const {detail} = useStrings();
   const {id} = route.params;
@@ -67,15 +82,9 @@ export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
           title={detail.title}
           onBack={navigation.goBack}
           tools={
-            <Fragment key={id}>
-              <IconOnlyButton
-                icon="pencil"
-                label={detail.edit}
-                onPress={() => navigation.navigate('Edit', {id})}
-              />
-              <DeleteButton voucher={voucher} onDelete={navigation.goBack} />
-              {!voucher.usedAt && <MoreMenu voucher={voucher} />}
-            </Fragment>
+            <NextFrame>
+              <Tools key={id} voucher={voucher} />
+            </NextFrame>
           }
           footer={<MainActions key={id} voucher={voucher} />}>
           <TillScrollView voucher={voucher}>

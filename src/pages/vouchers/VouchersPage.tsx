@@ -68,6 +68,7 @@ function Finder() {
   const view = `${tab} ${sortOrder} ${query}`;
   return (
     <Page
+      avoidsKeyboard
       title={selection.ids ? list.selected(selection.vouchers.length) : tabs.Vouchers}
       tools={tools}>
       <View style={[layout.gutters, layout.stack, styles.controls]}>

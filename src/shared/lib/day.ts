@@ -24,6 +24,8 @@ export const addDays = (day: Day, count: number): Day =>
 export const daysBetween = (from: Day, to: Day): number =>
   (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 
+export const startOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
+
 /** Stops at the end of a shorter month: three months after 30 November is 28 February. */
 export const addMonths = (day: Day, count: number): Day =>
   dayAtUtc(moment.utc(utcMidnight(day)).add(count, 'month').valueOf());

@@ -4,6 +4,7 @@ import {raised, PRESSED, themedStyles} from '../theme';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {MAX_BUTTON_TEXT_SCALE} from './textSize';
+import {memoExceptPress} from './memoExcept';
 
 const LABEL_TONES = {
   primary: 'background',
@@ -24,7 +25,13 @@ export interface ActionButtonProps extends Action {
   busy?: boolean;
 }
 
-export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: ActionButtonProps) {
+export const ActionButton = memoExceptPress(function ActionButton({
+  label,
+  onPress,
+  kind = 'plain',
+  disabled,
+  busy,
+}: ActionButtonProps) {
   const styles = useStyles();
   const look = disabled ? 'disabled' : kind;
   return (
@@ -44,7 +51,7 @@ export function ActionButton({label, onPress, kind = 'plain', disabled, busy}: A
       </AppText>
     </AppPressable>
   );
-}
+});
 
 /** Lays buttons side by side, at equal widths. */
 export function ButtonRow({children}: {children: ReactNode}) {

@@ -1,4 +1,4 @@
-import {use} from 'react';
+import {memo, use} from 'react';
 import type {TextProps} from 'react-native';
 import {TEXT_STYLES, themedStyles} from '../theme';
 import {MAX_TEXT_SCALE, TextSizeContext} from './textSize';
@@ -15,7 +15,13 @@ interface Props extends TextProps {
 const LARGE_KINDS = new Set(['hero', 'title', 'digits']);
 
 /** All of the app's text. */
-export function AppText({kind = 'plain', tone = 'foreground', centered, style, ...rest}: Props) {
+export const AppText = memo(function AppText({
+  kind = 'plain',
+  tone = 'foreground',
+  centered,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const {Text} = use(TextSizeContext);
   return (
@@ -26,7 +32,7 @@ export function AppText({kind = 'plain', tone = 'foreground', centered, style, .
       {...rest}
     />
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   foreground: {color: palette.foreground},

@@ -1,10 +1,11 @@
-import {View} from 'react-native';
+import {View, type DimensionValue} from 'react-native';
 import {BORDER_WIDTH, CORNER_RADIUS, TOUCH_TARGET, themedStyles} from '../theme';
 import type {Action} from './ActionButton';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
+import {memoExceptPress} from './memoExcept';
 
 interface ChipProps extends Action {
   role?: 'button' | 'radio' | 'tab';
@@ -15,6 +16,7 @@ interface ChipProps extends Action {
   icon?: IconName;
   /** Follows the label, which is shortened to keep it in view. */
   count?: number;
+  width?: DimensionValue;
 }
 
 const LABEL_TONES = {
@@ -31,8 +33,18 @@ function lookOf({role = 'button', chosen, disabled, destructive}: ChipProps) {
   return chosen ? 'chosen' : 'option';
 }
 
-export function Chip(props: ChipProps) {
-  const {label, onPress, role = 'button', chosen = false, disabled, hint, icon, count} = props;
+export const Chip = memoExceptPress(function Chip(props: ChipProps) {
+  const {
+    label,
+    onPress,
+    role = 'button',
+    chosen = false,
+    disabled,
+    hint,
+    icon,
+    count,
+    width,
+  } = props;
   const styles = useStyles();
   const counted = count !== undefined;
   const look = lookOf(props);
@@ -50,6 +62,7 @@ export function Chip(props: ChipProps) {
         styles.chip,
         styles[look],
         counted && styles.counted,
+        width !== undefined && {width},
         pressed && !chosen && styles.pressed,
       ]}>
       {icon && <Icon name={icon} size={18} tone={tone} />}
@@ -67,7 +80,7 @@ export function Chip(props: ChipProps) {
       )}
     </AppPressable>
   );
-}
+});
 
 interface ChoicesProps<Option> {
   label: string;

@@ -4,6 +4,7 @@ import type {Action} from './ActionButton';
 import {AppPressable} from './AppPressable';
 import {Icon, type IconName} from './icons/Icon';
 import {layout} from './layout';
+import {memoExceptPress} from './memoExcept';
 
 interface Props extends Action {
   icon: IconName;
@@ -11,7 +12,13 @@ interface Props extends Action {
   children?: ReactNode;
 }
 
-export function IconOnlyButton({icon, label, hint, onPress, children}: Props) {
+export const IconOnlyButton = memoExceptPress(function IconOnlyButton({
+  icon,
+  label,
+  hint,
+  onPress,
+  children,
+}: Props) {
   const styles = useStyles();
   return (
     <AppPressable
@@ -24,7 +31,7 @@ export function IconOnlyButton({icon, label, hint, onPress, children}: Props) {
       {children}
     </AppPressable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   button: {width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: CORNER_RADIUS},

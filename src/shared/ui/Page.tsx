@@ -6,7 +6,6 @@ import {GUTTER, themedStyles} from '../theme';
 import {KeyboardAvoider} from './KeyboardAvoider';
 import {AppText} from './AppText';
 import {IconOnlyButton} from './IconOnlyButton';
-import {layout} from './layout';
 
 interface Props {
   title: string;
@@ -15,38 +14,37 @@ interface Props {
   tools?: ReactNode;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
+  /** For a page with a text field. Following the keyboard makes any other slower to open. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
-export function Page({title, onBack, tools, footer, children}: Props) {
+export function Page({title, onBack, tools, footer, avoidsKeyboard, children}: Props) {
   const styles = useStyles();
   const {common} = useStrings();
   const {top, bottom, left, right} = useSafeAreaInsets();
-  return (
-    <KeyboardAvoider style={styles.page}>
-      <View
-        style={[
-          layout.fill,
-          {marginTop: top, marginBottom: onBack ? bottom : 0, marginLeft: left, marginRight: right},
-        ]}>
-        <View style={styles.titleBar}>
-          {onBack && (
-            <View style={styles.back}>
-              <IconOnlyButton icon="left" label={common.back} onPress={onBack} />
-            </View>
-          )}
-          <View style={styles.titleAndTools}>
-            <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
-              {title}
-            </AppText>
-            {tools}
-          </View>
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: onBack ? bottom : 0,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  const page = (
+    <View style={[styles.page, safeArea]}>
+      <View style={[styles.titleBar, onBack && styles.withBack]}>
+        {onBack && <IconOnlyButton icon="left" label={common.back} onPress={onBack} />}
+        <View style={styles.titleAndTools}>
+          <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {tools}
         </View>
-        <View style={layout.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoider>
+      {children}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
   );
+  return avoidsKeyboard ? <KeyboardAvoider style={styles.page}>{page}</KeyboardAvoider> : page;
 }
 
 interface PageScrollViewProps extends ScrollViewProps {
@@ -91,7 +89,7 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'flex-end',
   },
   title: {flexGrow: 1, flexShrink: 1, paddingVertical: 6},
-  back: {marginLeft: -12, marginRight: 4},
+  withBack: {gap: 4, paddingLeft: GUTTER - 12},
   footer: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 20},
   scrolled: {flexGrow: 1, paddingBottom: 20},
   padded: {gap: 12, paddingHorizontal: GUTTER},

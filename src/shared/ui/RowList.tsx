@@ -1,16 +1,18 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
-import {Keyboard, StyleSheet, View, type ViewProps} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {Inert} from './Inert';
 import {layout} from './layout';
-import {useTextScale} from './textSize';
+import {RowCell, ScrolledContext} from './RowCell';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
 const FREE_TO_MOVE = {disabled: true};
 /** Pixels drawn ahead. Most views are replaced unscrolled, as a search's are at each keystroke. */
 const DRAWN_AHEAD = {atFirst: 10, onceScrolled: 200};
+/** The most rows that a tall screen shows. */
+const SCREENFUL = 24;
 // By default a new list draws two rows at a time, and measures them all after each pair.
-const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: 16};
+const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: SCREENFUL};
 // Scrolling leaves rows over for recycling, and each is refilled, out of sight, by every new view.
 const SPARE_ROWS = 1;
 
@@ -20,19 +22,13 @@ type Entry = {id: string} | string;
 const idOf = (entry: Entry) => (typeof entry === 'string' ? `# ${entry}` : entry.id);
 
 /**
- * Keys each row by the place it had when the view opened. A new view refills the rows in place, so
+ * Keys the first rows by their places when the view opened. A new view refills them in place, so
  * focus still moves down the list in order, and within a view a change redraws only its own row.
  */
 function keysFor(view: string, entries: Entry[]) {
-  const places = new Map(entries.map((entry, place) => [idOf(entry), place]));
+  const places = new Map(entries.slice(0, SCREENFUL).map((entry, place) => [idOf(entry), place]));
   return {view, keyOf: (entry: Entry) => String(places.get(idOf(entry)) ?? idOf(entry))};
 }
-
-/**
- * The list measures its rows whenever it draws. Watching each one as well makes it slow to mount,
- * and is only needed where enlarged text can make a row wrap by itself.
- */
-const UnwatchedCell = (cell: ViewProps) => <View {...cell} onLayout={undefined} />;
 
 /** While `frozen`, it keeps the children that it last drew. */
 const Freeze = memo(
@@ -45,10 +41,8 @@ function RowsOrEmpty({empty, children}: {empty: ReactNode; children: ReactNode})
   const isEmpty = Boolean(empty);
   return (
     <View style={layout.fill}>
-      <Inert covered={isEmpty}>
-        <View collapsable={false} style={[layout.fill, isEmpty && styles.unseen]}>
-          <Freeze frozen={isEmpty}>{children}</Freeze>
-        </View>
+      <Inert covered={isEmpty} style={isEmpty && styles.unseen}>
+        <Freeze frozen={isEmpty}>{children}</Freeze>
       </Inert>
       {isEmpty && <View style={StyleSheet.absoluteFill}>{empty}</View>}
     </View>
@@ -73,8 +67,8 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
   const {view = '', scrollsToTopOn, header, empty, ...list} = props;
   const [keys, setKeys] = useState(() => keysFor(view, list.data));
   if (keys.view !== view) setKeys(keysFor(view, list.data));
-  const textScale = useTextScale();
   const [scrolledView, setScrolledView] = useState<string>();
+  const scrolled = scrolledView === view;
   // A header can shrink by itself, and the list must then be drawn again to fill the gap.
   const [, setHeaderHeight] = useState<number>();
 
@@ -85,27 +79,29 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
 
   return (
     <RowsOrEmpty empty={list.data.length === 0 && empty}>
-      <FlashList
-        ref={ref}
-        keyExtractor={keys.keyOf}
-        CellRendererComponent={textScale === 1 ? UnwatchedCell : undefined}
-        drawDistance={scrolledView === view ? DRAWN_AHEAD.onceScrolled : DRAWN_AHEAD.atFirst}
-        overrideProps={A_SCREENFUL_AT_ONCE}
-        maxItemsInRecyclePool={SPARE_ROWS}
-        maintainVisibleContentPosition={FREE_TO_MOVE}
-        keyboardShouldPersistTaps="handled"
-        onScroll={() => setScrolledView(view)}
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={styles.rows}
-        ListHeaderComponent={
-          header ? (
-            <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
-              {header}
-            </View>
-          ) : null
-        }
-        {...list}
-      />
+      <ScrolledContext value={scrolled}>
+        <FlashList
+          ref={ref}
+          keyExtractor={keys.keyOf}
+          CellRendererComponent={RowCell}
+          drawDistance={scrolled ? DRAWN_AHEAD.onceScrolled : DRAWN_AHEAD.atFirst}
+          overrideProps={A_SCREENFUL_AT_ONCE}
+          maxItemsInRecyclePool={SPARE_ROWS}
+          maintainVisibleContentPosition={FREE_TO_MOVE}
+          keyboardShouldPersistTaps="handled"
+          onScroll={() => setScrolledView(view)}
+          onScrollBeginDrag={Keyboard.dismiss}
+          contentContainerStyle={styles.rows}
+          ListHeaderComponent={
+            header ? (
+              <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+                {header}
+              </View>
+            ) : null
+          }
+          {...list}
+        />
+      </ScrolledContext>
     </RowsOrEmpty>
   );
 }

@@ -1,4 +1,4 @@
-import {createContext, memo, use, useLayoutEffect, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -15,6 +15,7 @@ import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {ListRow, type ListRowProps} from './ListRow';
 import {layout} from './layout';
+import {memoExceptChildren} from './memoExcept';
 import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 
 // One gesture and one animated value a row. The library's Swipeable has several of each, and
@@ -38,11 +39,10 @@ function comeToRest({offset, setOpen}: Slide, open: boolean) {
   );
 }
 
-const Content = createContext<ReactNode>(null);
-const ContentSlot = () => use(Content);
-
-// Takes its content by context, so that refilling a recycled row leaves the gesture alone.
-const Slider = memo(function Slider({offset, setOpen, enabled}: Slide & {enabled: boolean}) {
+const Slider = memoExceptChildren(function Slider(
+  props: Slide & {enabled: boolean; children: ReactNode},
+) {
+  const {offset, setOpen, enabled, children} = props;
   const position = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
   const pan = Gesture.Pan()
     .enabled(enabled)
@@ -57,9 +57,7 @@ const Slider = memo(function Slider({offset, setOpen, enabled}: Slide & {enabled
     );
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={position}>
-        <ContentSlot />
-      </Animated.View>
+      <Animated.View style={position}>{children}</Animated.View>
     </GestureDetector>
   );
 });
@@ -87,20 +85,6 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
     };
   }, [enabled, identity, offset, open]);
 
-  const content = (
-    <>
-      {/* With a mouse, the end of a swipe also counts as a press. */}
-      <ListRow {...row} shortcut={action} onPress={() => open || onPress()} />
-      {open && (
-        <AppPressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => comeToRest({offset, setOpen}, false)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </>
-  );
   return (
     <>
       {open && action && (
@@ -126,9 +110,18 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
           </AppText>
         </AppPressable>
       )}
-      <Content value={content}>
-        <Slider offset={offset} setOpen={setOpen} enabled={enabled} />
-      </Content>
+      <Slider offset={offset} setOpen={setOpen} enabled={enabled}>
+        {/* With a mouse, the end of a swipe also counts as a press. */}
+        <ListRow {...row} shortcut={action} onPress={() => open || onPress()} />
+        {open && (
+          <AppPressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => comeToRest({offset, setOpen}, false)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Slider>
     </>
   );
 }

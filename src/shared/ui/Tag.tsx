@@ -1,7 +1,8 @@
+import {memo} from 'react';
 import {CORNER_RADIUS, themedStyles} from '../theme';
 import {AppText} from './AppText';
 
-export function Tag({label, urgent}: {label: string; urgent?: boolean}) {
+export const Tag = memo(function Tag({label, urgent}: {label: string; urgent?: boolean}) {
   const styles = useStyles();
   return (
     <AppText
@@ -11,7 +12,7 @@ export function Tag({label, urgent}: {label: string; urgent?: boolean}) {
       {label}
     </AppText>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   tag: {

@@ -1,20 +1,20 @@
 import {View} from 'react-native';
 import {CORNER_RADIUS, BORDER_WIDTH, themedStyles} from '../theme';
+import type {Action} from './ActionButton';
 import {AppText} from './AppText';
 import {ListRow} from './ListRow';
 import {Icon} from './icons/Icon';
 import {layout} from './layout';
+import {memoExceptPress} from './memoExcept';
 
-interface Props {
-  label: string;
-  on: boolean;
-  onChange(on: boolean): void;
-}
-
-export function ToggleRow({label, on, onChange}: Props) {
+export const ToggleRow = memoExceptPress(function ToggleRow({
+  label,
+  on,
+  onPress,
+}: Action & {on: boolean}) {
   const styles = useStyles();
   return (
-    <ListRow role="switch" aria-checked={on} label={label} onPress={() => onChange(!on)}>
+    <ListRow role="switch" aria-checked={on} label={label} onPress={onPress}>
       <AppText style={layout.fill}>{label}</AppText>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={[layout.centered, styles.knob, on && styles.knobOn]}>
@@ -23,7 +23,7 @@ export function ToggleRow({label, on, onChange}: Props) {
       </View>
     </ListRow>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   track: {

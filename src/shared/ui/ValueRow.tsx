@@ -3,9 +3,14 @@ import {AppText} from './AppText';
 import {Icon} from './icons/Icon';
 import {layout} from './layout';
 import {ListRow} from './ListRow';
+import {memoExceptPress} from './memoExcept';
 
 /** A row that shows a value, and opens the place to change it. */
-export function ValueRow({label, value, onPress}: Action & {value: string}) {
+export const ValueRow = memoExceptPress(function ValueRow({
+  label,
+  value,
+  onPress,
+}: Action & {value: string}) {
   return (
     <ListRow label={`${label}, ${value}`} onPress={onPress}>
       <AppText style={layout.fill}>{label}</AppText>
@@ -13,4 +18,4 @@ export function ValueRow({label, value, onPress}: Action & {value: string}) {
       <Icon name="right" size={20} tone="secondary" />
     </ListRow>
   );
-}
+});

@@ -8,5 +8,8 @@ export const layout = StyleSheet.create({
   gutters: {paddingHorizontal: GUTTER},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  /** A row's texts in one view. They share a line where they fit, unless they are a `wholeLine`. */
+  lines: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
+  wholeLine: {width: '100%'},
   stack: {gap: 12},
 });

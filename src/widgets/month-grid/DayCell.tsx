@@ -12,7 +12,7 @@ export interface DayMark {
   live: boolean;
 }
 
-interface Grid {
+export interface Grid {
   today: Day;
   chosen: Day | null;
   earliest?: Day;

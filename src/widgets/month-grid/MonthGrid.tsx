@@ -1,30 +1,12 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-// The package's index would bring its agenda, its timeline and most of lodash into the bundle.
-import Calendar from 'react-native-calendars/src/calendar';
+import useLatestCallback from 'use-latest-callback';
 import {useDates, useStrings} from '../../shared/i18n';
-import {addMonths, type Day} from '../../shared/lib';
+import {addMonths, startOfMonth, type Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {AppText, IconOnlyButton, layout, LiveText} from '../../shared/ui';
-import {DayCell, GridContext, type DayMark} from './DayCell';
-
-const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
-const NoHeader = () => null;
-
-// Keyed by month: moved any other way, the library announces the month in English.
-const Weeks = memo(function Weeks({month}: {month: Day}) {
-  return (
-    <Calendar
-      key={month}
-      current={month}
-      hideExtraDays
-      theme={BARE}
-      style={styles.weeks}
-      customHeader={NoHeader}
-      dayComponent={DayCell}
-    />
-  );
-});
+import type {DayMark} from './DayCell';
+import {Months} from './Months';
 
 const Weekdays = memo(function Weekdays() {
   const dates = useDates();
@@ -59,6 +41,7 @@ export const MonthGrid = memo(function MonthGrid({month, onMonthChange, ...grid}
   const {calendar} = useStrings();
   const dates = useDates();
   const today = useAppSelector(selectToday);
+  const onChoose = useLatestCallback(grid.onChoose);
   const step = (months: number) => onMonthChange(addMonths(month, months));
 
   return (
@@ -71,14 +54,11 @@ export const MonthGrid = memo(function MonthGrid({month, onMonthChange, ...grid}
         <IconOnlyButton icon="right" label={calendar.nextMonth} onPress={() => step(1)} />
       </View>
       <Weekdays />
-      <GridContext value={{...grid, today}}>
-        <Weeks month={`${month.slice(0, 7)}-01`} />
-      </GridContext>
+      <Months {...grid} shown={startOfMonth(month)} today={today} onChoose={onChoose} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   weekdays: {flexDirection: 'row', paddingTop: 4, paddingBottom: 8},
-  weeks: {paddingLeft: 0, paddingRight: 0},
 });

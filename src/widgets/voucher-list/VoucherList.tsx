@@ -1,6 +1,7 @@
-import {useCallback, type ReactElement} from 'react';
+import {createContext, use, useCallback, type ComponentProps, type ReactElement} from 'react';
 import type {Voucher} from '../../entities/voucher';
-import {RowList, SectionTitle, type RowListOptions} from '../../shared/ui';
+import {useStatusActions} from '../../features/change-status';
+import {RowList, SectionTitle, useNextFrame, type RowListOptions} from '../../shared/ui';
 import {VoucherRow} from './VoucherRow';
 
 /** A voucher, or the heading over those that follow. */
@@ -17,23 +18,35 @@ interface Props extends RowListOptions {
   onToggle?(id: string): void;
 }
 
+// By context, since a new `renderItem` would redraw every row's cell.
+const SelectedIds = createContext<Props['selectedIds']>(undefined);
+
+function SelectableRow(row: Omit<ComponentProps<typeof VoucherRow>, 'selected'>) {
+  return <VoucherRow {...row} selected={use(SelectedIds)?.has(row.voucher.id)} />;
+}
+
 export function VoucherList({entries, footer, selectedIds, onToggle, ...list}: Props) {
+  const statusActions = useStatusActions();
   const renderEntry = useCallback(
     ({item}: {item: Entry}) =>
       typeof item === 'string' ? (
         <SectionTitle inset>{item}</SectionTitle>
       ) : (
-        <VoucherRow voucher={item} selected={selectedIds?.has(item.id)} onToggle={onToggle} />
+        <SelectableRow voucher={item} statusActions={statusActions} onToggle={onToggle} />
       ),
-    [onToggle, selectedIds],
+    [onToggle, statusActions],
   );
+  // Rows that wait unseen under an empty list needn't hold up the frame.
+  const lateIds = useNextFrame(selectedIds);
   return (
-    <RowList
-      {...list}
-      data={entries}
-      renderItem={renderEntry}
-      getItemType={typeOfEntry}
-      ListFooterComponent={footer}
-    />
+    <SelectedIds value={entries.length > 0 ? selectedIds : lateIds}>
+      <RowList
+        {...list}
+        data={entries}
+        renderItem={renderEntry}
+        getItemType={typeOfEntry}
+        ListFooterComponent={footer}
+      />
+    </SelectedIds>
   );
 }

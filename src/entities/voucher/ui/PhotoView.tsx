@@ -3,7 +3,7 @@ import {Image, View, type ViewStyle} from 'react-native';
 import {useDevice} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {PRINT, themedStyles} from '../../../shared/theme';
-import {AppText, Icon, layout} from '../../../shared/ui';
+import {AppText, Icon, layout, useNextFrame} from '../../../shared/ui';
 import type {Photo} from '../model/voucher';
 
 const UNCROPPED = {left: 0, top: 0, width: 1, height: 1};
@@ -41,7 +41,7 @@ interface ThumbnailProps {
 }
 
 /** The top of the voucher, where it has its picture, and not its barcode. */
-export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}: ThumbnailProps) {
+const TopOfPhoto = memo(function TopOfPhoto({photo, width, height, corner}: ThumbnailProps) {
   const styles = useStyles();
   const source = useSource(photo);
   const frame = [styles.frame, {width, height, borderRadius: corner}];
@@ -65,6 +65,11 @@ export const Thumbnail = memo(function Thumbnail({photo, width, height, corner}:
     </View>
   );
 });
+
+export function Thumbnail({photo, ...frame}: ThumbnailProps) {
+  // A new picture takes a moment to load anyway, so a refilled row's words are drawn first.
+  return <TopOfPhoto {...frame} photo={useNextFrame(photo)} />;
+}
 
 interface PhotoViewProps {
   photo: Photo;

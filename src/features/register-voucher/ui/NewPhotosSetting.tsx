@@ -36,7 +36,7 @@ export function NewPhotosSetting() {
   return (
     <>
       <SectionTitle inset>{library.section}</SectionTitle>
-      <ToggleRow label={library.setting} on={wanted} onChange={change} />
+      <ToggleRow label={library.setting} on={wanted} onPress={() => change(!wanted)} />
       {wanted && !asking && !canReadLibrary(access) ? (
         <Notice inset title={library.denied} text={library.why}>
           <Chip label={common.openSettings} onPress={() => fireAndForget(system.openSettings())} />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Chip} from '../../../shared/ui';
 
 const MAX_COLUMNS = 6;
+const GAP_PERCENT = 1;
 
 interface Props<Option> {
   label: string;
@@ -15,8 +16,7 @@ interface Props<Option> {
 /** Equal chips in rows, of which one is chosen. */
 export function ChoiceGrid<Option extends string>(props: Props<Option>) {
   const {label, hidesLabel, options, chosen, labelOf = String, onChoose} = props;
-  // Rounded down, or a row's last cell could wrap.
-  const width = `${Math.floor(1000 / Math.min(options.length, MAX_COLUMNS)) / 10}%` as const;
+  const width = `${100 / Math.min(options.length, MAX_COLUMNS) - GAP_PERCENT}%` as const;
   return (
     <>
       {!hidesLabel && (
@@ -26,14 +26,14 @@ export function ChoiceGrid<Option extends string>(props: Props<Option>) {
       )}
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map(option => (
-          <View key={option} style={[styles.cell, {width}]}>
-            <Chip
-              role="radio"
-              label={labelOf(option)}
-              chosen={option === chosen}
-              onPress={() => onChoose(option)}
-            />
-          </View>
+          <Chip
+            key={option}
+            width={width}
+            role="radio"
+            label={labelOf(option)}
+            chosen={option === chosen}
+            onPress={() => onChoose(option)}
+          />
         ))}
       </View>
     </>
@@ -42,6 +42,12 @@ export function ChoiceGrid<Option extends string>(props: Props<Option>) {
 
 const styles = StyleSheet.create({
   // Reaches into the dialog's padding, so that six full-size targets fit on the smallest phone.
-  grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8},
-  cell: {padding: 2},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 4,
+    marginHorizontal: -6,
+    paddingVertical: 2,
+  },
 });

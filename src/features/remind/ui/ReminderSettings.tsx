@@ -23,7 +23,7 @@ export function ReminderSettings() {
           key={setting}
           label={daysLeft === 0 ? strings.expiryDay : strings.daysBefore(daysLeft)}
           on={settings[setting]}
-          onChange={on => commit(settingsChanged({[setting]: on}))}
+          onPress={() => commit(settingsChanged({[setting]: !settings[setting]}))}
         />
       ))}
       <ValueRow

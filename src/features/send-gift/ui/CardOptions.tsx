@@ -19,7 +19,7 @@ function PoliteSwitch({label}: {label: string}) {
     <ToggleRow
       label={label}
       on={politeGifts}
-      onChange={on => commit(settingsChanged({politeGifts: on}))}
+      onPress={() => commit(settingsChanged({politeGifts: !politeGifts}))}
     />
   );
 }
@@ -44,7 +44,11 @@ export function CardOptions({voucher, photo}: Props) {
     <View style={styles.toEdges}>
       {gift.polite && <PoliteSwitch label={gift.polite.label} />}
       {voucher.photo && !photo.missing && !photo.needed && (
-        <ToggleRow label={gift.includePhoto} on={photo.included} onChange={photo.include} />
+        <ToggleRow
+          label={gift.includePhoto}
+          on={photo.included}
+          onPress={() => photo.include(!photo.included)}
+        />
       )}
       {note && (
         <AppText kind="small" tone="secondary" style={layout.gutters}>

@@ -1,2 +1,3 @@
 export {inBrandOrder} from './brandOrder';
+export {prepareSearch} from './search';
 export {selectFound} from './selectors';

@@ -1,15 +1,18 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {disassemble, getChoseong} from 'es-hangul';
 import {searchKeyOf} from '../../shared/lib';
 
 /** Converts each distinct letter once. Whole texts would cost the first keystroke two frames. */
 function letterByLetter(convert: (letter: string) => string) {
-  const converted = weakMapMemoize((letter: string) =>
-    searchKeyOf(convert(letter)).normalize('NFD'),
-  );
+  const converted = new Map<string, string>();
+  function convertNew(letter: string) {
+    const result = searchKeyOf(convert(letter)).normalize('NFD');
+    converted.set(letter, result);
+    return result;
+  }
   return (text: string) => {
     let result = '';
-    for (const letter of text.normalize('NFC')) result += converted(letter);
+    for (const letter of text.normalize('NFC'))
+      result += converted.get(letter) ?? convertNew(letter);
     return result;
   };
 }

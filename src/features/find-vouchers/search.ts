@@ -1,9 +1,11 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {spellingsOf, type Voucher} from '../../entities/voucher';
+import {afterPaint} from '../../shared/lib';
 import {initialsOf, keystrokesOf} from './letters';
 
 /** Fewer digits beside a word are a size or a count, which nearly every code would match. */
 const MIN_CODE_DIGITS = 4;
+const PREPARED_AT_ONCE = 250;
 
 /** A brand's other spellings are not on show, so only the start of a word in them counts. */
 const wordStartsOf = weakMapMemoize((brand: string) =>
@@ -25,6 +27,14 @@ const searchTextsOf = weakMapMemoize(({brand, name, memo, amount, barcodeValue}:
   wordStarts: wordStartsOf(brand),
   code: keystrokesOf(barcodeValue),
 }));
+
+/** Spares the first keystroke this work, by doing it in slices while the keyboard comes up. */
+export async function prepareSearch(vouchers: Voucher[]) {
+  for (const [place, voucher] of vouchers.entries()) {
+    if (place % PREPARED_AT_ONCE === 0) await afterPaint();
+    searchTextsOf(voucher);
+  }
+}
 
 /** The query's words. A number that is typed in groups is one word. */
 function wordsOf(query: string) {

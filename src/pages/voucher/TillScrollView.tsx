@@ -4,7 +4,7 @@ import {drawnFormatOf, type Voucher} from '../../entities/voucher';
 import {useTillMode} from '../../features/show-at-till';
 import {BrandSwipe} from '../../features/step-through-brand';
 import {GUTTER, SHADOW_OFFSET} from '../../shared/theme';
-import {layout, NextFrame, PageScrollView, useMeasuredSize} from '../../shared/ui';
+import {layout, PageScrollView, useMeasuredSize, useNextFrame} from '../../shared/ui';
 import {Heading} from './Heading';
 import {TillTicket} from './TillTicket';
 
@@ -13,6 +13,9 @@ function TillMode({shown}: {shown: string | null}) {
   useTillMode(shown);
   return null;
 }
+
+/** The ticket is drawn first, and what lies under it a moment later. */
+const AfterTicket = ({children}: {children: ReactNode}) => useNextFrame(children, null);
 
 /**
  * The heading and the ticket, with `children` under them. It opens with the code wholly in view,
@@ -46,7 +49,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
           <View key={voucher.id} onLayout={revealTicket}>
             {room && <TillTicket voucher={voucher} {...room} />}
           </View>
-          <NextFrame>{children}</NextFrame>
+          <AfterTicket>{children}</AfterTicket>
         </BrandSwipe>
       </PageScrollView>
     </View>

@@ -6,7 +6,14 @@ import {Balance, SpendList} from '../../features/spend-part';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation, type RouteProps} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {AppText, IconOnlyButton, NextFrame, Page, SectionTitle} from '../../shared/ui';
+import {
+  AppText,
+  ButtonRow,
+  IconOnlyButton,
+  Page,
+  SectionTitle,
+  useNextFrame,
+} from '../../shared/ui';
 import {RequireVoucher} from '../../widgets/require-voucher';
 import {IssuerNotice, MoreMenu} from './IssuerOptions';
 import {MainActions} from './MainActions';
@@ -73,6 +80,8 @@ function Tools({voucher}: {voucher: Voucher}) {
 export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
   const {detail} = useStrings();
   const {id} = route.params;
+  // The barcode is drawn first.
+  const hasButtons = useNextFrame(true, false);
   // A step to another voucher keeps the frame, so that its arrows keep the focus and take every
   // tap. The keys give the rest a fresh start, with no dialog left open about the last voucher.
   return (
@@ -81,12 +90,8 @@ export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
         <Page
           title={detail.title}
           onBack={navigation.goBack}
-          tools={
-            <NextFrame>
-              <Tools key={id} voucher={voucher} />
-            </NextFrame>
-          }
-          footer={<MainActions key={id} voucher={voucher} />}>
+          tools={hasButtons && <Tools key={id} voucher={voucher} />}
+          footer={hasButtons ? <MainActions key={id} voucher={voucher} /> : <ButtonRow />}>
           <TillScrollView voucher={voucher}>
             <Details key={`${id} details`} voucher={voucher} />
           </TillScrollView>

@@ -1,5 +1,8 @@
 import {memo} from 'react';
+import {selectVouchers} from '../../entities/voucher';
+import {prepareSearch} from '../../features/find-vouchers';
 import {useStrings} from '../../shared/i18n';
+import {useAppStore} from '../../shared/store';
 import {Icon, IconOnlyButton, TextField, useLargeText} from '../../shared/ui';
 
 interface Props {
@@ -9,6 +12,7 @@ interface Props {
 
 export const SearchField = memo(function SearchField({query, onChange}: Props) {
   const {list} = useStrings();
+  const store = useAppStore();
   return (
     <TextField
       labelHidden
@@ -18,6 +22,7 @@ export const SearchField = memo(function SearchField({query, onChange}: Props) {
       autoCorrect={false}
       enterKeyHint="search"
       value={query}
+      onFocus={() => void prepareSearch(selectVouchers(store.getState()))}
       onChangeText={onChange}
       before={<Icon name="search" size={21} tone="secondary" />}
       after={

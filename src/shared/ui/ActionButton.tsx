@@ -6,6 +6,7 @@ import {AppText} from './AppText';
 import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 import {memoExceptPress} from './memoExcept';
 
+const HEIGHT = 52;
 const LABEL_TONES = {
   primary: 'background',
   plain: 'foreground',
@@ -54,13 +55,13 @@ export const ActionButton = memoExceptPress(function ActionButton({
 });
 
 /** Lays buttons side by side, at equal widths. */
-export function ButtonRow({children}: {children: ReactNode}) {
+export function ButtonRow({children}: {children?: ReactNode}) {
   return <View style={useStyles().row}>{children}</View>;
 }
 
 const useStyles = themedStyles(palette => ({
-  row: {flexDirection: 'row', alignSelf: 'stretch', gap: 12},
-  button: {flex: 1, minHeight: 52, justifyContent: 'center', padding: 6},
+  row: {flexDirection: 'row', alignSelf: 'stretch', gap: 12, minHeight: HEIGHT},
+  button: {flex: 1, minHeight: HEIGHT, justifyContent: 'center', padding: 6},
   primary: {...raised(palette.foreground, palette.softShadow), backgroundColor: palette.foreground},
   plain: {...raised(palette.foreground), backgroundColor: palette.background},
   danger: {...raised(palette.danger), backgroundColor: palette.background},

@@ -1,4 +1,4 @@
-import {startTransition, useEffect, useState, type ReactNode} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 
 /**
  * Follows `value` once the frame is painted, in slices that a tap can interrupt. `useDeferredValue`
@@ -13,6 +13,3 @@ export function useNextFrame<Value>(value: Value, initial = value): Value {
   }, [drawn, value]);
   return drawn;
 }
-
-/** For what can come, and change, a moment after the rest of the screen. */
-export const NextFrame = ({children}: {children: ReactNode}) => useNextFrame(children, null);

@@ -1,5 +1,15 @@
-import {screen} from '@testing-library/react-native';
-import {happen, launchWith, listedRows, restart, swipe, tap, type} from '../../../test/app';
+import {screen, within} from '@testing-library/react-native';
+import {Image, Keyboard} from 'react-native';
+import {
+  control,
+  happen,
+  launchWith,
+  listedRows,
+  restart,
+  swipe,
+  tap,
+  type,
+} from '../../../test/app';
 import {storedVouchers, voucher} from '../../../test/vouchers';
 
 const counts = () =>
@@ -117,4 +127,23 @@ test('an emptied list offers none of its old rows, and a hidden tab catches up w
   await tap('Undo');
   await tap('Vouchers', 'tab');
   expect(names()).toEqual(['Americano']);
+});
+
+test('a row that is refilled shows its new voucher’s picture, and opens that voucher', async () => {
+  const withPhoto = (name, fields) =>
+    voucher({name, photo: {name: `${name}.jpg`, aspect: 1}, ...fields});
+  const pictures = () => within(control(/^(Fresh|Spent),/)).UNSAFE_getAllByType(Image);
+  await openList([withPhoto('Fresh'), withPhoto('Spent', {usedReason: 'used'})]);
+  await tap('Used 1', 'tab');
+  expect(pictures().map(({props}) => props.source.uri)).toEqual(['file:///photos/Spent.jpg']);
+  await tap(/^Spent,/);
+  expect(control('Spent', 'heading')).toBeOnTheScreen();
+});
+
+test('opening a search result puts the keyboard away, so that it can’t cover the barcode', async () => {
+  await openList([voucher()]);
+  await type('Search', 'ameri');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await tap(/^Americano,/);
+  expect(dismiss).toHaveBeenCalled();
 });

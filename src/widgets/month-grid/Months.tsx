@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 // The package's index would bring its agenda, its timeline and most of lodash into the bundle.
 import Calendar from 'react-native-calendars/src/calendar';
 import {addMonths, startOfMonth, type Day} from '../../shared/lib';
-import {useNextFrame} from '../../shared/ui';
+import {inertIf, useNextFrame} from '../../shared/ui';
 import {DayCell, GridContext, type Grid} from './DayCell';
 
 const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
@@ -36,7 +36,7 @@ export function Months({shown, chosen, ...grid}: Grid & {shown: Day}) {
   const settled = useNextFrame<Day | null>(shown, null);
   const ahead = settled ? [-1, 0, 1].map(step => addMonths(settled, step)) : [];
   return [...new Set([shown, ...ahead])].map(month => (
-    <View key={month} style={month !== shown && styles.hidden}>
+    <View key={month} {...inertIf(month !== shown)} style={month !== shown && styles.hidden}>
       <Month
         {...grid}
         month={month}

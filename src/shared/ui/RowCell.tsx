@@ -1,8 +1,8 @@
 import {useLayoutState} from '@shopify/flash-list';
 import {createContext, use, useLayoutEffect} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
+import {useNextFrame} from './nextFrame';
 import {useTextScale} from './textSize';
-import {useNextFrame} from './useNextFrame';
 
 export const ScrolledContext = createContext(false);
 

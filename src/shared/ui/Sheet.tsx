@@ -9,6 +9,7 @@ import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
 import {IconOnlyButton} from './IconOnlyButton';
 import {layout} from './layout';
+import {NextFrame} from './nextFrame';
 import {useOverlay} from './overlays';
 import {ScreenFocusContext} from './screenFocus';
 
@@ -28,35 +29,37 @@ function Panel({title, onDismiss, children}: Props) {
   return (
     <Portal>
       <Backdrop onPress={onDismiss} />
-      <BottomSheet
-        enablePanDownToClose
-        enableOverDrag={false}
-        topInset={top}
-        animationConfigs={SPRING}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={null}
-        backgroundComponent={null}
-        onClose={onDismiss}>
-        <BottomSheetScrollView>
-          <View
-            role="dialog"
-            aria-modal
-            accessibilityViewIsModal
-            aria-label={title}
-            onAccessibilityEscape={onDismiss}
-            style={[styles.sheet, {paddingBottom: bottom + 20}]}>
-            <View style={[layout.row, styles.titleBar]}>
-              <AppText kind="title" role="heading" style={layout.fill}>
-                {title}
-              </AppText>
-              <IconOnlyButton icon="close" label={common.close} onPress={onDismiss} />
+      <NextFrame>
+        <BottomSheet
+          enablePanDownToClose
+          enableOverDrag={false}
+          topInset={top}
+          animationConfigs={SPRING}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={null}
+          onClose={onDismiss}>
+          <BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-modal
+              accessibilityViewIsModal
+              aria-label={title}
+              onAccessibilityEscape={onDismiss}
+              style={[styles.sheet, {paddingBottom: bottom + 20}]}>
+              <View style={[layout.row, styles.titleBar]}>
+                <AppText kind="title" role="heading" style={layout.fill}>
+                  {title}
+                </AppText>
+                <IconOnlyButton icon="close" label={common.close} onPress={onDismiss} />
+              </View>
+              {children}
             </View>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </NextFrame>
     </Portal>
   );
 }

@@ -1,6 +1,6 @@
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {layout, PageScrollView} from '../../shared/ui';
+import {layout, NextFrame, PageScrollView} from '../../shared/ui';
 import {AmountField} from './fields/AmountField';
 import {BarcodeField} from './fields/BarcodeField';
 import {BrandField} from './fields/BrandField';
@@ -15,9 +15,11 @@ const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) 
       <Field fields={fields} name="name" />
       <BrandField fields={fields} />
       <DateField fields={fields} DatePicker={DatePicker} />
-      <BarcodeField fields={fields} />
-      <AmountField fields={fields} />
-      <MemoField fields={fields} />
+      <NextFrame>
+        <BarcodeField fields={fields} />
+        <AmountField fields={fields} />
+        <MemoField fields={fields} />
+      </NextFrame>
     </>
   );
 });

@@ -1,4 +1,4 @@
-import {startTransition, useEffect, useState} from 'react';
+import {startTransition, useEffect, useState, type ReactNode} from 'react';
 
 /**
  * Follows `value` once the frame is painted, in slices that a tap can interrupt. `useDeferredValue`
@@ -13,3 +13,7 @@ export function useNextFrame<Value>(value: Value, initial = value): Value {
   }, [drawn, value]);
   return drawn;
 }
+
+/** Appears a moment after what surrounds it, and from then on keeps step. */
+export const NextFrame = ({children}: {children: ReactNode}) =>
+  useNextFrame(true, false) && children;

@@ -48,6 +48,8 @@ export function pressMarkUsed(reminder: ScheduledReminder) {
 
 export const reminders: ReminderScheduler = {
   async list() {
+    // A phone answers in a later task, so planning never shares one with what asked for it.
+    await new Promise(resolve => setTimeout(resolve));
     deliverDue();
     return phone.get().pending;
   },

@@ -1,5 +1,4 @@
 import type {ScheduledReminder} from '../../../shared/device';
-import {afterPaint} from '../../../shared/lib';
 import type {AppThunk} from '../../../shared/store';
 import {MAX_PENDING, planFor} from './plan';
 import {reviseDelivered, reviseOverdue} from './revise';
@@ -41,8 +40,6 @@ export type SyncOutcome = 'done' | 'waiting' | 'failed';
 export const applyPlan =
   (): AppThunk<Promise<SyncOutcome>> =>
   async (dispatch, getState, {device: {reminders, clock}, persistence}) => {
-    // A form closes once its change is stored, and that frame comes first.
-    await persistence.flush().then(afterPaint, () => {});
     // A cleared notification can't be brought back, so a change must first be stored or refused.
     await persistence.flush().catch(() => {});
     const [permission, pending, delivered] = await withTimeout(

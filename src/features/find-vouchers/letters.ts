@@ -11,8 +11,9 @@ function letterByLetter(convert: (letter: string) => string) {
   }
   return (text: string) => {
     let result = '';
-    for (const letter of text.normalize('NFC'))
+    for (const letter of text.normalize('NFC')) {
       result += converted.get(letter) ?? convertNew(letter);
+    }
     return result;
   };
 }

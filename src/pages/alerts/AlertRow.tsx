@@ -49,7 +49,6 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
         <AppText kind={alert.read ? 'plain' : 'strong'} numberOfLines={1} style={layout.wholeLine}>
           {name}
         </AppText>
-
         <AppText kind={alert.read ? 'small' : 'smallStrong'} tone="secondary">
           {news}
         </AppText>

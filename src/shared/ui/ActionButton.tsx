@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {raised, PRESSED, themedStyles} from '../theme';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
-import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 import {memoExceptPress} from './memoExcept';
+import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 
 const HEIGHT = 52;
 const LABEL_TONES = {
@@ -26,13 +26,8 @@ export interface ActionButtonProps extends Action {
   busy?: boolean;
 }
 
-export const ActionButton = memoExceptPress(function ActionButton({
-  label,
-  onPress,
-  kind = 'plain',
-  disabled,
-  busy,
-}: ActionButtonProps) {
+export const ActionButton = memoExceptPress(function ActionButton(props: ActionButtonProps) {
+  const {label, onPress, kind = 'plain', disabled, busy} = props;
   const styles = useStyles();
   const look = disabled ? 'disabled' : kind;
   return (

@@ -15,13 +15,8 @@ interface Props extends TextProps {
 const LARGE_KINDS = new Set(['hero', 'title', 'digits']);
 
 /** All of the app's text. */
-export const AppText = memo(function AppText({
-  kind = 'plain',
-  tone = 'foreground',
-  centered,
-  style,
-  ...rest
-}: Props) {
+export const AppText = memo(function AppText(props: Props) {
+  const {kind = 'plain', tone = 'foreground', centered, style, ...rest} = props;
   const styles = useStyles();
   const {Text} = use(TextSizeContext);
   return (

@@ -12,13 +12,8 @@ interface Props extends Action {
   children?: ReactNode;
 }
 
-export const IconOnlyButton = memoExceptPress(function IconOnlyButton({
-  icon,
-  label,
-  hint,
-  onPress,
-  children,
-}: Props) {
+export const IconOnlyButton = memoExceptPress(function IconOnlyButton(props: Props) {
+  const {icon, label, hint, onPress, children} = props;
   const styles = useStyles();
   return (
     <AppPressable

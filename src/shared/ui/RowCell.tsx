@@ -7,8 +7,8 @@ import {useTextScale} from './textSize';
 export const ScrolledContext = createContext(false);
 
 /**
- * Holds one row of a `RowList`. A screenful of new rows takes two frames to build, so each keeps
- * its place and follows in slices. Scrolling would keep interrupting those, so then it can't wait.
+ * Holds one row of a `RowList`. A screenful of new rows takes over a frame to build, so they start
+ * blank and are built in slices. Not in a scrolled list: scrolling would keep interrupting that.
  */
 export function RowCell({style, onLayout, children, ...cell}: ViewProps) {
   const scrolled = use(ScrolledContext);

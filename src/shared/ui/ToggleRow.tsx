@@ -7,11 +7,8 @@ import {Icon} from './icons/Icon';
 import {layout} from './layout';
 import {memoExceptPress} from './memoExcept';
 
-export const ToggleRow = memoExceptPress(function ToggleRow({
-  label,
-  on,
-  onPress,
-}: Action & {on: boolean}) {
+export const ToggleRow = memoExceptPress(function ToggleRow(props: Action & {on: boolean}) {
+  const {label, on, onPress} = props;
   const styles = useStyles();
   return (
     <ListRow role="switch" aria-checked={on} label={label} onPress={onPress}>

@@ -6,11 +6,8 @@ import {ListRow} from './ListRow';
 import {memoExceptPress} from './memoExcept';
 
 /** A row that shows a value, and opens the place to change it. */
-export const ValueRow = memoExceptPress(function ValueRow({
-  label,
-  value,
-  onPress,
-}: Action & {value: string}) {
+export const ValueRow = memoExceptPress(function ValueRow(props: Action & {value: string}) {
+  const {label, value, onPress} = props;
   return (
     <ListRow label={`${label}, ${value}`} onPress={onPress}>
       <AppText style={layout.fill}>{label}</AppText>

@@ -62,22 +62,9 @@ export function selectDuplicate(state: RootState, code: string): Voucher | undef
   return selectUnused(state).find(matches) ?? selectVouchers(state).find(matches);
 }
 
-interface ExpiryGroup {
-  day: Day;
-  vouchers: [Voucher, ...Voucher[]];
-}
-
-function groupByExpiry(sorted: Voucher[]): ExpiryGroup[] {
-  const groups: ExpiryGroup[] = [];
-  for (const voucher of sorted) {
-    const last = groups.at(-1);
-    if (last?.day === voucher.expiryDate) last.vouchers.push(voucher);
-    else groups.push({day: voucher.expiryDate, vouchers: [voucher]});
-  }
-  return groups;
-}
-
 /** The vouchers that reminders and alerts are about, soonest day first. */
-export const selectNotUsedByDay = createSelector([selectByExpiry], sorted =>
-  groupByExpiry(sorted.filter(voucher => !voucher.usedAt)),
+export const selectNotUsedByDay = createSelector([selectVouchersByDay], byDay =>
+  [...byDay]
+    .map(([day, vouchers]) => ({day, vouchers: vouchers.filter(({usedAt}) => !usedAt)}))
+    .filter(({vouchers}) => vouchers.length > 0),
 );

@@ -1,8 +1,10 @@
 import {useLayoutState} from '@shopify/flash-list';
-import {createContext, use, useLayoutEffect} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
-import {useNextFrame} from './nextFrame';
+import {createContext, use, useEffect} from 'react';
+import {View, type ViewProps} from 'react-native';
+import {inNextFrame} from './nextFrame';
 import {useTextScale} from './textSize';
+
+const USUAL_HEIGHT = 68;
 
 export const ScrolledContext = createContext(false);
 
@@ -12,22 +14,17 @@ export const ScrolledContext = createContext(false);
  */
 export function RowCell({style, onLayout, children, ...cell}: ViewProps) {
   const scrolled = use(ScrolledContext);
-  const built = useNextFrame(true, scrolled) || scrolled;
-  const [measuredAsBuilt, measureAgain] = useLayoutState(built);
-  useLayoutEffect(() => {
-    if (measuredAsBuilt !== built) measureAgain(built);
-  }, [built, measureAgain, measuredAsBuilt]);
-
-  // The list measures its rows whenever it draws. Only enlarged text makes a row wrap by itself.
-  const watched = useTextScale() !== 1;
+  const [waited, setWaited] = useLayoutState(scrolled);
+  useEffect(() => (waited ? undefined : inNextFrame(() => setWaited(true))), [setWaited, waited]);
+  const built = waited || scrolled;
+  const textScale = useTextScale();
   return (
     <View
       {...cell}
-      style={[style, !built && styles.waiting]}
-      onLayout={watched ? onLayout : undefined}>
+      style={[style, !built && {height: USUAL_HEIGHT * textScale}]}
+      // The list measures its rows whenever it draws. Only enlarged text makes a row wrap by itself.
+      onLayout={textScale === 1 ? undefined : onLayout}>
       {built && children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({waiting: {height: 68}});

@@ -1,16 +1,21 @@
 import {startTransition, useEffect, useState, type ReactNode} from 'react';
 
 /**
- * Follows `value` once the frame is painted, in slices that a tap can interrupt. `useDeferredValue`
- * starts at once, and so can hold that frame up.
+ * Draws an update once the frame is painted, in slices that a tap can interrupt. Gives the way to
+ * cancel it. `useDeferredValue` starts at once, and so can hold that frame up.
  */
+export function inNextFrame(update: () => void) {
+  const frame = requestAnimationFrame(() => startTransition(update));
+  return () => cancelAnimationFrame(frame);
+}
+
+/** Follows `value` a frame behind. */
 export function useNextFrame<Value>(value: Value, initial = value): Value {
   const [drawn, setDrawn] = useState(initial);
-  useEffect(() => {
-    if (drawn === value) return;
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(value)));
-    return () => cancelAnimationFrame(frame);
-  }, [drawn, value]);
+  useEffect(
+    () => (drawn === value ? undefined : inNextFrame(() => setDrawn(value))),
+    [drawn, value],
+  );
   return drawn;
 }
 

@@ -15,11 +15,9 @@ const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) 
       <Field fields={fields} name="name" />
       <BrandField fields={fields} />
       <DateField fields={fields} DatePicker={DatePicker} />
-      <NextFrame>
-        <BarcodeField fields={fields} />
-        <AmountField fields={fields} />
-        <MemoField fields={fields} />
-      </NextFrame>
+      <BarcodeField fields={fields} />
+      <AmountField fields={fields} />
+      <MemoField fields={fields} />
     </>
   );
 });
@@ -32,12 +30,14 @@ interface Props extends Pick<DateFieldProps, 'DatePicker'> {
 
 export function VoucherFields({form: {fields}, DatePicker, children}: Props) {
   const {attach, attachScrollView, keepFollowedInView} = fields.scroller;
+  const list = <FieldList fields={fields} DatePicker={DatePicker} />;
   return (
     <View ref={attach('window')} style={layout.fill}>
       <PageScrollView ref={attachScrollView} onLayout={keepFollowedInView}>
         <View ref={attach('content')} style={layout.stack}>
           {children}
-          <FieldList fields={fields} DatePicker={DatePicker} />
+          {/* A new voucher's form opens in the frame that also closes the Add sheet. */}
+          {fields.saved ? list : <NextFrame>{list}</NextFrame>}
         </View>
       </PageScrollView>
     </View>

@@ -1,6 +1,6 @@
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {layout, NextFrame, PageScrollView} from '../../shared/ui';
+import {layout, PageScrollView} from '../../shared/ui';
 import {AmountField} from './fields/AmountField';
 import {BarcodeField} from './fields/BarcodeField';
 import {BrandField} from './fields/BrandField';
@@ -30,14 +30,12 @@ interface Props extends Pick<DateFieldProps, 'DatePicker'> {
 
 export function VoucherFields({form: {fields}, DatePicker, children}: Props) {
   const {attach, attachScrollView, keepFollowedInView} = fields.scroller;
-  const list = <FieldList fields={fields} DatePicker={DatePicker} />;
   return (
     <View ref={attach('window')} style={layout.fill}>
       <PageScrollView ref={attachScrollView} onLayout={keepFollowedInView}>
         <View ref={attach('content')} style={layout.stack}>
           {children}
-          {/* A new voucher's form opens in the frame that also closes the Add sheet. */}
-          {fields.saved ? list : <NextFrame>{list}</NextFrame>}
+          <FieldList fields={fields} DatePicker={DatePicker} />
         </View>
       </PageScrollView>
     </View>

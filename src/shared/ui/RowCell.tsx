@@ -6,17 +6,17 @@ import {useTextScale} from './textSize';
 
 const USUAL_HEIGHT = 68;
 
-export const ScrolledContext = createContext(false);
+export const BuildAtOnceContext = createContext(false);
 
 /**
  * Holds one row of a `RowList`. A screenful of new rows takes over a frame to build, so they start
- * blank and are built in slices. Not in a scrolled list: scrolling would keep interrupting that.
+ * blank and are built in slices.
  */
 export function RowCell({style, onLayout, children, ...cell}: ViewProps) {
-  const scrolled = use(ScrolledContext);
-  const [waited, setWaited] = useLayoutState(scrolled);
+  const atOnce = use(BuildAtOnceContext);
+  const [waited, setWaited] = useLayoutState(atOnce);
   useEffect(() => (waited ? undefined : inNextFrame(() => setWaited(true))), [setWaited, waited]);
-  const built = waited || scrolled;
+  const built = waited || atOnce;
   const textScale = useTextScale();
   return (
     <View

@@ -3,7 +3,7 @@ import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Inert} from './Inert';
 import {layout} from './layout';
-import {RowCell, ScrolledContext} from './RowCell';
+import {BuildAtOnceContext, RowCell} from './RowCell';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
 const FREE_TO_MOVE = {disabled: true};
@@ -15,6 +15,7 @@ const SCREENFUL = 24;
 const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: SCREENFUL};
 // Scrolling leaves rows over for recycling, and each is refilled, out of sight, by every new view.
 const SPARE_ROWS = 1;
+const ROWS_IN_A_FRAME = 4;
 
 /** A record, or a heading given as text. */
 type Entry = {id: string} | string;
@@ -69,6 +70,8 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
   if (keys.view !== view) setKeys(keysFor(view, list.data));
   const [scrolledView, setScrolledView] = useState<string>();
   const scrolled = scrolledView === view;
+  // Scrolling would keep interrupting rows that are built in slices.
+  const buildsAtOnce = scrolled || list.data.length <= ROWS_IN_A_FRAME;
   // A header can shrink by itself, and the list must then be drawn again to fill the gap.
   const [, setHeaderHeight] = useState<number>();
 
@@ -79,7 +82,7 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
 
   return (
     <RowsOrEmpty empty={list.data.length === 0 && empty}>
-      <ScrolledContext value={scrolled}>
+      <BuildAtOnceContext value={buildsAtOnce}>
         <FlashList
           ref={ref}
           keyExtractor={keys.keyOf}
@@ -101,7 +104,7 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
           }
           {...list}
         />
-      </ScrolledContext>
+      </BuildAtOnceContext>
     </RowsOrEmpty>
   );
 }

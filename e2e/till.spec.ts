@@ -57,6 +57,18 @@ test('under the longest name and a stamp, the code is wholly in view on opening'
   expect(y + height).toBeLessThan((await app.control('Barcode', 'img').boundingBox()).y);
 });
 
+test.describe('with large text', () => {
+  test.use({textScale: 1.5});
+
+  test('the taller buttons leave the bars and the number wholly in view', async ({app}) => {
+    await app.open([voucher({name: LONG.name})]);
+    await app.rows().click();
+    await expect(app.control('Send as gift')).toBeVisible();
+    await expect(app.control('Barcode', 'img')).toBeInViewport({ratio: 1});
+    await expect(app.control('9000 1234 5678')).toBeInViewport({ratio: 1});
+  });
+});
+
 test.describe('at 1.5× density', () => {
   test.use({deviceScaleFactor: 1.5});
 

@@ -13,6 +13,7 @@ import {
   Page,
   SectionTitle,
   useNextFrame,
+  useTextScale,
 } from '../../shared/ui';
 import {RequireVoucher} from '../../widgets/require-voucher';
 import {IssuerNotice, MoreMenu} from './IssuerOptions';
@@ -80,8 +81,8 @@ function Tools({voucher}: {voucher: Voucher}) {
 export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
   const {detail} = useStrings();
   const {id} = route.params;
-  // The barcode is drawn first.
-  const hasButtons = useNextFrame(true, false);
+  // The barcode is drawn first, unless enlarged text may make the buttons take some of its room.
+  const hasButtons = useNextFrame(true, useTextScale() > 1);
   // A step to another voucher keeps the frame, so that its arrows keep the focus and take every
   // tap. The keys give the rest a fresh start, with no dialog left open about the last voucher.
   return (

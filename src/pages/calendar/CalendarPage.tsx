@@ -2,7 +2,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectUnused, selectVouchersByDay, statusOf} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
-import type {Day} from '../../shared/lib';
+import {inSameMonth, type Day} from '../../shared/lib';
 import {useTabSelector} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {Chip, AppText, layout, Page, SectionTitle} from '../../shared/ui';
@@ -10,8 +10,6 @@ import {MonthGrid} from '../../widgets/month-grid';
 import {VoucherList} from '../../widgets/voucher-list';
 
 const COMING_UP = 3;
-
-const inSameMonth = (a: Day, b: Day) => a.slice(0, 7) === b.slice(0, 7);
 
 export function CalendarPage() {
   const {calendar, tabs} = useStrings();

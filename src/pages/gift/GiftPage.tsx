@@ -13,7 +13,7 @@ import {
 } from '../../features/send-gift';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation, type RouteProps} from '../../shared/routes';
-import {Notice, Page, PageScrollView, SectionTitle} from '../../shared/ui';
+import {NextFrame, Notice, Page, PageScrollView, SectionTitle} from '../../shared/ui';
 import {RequireVoucher} from '../../widgets/require-voucher';
 
 function GiftComposer({voucher}: {voucher: Voucher}) {
@@ -42,13 +42,15 @@ function GiftComposer({voucher}: {voucher: Voucher}) {
         {leavesPinBehind(voucher, message) && <Notice text={gift.warnings.pin} />}
         <CardOptions voucher={voucher} photo={photo} />
         <SectionTitle>{gift.preview}</SectionTitle>
-        <GiftCard
-          ref={card}
-          voucher={voucher}
-          template={draft.template}
-          message={message}
-          photo={photo.shown}
-        />
+        <NextFrame>
+          <GiftCard
+            ref={card}
+            voucher={voucher}
+            template={draft.template}
+            message={message}
+            photo={photo.shown}
+          />
+        </NextFrame>
       </PageScrollView>
     </Page>
   );

@@ -26,6 +26,8 @@ export const daysBetween = (from: Day, to: Day): number =>
 
 export const startOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
+export const inSameMonth = (a: Day, b: Day): boolean => startOfMonth(a) === startOfMonth(b);
+
 /** Stops at the end of a shorter month: three months after 30 November is 28 February. */
 export const addMonths = (day: Day, count: number): Day =>
   dayAtUtc(moment.utc(utcMidnight(day)).add(count, 'month').valueOf());

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 // The package's index would bring its agenda, its timeline and most of lodash into the bundle.
 import Calendar from 'react-native-calendars/src/calendar';
-import {addMonths, startOfMonth, type Day} from '../../shared/lib';
+import {addMonths, inSameMonth, type Day} from '../../shared/lib';
 import {inertIf, useNextFrame} from '../../shared/ui';
 import {DayCell, GridContext, type Grid} from './DayCell';
 
@@ -40,7 +40,7 @@ export function Months({shown, chosen, ...grid}: Grid & {shown: Day}) {
       <Month
         {...grid}
         month={month}
-        chosen={chosen && startOfMonth(chosen) === month ? chosen : null}
+        chosen={chosen && inSameMonth(chosen, month) ? chosen : null}
       />
     </View>
   ));

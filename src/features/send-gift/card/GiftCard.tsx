@@ -3,7 +3,7 @@ import type {TemplateKey} from '../../../entities/gift';
 import type {Voucher} from '../../../entities/voucher';
 import type {CardView} from '../../../shared/device';
 import {BORDER_WIDTH, PALETTES} from '../../../shared/theme';
-import {AppText, useNextFrame} from '../../../shared/ui';
+import {AppText} from '../../../shared/ui';
 import {PixelArt} from '../art/PixelArt';
 import type {ShownPhoto} from '../model/useCardPhoto';
 import {CardPaper, TearLine, TicketHead} from './CardPaper';
@@ -21,9 +21,6 @@ interface Props {
 
 /** The gift as a printed ticket. What is sent is a capture of this very view. */
 export function GiftCard({ref, voucher, template, message, photo}: Props) {
-  // The screen opens first, and the card follows a frame later.
-  const screenIsOpen = useNextFrame(true, false);
-  if (!screenIsOpen) return null;
   return (
     <ShrinkToFit width={CARD_WIDTH}>
       <CardPaper ref={ref}>

@@ -28,8 +28,8 @@ function followDevice({dispatch}: AppStore, device: Device): Unsubscribe[] {
  * share it. Until its data has loaded, nothing is written, swept or cancelled.
  */
 export function startApp(device: Device) {
-  const {store, persistence, remindersSynced} = createStore(device);
-  const subscriptions = [device.system.onForegroundChange(persistence.setForeground)];
+  const {store, persistence, remindersSynced, onForegroundChange} = createStore(device);
+  const subscriptions = [device.system.onForegroundChange(onForegroundChange)];
 
   /** `abandonDamaged` goes on without vouchers that have no good copy. */
   async function load(abandonDamaged: boolean) {

@@ -1,21 +1,20 @@
 import type {Reducer, Store} from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type Persistor} from 'redux-persist';
 import {STORED_PARTS, type StoredData} from '../../entities/stored-data';
-import type {Device} from '../../shared/device';
-import {afterPaint} from '../../shared/lib';
-import type {RootState} from '../../shared/store';
+import type {RootState, Services} from '../../shared/store';
 import {loadData} from './load';
 import {rolledBack} from './status';
 import {createWriteQueue, type WriteQueue} from './writeQueue';
 import {createWriter} from './writer';
 
 /** redux-persist over the two slots. Every change to a stored part reaches storage this way. */
-export function createPersistence(device: Device, rootReducer: Reducer<RootState>) {
+export function createPersistence(
+  {device, yieldToScreen}: Pick<Services, 'device' | 'yieldToScreen'>,
+  rootReducer: Reducer<RootState>,
+) {
   // Set by a load that succeeds. Until then nothing can be written.
   let queue: WriteQueue | undefined;
   let persistor: Persistor | undefined;
-  let inForeground = true;
-  let endDelay = () => {};
 
   const config = {
     key: 'root',
@@ -34,14 +33,6 @@ export function createPersistence(device: Device, rootReducer: Reducer<RootState
     rootReducer(state && rolledBack.match(action) ? {...state, ...action.payload} : state, action),
   );
 
-  // Encoding thousands of vouchers lets the screen go first. In the background, timers stop.
-  const delay = () =>
-    new Promise<void>(resolve => {
-      endDelay = resolve;
-      if (inForeground) void afterPaint().then(resolve);
-      else resolve();
-    });
-
   // redux-persist's own flush resolves even when the write fails.
   async function flush() {
     if (!queue) throw new Error('The stored data is not open');
@@ -57,17 +48,14 @@ export function createPersistence(device: Device, rootReducer: Reducer<RootState
       return flush();
     },
 
-    setForeground(foreground: boolean) {
-      inForeground = foreground;
-      void persistor?.flush();
-      endDelay();
-    },
+    /** redux-persist waits on a timer before it hands a change over. */
+    skipTimer: () => void persistor?.flush(),
 
     /** Fills the store from storage, or rejects having changed neither. */
     async load(store: Store<RootState>, abandonDamaged: boolean) {
       const loaded = await loadData(device, abandonDamaged);
       queue = createWriteQueue(createWriter(device.storage, loaded), {
-        delay,
+        delay: yieldToScreen,
         rollBack(stored) {
           store.dispatch(rolledBack(stored));
           return store.getState();

@@ -6,6 +6,7 @@ import type {AppDispatch, RootState, Services} from '../../shared/store';
 import {createPersistence} from '../storage/persistence';
 import {recordAlerts} from './recordAlerts';
 import {rootReducer} from './rootReducer';
+import {createYieldToScreen} from './yieldToScreen';
 
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
@@ -13,9 +14,10 @@ const unsavedPhotosOf = (state: RootState) =>
   selectImportList(state).items.flatMap(({photo}) => photo?.name ?? []);
 
 export function createStore(device: Device) {
-  const persistence = createPersistence(device, rootReducer);
-  const reminderSync = createReminderSync();
-  const services: Services = {device, persistence, unsavedPhotosOf};
+  const {yieldToScreen, setForeground} = createYieldToScreen();
+  const persistence = createPersistence({device, yieldToScreen}, rootReducer);
+  const services: Services = {device, persistence, unsavedPhotosOf, yieldToScreen};
+  const reminderSync = createReminderSync(services);
   const store: AppStore = configureStore({
     reducer: persistence.reducer,
     middleware: defaultMiddleware =>
@@ -26,5 +28,13 @@ export function createStore(device: Device) {
         serializableCheck: false,
       }).concat(recordAlerts, reminderSync.middleware),
   });
-  return {store, persistence, remindersSynced: reminderSync.finished};
+  return {
+    store,
+    persistence,
+    remindersSynced: reminderSync.finished,
+    onForegroundChange(inForeground: boolean) {
+      persistence.skipTimer();
+      setForeground(inForeground);
+    },
+  };
 }

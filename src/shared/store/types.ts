@@ -19,6 +19,8 @@ export interface Services {
   persistence: Persistence;
   /** The names of the photos that were taken in, and whose vouchers are still to be saved. */
   unsavedPhotosOf(state: RootState): string[];
+  /** Lets the screen show a change first. With the app out of sight, it doesn't wait. */
+  yieldToScreen(): Promise<void>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

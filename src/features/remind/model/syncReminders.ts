@@ -1,10 +1,10 @@
 import {createAction, isAnyOf, type Middleware} from '@reduxjs/toolkit';
-import {afterPaint} from '../../../shared/lib';
 import {
   appResumed,
   environmentObserved,
   type AppDispatch,
   type RootState,
+  type Services,
 } from '../../../shared/store';
 import {applyPlan, type SyncOutcome} from './applyPlan';
 import {statusObserved} from './status';
@@ -16,14 +16,16 @@ const PLAN_INPUTS = ['vouchers', 'settings', 'environment'] as const;
 const deviceMayDiffer = isAnyOf(appResumed, syncRequested);
 
 /** Applies the plan, one run at a time. No screen schedules or cancels, so none can forget to. */
-export function createReminderSync() {
+export function createReminderSync({persistence, yieldToScreen}: Services) {
   let running: Promise<void> | undefined;
   let outdated = false;
   let outcome: SyncOutcome = 'done';
 
   async function run(dispatch: AppDispatch) {
     while (outdated) {
-      await afterPaint();
+      await yieldToScreen();
+      // A form shows its result only once the change is stored.
+      await persistence.flush().then(yieldToScreen, yieldToScreen);
       outdated = false;
       const failedBefore = outcome === 'failed';
       outcome = await dispatch(applyPlan()).catch(() => 'failed' as const);

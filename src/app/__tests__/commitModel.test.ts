@@ -19,7 +19,9 @@ const step = fc.oneof(
 
 /** Each commit writes its number into two parts, so that half of one would show. */
 const viewOf = ({vouchers, gifts}) => ({
-  memos: Object.fromEntries(vouchers.items.map(({id, memo}) => [id, memo])),
+  memos: Object.fromEntries(
+    vouchers.items.filter(({id}) => IDS.includes(id)).map(({id, memo}) => [id, memo]),
+  ),
   mark: gifts.sentMessages[0],
 });
 
@@ -51,8 +53,8 @@ const replay = commits =>
     {memos: {}, mark: undefined},
   );
 
-async function play(steps) {
-  const device = await deviceWith([]);
+async function play(others, steps) {
+  const device = await deviceWith(others);
   let app = await startProcess(device);
   let commits = [];
   const cutShort = [];
@@ -97,6 +99,7 @@ async function play(steps) {
   (await startProcess(device)).kill();
   const expected = replay(commits);
   expect(viewOf(await storedData(device))).toEqual(expected);
+  expect((await storedData(device)).vouchers.items.slice(0, others.length)).toEqual(others);
   const rows = [...device.phone.disk.rows.values()].join();
   const gone = IDS.filter(
     id => !expected.memos[id] && !cutShort.some(({save}) => save.includes(id)),
@@ -104,10 +107,22 @@ async function play(steps) {
   expect(gone.filter(id => rows.includes(codeOf(id)))).toEqual([]);
 }
 
-test('overlapping commits, failed writes and kills match the model', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  await fc.assert(fc.asyncProperty(fc.array(step, {minLength: 10, maxLength: 40}), play), {
-    seed: 12,
-    numRuns: 150,
-  });
-});
+test.each([
+  [0, 150],
+  [200, 60],
+])(
+  'beside %i other vouchers, overlapping commits, failed writes and kills match the model',
+  async (count, numRuns) => {
+    const others = Array.from({length: count}, (_, place) => voucher({id: `other-${place}`}));
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, {minLength: 10, maxLength: 40}), steps =>
+        play(others, steps),
+      ),
+      {
+        seed: 12,
+        numRuns,
+      },
+    );
+  },
+);

@@ -178,11 +178,12 @@ test('an idle app writes nothing, also when it is opened again', async () => {
 });
 
 test('100 vouchers are added by one commit', async () => {
-  const device = await deviceWith([]);
+  const device = await deviceWith([voucher()]);
   const app = await startHeadless(device);
+  device.storage.set.mockClear();
   app.dispatch(saveVouchers({add: Array.from({length: 100}, (_, id) => voucher({id: `v${id}`}))}));
   await settle();
   app.stop();
-  expect(await storedVouchers(device)).toHaveLength(100);
+  expect(await storedVouchers(device)).toHaveLength(101);
   expect(device.storage.set.mock.calls.filter(([key]) => key === 'current')).toHaveLength(1);
 });

@@ -8,15 +8,21 @@ import {saveVouchers} from '../../entities/voucher';
 // What each format version left on phones. Never edit them.
 import formatOne from './fixtures/format-1.json';
 import formatTwo from './fixtures/format-2.json';
+import formatThree from './fixtures/format-3.json';
+
+function phoneWith(rows) {
+  const device = fakeDevice();
+  Object.entries(rows).forEach(([key, value]) => device.phone.disk.rows.set(key, value));
+  return device;
+}
 
 function phoneFromVersionOne() {
-  const device = fakeDevice();
-  Object.entries(formatOne).forEach(([key, value]) => device.phone.disk.rows.set(key, value));
+  const device = phoneWith(formatOne);
   device.phone.disk.photos.set('cake.jpg', picture());
   return device;
 }
 
-const released = part => JSON.parse(formatOne[`${part}/a/0`]).data;
+const released = (part, rows = formatOne) => JSON.parse(rows[`${part}/a/0`]).data;
 
 test.each([false, true])('version 1 opens whole and unannounced (full disk: %s)', async full => {
   const device = phoneFromVersionOne();
@@ -100,10 +106,18 @@ test('killed at any step of its first commit, version 1 reopens before or after 
 });
 
 test('version 2 opens whole', async () => {
-  const device = fakeDevice();
-  Object.entries(formatTwo).forEach(([key, value]) => device.phone.disk.rows.set(key, value));
-  const opened = await storedData(device);
+  const opened = await storedData(phoneWith(formatTwo));
   for (const part of Object.keys(JSON.parse(formatTwo.current).slots)) {
-    expect(opened[part]).toMatchObject(JSON.parse(formatTwo[`${part}/a/0`]).data);
+    expect(opened[part]).toMatchObject(released(part, formatTwo));
+  }
+});
+
+test('version 3 opens whole, with its recent changes in place', async () => {
+  const opened = await storedData(phoneWith(formatThree));
+  const [, ...unchanged] = released('vouchers', formatThree).items;
+  const [changed, added] = released('recentVouchers', formatThree).items;
+  expect(opened.vouchers.items).toMatchObject([changed, ...unchanged, added]);
+  for (const part of ['settings', 'alerts', 'gifts', 'libraryMemory']) {
+    expect(opened[part]).toMatchObject(released(part, formatThree));
   }
 });

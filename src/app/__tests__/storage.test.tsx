@@ -149,7 +149,7 @@ describe('loading', () => {
 
   test('data from a newer version is left alone', async () => {
     const device = await phoneWithTwoCopies();
-    damage(device, text => text.replace('"version":2', '"version":99'));
+    damage(device, text => text.replace(/"version":\d+/, '"version":99'));
     const before = everything(device);
     await restart(device);
     expect(screen.getByText(/newer version/)).toBeOnTheScreen();

@@ -23,9 +23,8 @@ export async function removeChunks(storage: KeyValueStorage, ...prefixes: string
   if (keys.length > 0) await storage.remove(keys);
 }
 
+/** Old chunks must be removed first, or a write cut short could pass for whole by ending in them. */
 export async function writeChunks(storage: KeyValueStorage, prefix: string, text: string) {
-  // Cleared first, so that a write cut short can't pass for whole by ending in old chunks.
-  await removeChunks(storage, prefix);
   for (const [index, chunk] of chunksOf(text).entries()) {
     await storage.set(`${prefix}/${index}`, chunk);
   }

@@ -1,18 +1,24 @@
 import {
   decodePart,
-  DEFAULT_DATA,
-  STORED_PARTS,
   UnreadableData,
   type StoredData,
   type StoredPart,
 } from '../../entities/stored-data';
 import type {KeyValueStorage, PhotoFiles} from '../../shared/device';
 import {parseJson} from '../../shared/lib';
+import {
+  DISK_PARTS,
+  EMPTY_DISK,
+  fromDisk,
+  storedPartOf,
+  type DiskData,
+  type DiskPart,
+} from './diskParts';
 import {readRejectedVouchers, type RejectedText} from './rejected';
 import {openSlots, type Slots} from './slots';
 
 interface LoadedPart {
-  part: StoredPart;
+  part: DiskPart;
   data: StoredData[StoredPart];
   /** The spare copy had to stand in for the current one. */
   restored?: boolean;
@@ -22,16 +28,19 @@ interface LoadedPart {
   damaged: (string | null)[];
 }
 
-async function loadPart(slots: Slots, part: StoredPart, mayAbandon: boolean): Promise<LoadedPart> {
-  const empty = {part, data: DEFAULT_DATA[part], rejected: [], damaged: []};
+const holdsVouchers = (part: DiskPart) => storedPartOf(part) === 'vouchers';
+
+async function loadPart(slots: Slots, part: DiskPart, mayAbandon: boolean): Promise<LoadedPart> {
+  const empty = {part, data: EMPTY_DISK[part], rejected: [], damaged: []};
   if (!slots.isCommitted(part)) return empty;
 
+  const decode = (text: string | null) => decodePart(storedPartOf(part), parseJson(text));
   const currentText = await slots.readCurrent(part);
-  const current = decodePart(part, parseJson(currentText));
+  const current = decode(currentText);
   if (current) return {...empty, ...current};
 
   const spareText = await slots.readSpare(part);
-  const spare = decodePart(part, parseJson(spareText));
+  const spare = decode(spareText);
   if (spare) {
     slots.fallBack(part);
     return {part, ...spare, restored: true, damaged: [currentText]};
@@ -40,7 +49,8 @@ async function loadPart(slots: Slots, part: StoredPart, mayAbandon: boolean): Pr
   // No other part is worth keeping the user from their vouchers for.
   if (part === 'vouchers' && !mayAbandon) throw new UnreadableData('damaged');
   slots.abandon(part);
-  return {...empty, damaged: [currentText, spareText]};
+  // Without its recent changes, the list itself is the last good copy.
+  return {...empty, restored: part === 'recentVouchers', damaged: [currentText, spareText]};
 }
 
 /** Reads and migrates every part. It writes nothing, so it works on a full disk. */
@@ -49,18 +59,19 @@ export async function loadData(
   abandonDamaged: boolean,
 ) {
   const slots = await openSlots(storage);
-  const parts = await Promise.all(STORED_PARTS.map(part => loadPart(slots, part, abandonDamaged)));
-  const data = Object.fromEntries(parts.map(loaded => [loaded.part, loaded.data])) as StoredData;
+  const parts = await Promise.all(DISK_PARTS.map(part => loadPart(slots, part, abandonDamaged)));
+  const disk = Object.fromEntries(parts.map(loaded => [loaded.part, loaded.data])) as DiskData;
+  const data = fromDisk(disk);
   const repaired = parts.filter(({rejected, damaged}) => rejected.length + damaged.length > 0);
 
   const unreadable: RejectedText[] = repaired.flatMap(({part, rejected, damaged}) =>
     [...damaged, rejected.length > 0 && JSON.stringify(rejected)].flatMap(text =>
-      text ? {part, text} : [],
+      text ? {part: storedPartOf(part), text} : [],
     ),
   );
   const setAsideBefore = await readRejectedVouchers(storage);
   const mayHaveLostVouchers =
-    repaired.some(({part, damaged}) => part === 'vouchers' && damaged.length > 0) ||
+    repaired.some(({part, damaged}) => holdsVouchers(part) && damaged.length > 0) ||
     // Version 1 named no photos when it set vouchers aside. It stopped sweeping instead.
     (slots.rebuilt && setAsideBefore !== '');
   if (mayHaveLostVouchers) {
@@ -73,11 +84,12 @@ export async function loadData(
   return {
     slots,
     data,
+    disk,
     unreadable,
     repairedParts: repaired.map(({part}) => part),
     repairs: {
       restored: slots.guessed || parts.some(({restored}) => restored),
-      reset: repaired.some(({part}) => part !== 'vouchers' && !slots.isCommitted(part)),
+      reset: repaired.some(({part}) => !holdsVouchers(part) && !slots.isCommitted(part)),
       rejected: parts.flatMap(({rejected}) => rejected).length,
     },
     /** All that is set aside and may name a photo. */

@@ -1,17 +1,17 @@
 import {z} from 'zod';
-import {STORED_PARTS, type StoredPart} from '../../entities/stored-data';
 import type {KeyValueStorage} from '../../shared/device';
 import {parseJson} from '../../shared/lib';
 import {readChunks, removeChunks, writeChunks} from './chunks';
+import {DISK_PARTS, type DiskPart} from './diskParts';
 
 const POINTER_KEY = 'current';
-const versionOnePointerKey = (part: StoredPart) => `${part}/current`;
+const versionOnePointerKey = (part: DiskPart) => `${part}/current`;
 
 const slotSchema = z.enum(['a', 'b']);
 const pointerSchema = z.object({
   /** A part that is not named was never committed. */
   slots: z.record(z.string(), slotSchema.optional()),
-  /** The spare slots may still hold a deleted voucher. */
+  /** The spare slots may still hold a deleted voucher, or lie many changes behind. */
   staleSpares: z.boolean(),
 });
 
@@ -24,7 +24,7 @@ const otherThan = (slot: Slot | undefined): Slot => (slot === 'a' ? 'b' : 'a');
 async function rebuildPointer(storage: KeyValueStorage) {
   const pointer: Pointer = {slots: {}, staleSpares: false};
   let guessed = false;
-  const find = async (part: StoredPart) => {
+  const find = async (part: DiskPart) => {
     const named = slotSchema.safeParse(await storage.get(versionOnePointerKey(part))).data;
     if (named) return named;
     const a = await readChunks(storage, `${part}/a`);
@@ -35,7 +35,7 @@ async function rebuildPointer(storage: KeyValueStorage) {
     // The fuller copy is the one that loses least.
     return a.length > b.length ? 'a' : 'b';
   };
-  await Promise.all(STORED_PARTS.map(async part => (pointer.slots[part] = await find(part))));
+  await Promise.all(DISK_PARTS.map(async part => (pointer.slots[part] = await find(part))));
   // Version 1 left a deleted voucher in its spare slot.
   pointer.staleSpares = Object.values(pointer.slots).some(Boolean);
   return {pointer, guessed};
@@ -48,9 +48,9 @@ export async function openSlots(storage: KeyValueStorage) {
   let {pointer} = found;
   let pointerIsStored = stored !== undefined;
 
-  const spareOf = (part: StoredPart) => `${part}/${otherThan(pointer.slots[part])}`;
-  const isCommitted = (part: StoredPart) => pointer.slots[part] !== undefined;
-  const readCurrent = (part: StoredPart) => readChunks(storage, `${part}/${pointer.slots[part]}`);
+  const spareOf = (part: DiskPart) => `${part}/${otherThan(pointer.slots[part])}`;
+  const isCommitted = (part: DiskPart) => pointer.slots[part] !== undefined;
+  const readCurrent = (part: DiskPart) => readChunks(storage, `${part}/${pointer.slots[part]}`);
 
   async function storePointer(next: Pointer) {
     await storage.set(POINTER_KEY, JSON.stringify(next));
@@ -62,10 +62,10 @@ export async function openSlots(storage: KeyValueStorage) {
   async function storePointerIfNew() {
     if (pointerIsStored) return;
     await storePointer(pointer);
-    await storage.remove(STORED_PARTS.map(versionOnePointerKey));
+    await storage.remove(DISK_PARTS.map(versionOnePointerKey));
   }
 
-  function pointAt(part: StoredPart, slot: Slot | undefined) {
+  function pointAt(part: DiskPart, slot: Slot | undefined) {
     pointer.slots[part] = slot;
     pointerIsStored = false;
   }
@@ -77,34 +77,36 @@ export async function openSlots(storage: KeyValueStorage) {
     guessed: found.guessed,
     isCommitted,
     readCurrent,
-    readSpare: (part: StoredPart) => readChunks(storage, spareOf(part)),
+    readSpare: (part: DiskPart) => readChunks(storage, spareOf(part)),
     /** Has the next commit replace the damaged copy, and keep the good one. */
-    fallBack: (part: StoredPart) => pointAt(part, otherThan(pointer.slots[part])),
-    abandon: (part: StoredPart) => pointAt(part, undefined),
+    fallBack: (part: DiskPart) => pointAt(part, otherThan(pointer.slots[part])),
+    abandon: (part: DiskPart) => pointAt(part, undefined),
 
-    async commit(texts: [StoredPart, string][], {deletes}: {deletes: boolean}) {
+    async commit(texts: [DiskPart, string][], {outdatesSpares}: {outdatesSpares: boolean}) {
       await storePointerIfNew();
       const flipped = texts.map(([part]) => [part, otherThan(pointer.slots[part])] as const);
+      const clearSpares = () => removeChunks(storage, ...texts.map(([part]) => spareOf(part)));
       try {
+        await clearSpares();
         for (const [part, text] of texts) await writeChunks(storage, spareOf(part), text);
         await storePointer({
           slots: {...pointer.slots, ...Object.fromEntries(flipped)},
-          staleSpares: pointer.staleSpares || deletes,
+          staleSpares: pointer.staleSpares || outdatesSpares,
         });
       } catch (error) {
         // A change that was refused must not come back as the last good copy.
-        await removeChunks(storage, ...texts.map(([part]) => spareOf(part))).catch(console.warn);
+        await clearSpares().catch(console.warn);
         throw error;
       }
     },
 
-    /** After a commit that deletes, makes each spare slot a copy of the current one. */
+    /** After a commit that outdates them, makes each spare slot a copy of the current one. */
     async refreshSpares() {
       if (!pointer.staleSpares) return;
       await storePointerIfNew();
-      const unused = STORED_PARTS.map(part => (isCommitted(part) ? spareOf(part) : part));
+      const unused = DISK_PARTS.map(part => (isCommitted(part) ? spareOf(part) : part));
       await removeChunks(storage, ...unused);
-      for (const part of STORED_PARTS.filter(isCommitted)) {
+      for (const part of DISK_PARTS.filter(isCommitted)) {
         await writeChunks(storage, spareOf(part), (await readCurrent(part)) ?? '');
       }
       await storePointer({...pointer, staleSpares: false});

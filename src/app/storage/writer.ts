@@ -1,19 +1,20 @@
-import {DEFAULT_DATA, encodePart, STORED_PARTS, type StoredData} from '../../entities/stored-data';
-import {secretCodesOf} from '../../entities/voucher';
+import {DEFAULT_DATA, encodePart, type StoredData} from '../../entities/stored-data';
+import {differenceBetween, secretCodesOf} from '../../entities/voucher';
 import type {KeyValueStorage} from '../../shared/device';
+import {DISK_PARTS, EMPTY_DISK, hasLongList, toDisk} from './diskParts';
 import type {LoadedData} from './load';
 import {redactRejected, setAside} from './rejected';
 
 function deletedBetween({vouchers: before}: StoredData, {vouchers: after}: StoredData) {
-  if (before === after) return [];
-  const kept = new Set(after.items.map(({id}) => id));
-  return before.items.filter(({id}) => !kept.has(id));
+  const {was, now} = differenceBetween(before.items, after.items);
+  const kept = new Set(now.map(({id}) => id));
+  return was.filter(({id}) => !kept.has(id));
 }
 
 /** Commits the parts that differ from what storage holds. Its calls must not overlap. */
 export function createWriter(storage: KeyValueStorage, loaded: LoadedData) {
   const {slots} = loaded;
-  let {data: stored, repairedParts, unreadable} = loaded;
+  let {data: stored, disk, repairedParts, unreadable} = loaded;
 
   return {
     stored: () => stored,
@@ -27,16 +28,21 @@ export function createWriter(storage: KeyValueStorage, loaded: LoadedData) {
       const deleted = deletedBetween(stored, data);
       if (deleted.length > 0) await redactRejected(storage, secretCodesOf(deleted));
 
-      const changed = STORED_PARTS.filter(
-        part => data[part] !== stored[part] || repairedParts.includes(part),
+      const next = toDisk(data, disk);
+      const changed = DISK_PARTS.filter(
+        part => next[part] !== disk[part] || repairedParts.includes(part),
       );
       if (changed.length > 0) {
         await slots.commit(
-          changed.map(part => [part, JSON.stringify(encodePart(data[part]))]),
-          {deletes: deleted.length > 0},
+          changed.map(part => [part, JSON.stringify(encodePart(next[part]))]),
+          {
+            outdatesSpares:
+              deleted.length > 0 || (changed.includes('vouchers') && hasLongList(next)),
+          },
         );
       }
       stored = data;
+      disk = next;
       repairedParts = [];
       // The commit stands whatever happens here, and the next write or start tries again.
       await slots.refreshSpares().catch(console.warn);
@@ -45,6 +51,7 @@ export function createWriter(storage: KeyValueStorage, loaded: LoadedData) {
     async erase() {
       await slots.erase();
       stored = DEFAULT_DATA;
+      disk = EMPTY_DISK;
       repairedParts = [];
       unreadable = [];
     },

@@ -55,6 +55,8 @@ const MIGRATIONS: Migration[] = [
       }),
     },
   },
+  // Version 3 stores recent changes beside the vouchers. An older release would miss them.
+  {toVersion: 3, parts: {}},
 ];
 
 export const FORMAT_VERSION = Math.max(...MIGRATIONS.map(({toVersion}) => toVersion));

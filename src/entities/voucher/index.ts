@@ -3,6 +3,7 @@ export * from './model/barcode';
 export * from './model/brand';
 export * from './model/changes';
 export {codeKeyOf} from './model/codeKey';
+export * from './model/difference';
 export * from './model/extension';
 export * from './model/form';
 export * from './model/knownBrands';

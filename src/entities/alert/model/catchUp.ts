@@ -1,7 +1,13 @@
 import {instantOf, wallClock} from '../../../shared/lib';
 import {selectTimeZone, selectToday, type AppThunk, type RootState} from '../../../shared/store';
 import {remindersDue, selectSettings} from '../../settings';
-import {selectHasVouchers, selectNotUsedByDay, selectVouchers, type Voucher} from '../../voucher';
+import {
+  differenceBetween,
+  selectHasVouchers,
+  selectNotUsedByDay,
+  selectVouchers,
+  type Voucher,
+} from '../../voucher';
 import {alertIdOf} from './alertId';
 import {alertsAnswered, alertsCaughtUp, type Alert} from './slice';
 
@@ -83,11 +89,9 @@ function skippedAlerts(before: RootState, after: RootState, now: number): Alert[
 }
 
 function usedExtendedOrDeleted(before: Voucher[], after: Voucher[]): Voucher[] {
-  if (before === after) return [];
-  // Most vouchers stay as and where they were, and need no looking up.
-  const differs = (_: Voucher, place: number) => before[place] !== after[place];
-  const current = new Map(after.filter(differs).map(voucher => [voucher.id, voucher]));
-  return before.filter(differs).filter(({id, expiryDate, usedAt}) => {
+  const {was, now} = differenceBetween(before, after);
+  const current = new Map(now.map(voucher => [voucher.id, voucher]));
+  return was.filter(({id, expiryDate, usedAt}) => {
     const voucher = current.get(id);
     return voucher?.expiryDate !== expiryDate || (voucher.usedAt !== null && usedAt === null);
   });

@@ -57,10 +57,9 @@ export const saveVouchers =
     }
     const now = timestampOf(device.clock);
     const changes = new Map(change.map(fields => [fields.id, fields]));
-    const updated = vouchers.flatMap(voucher => {
-      const fields = changes.get(voucher.id);
-      return fields ? withChange(voucher, fields, now) : [];
-    });
+    const updated = vouchers
+      .filter(({id}) => changes.has(id))
+      .map(voucher => withChange(voucher, changes.get(voucher.id) ?? {}, now));
     const added = add.map(fields => created(fields, now));
     await dispatch(commit(vouchersSaved([...updated, ...added]), ...alongWith));
     return added;

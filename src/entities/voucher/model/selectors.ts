@@ -21,15 +21,18 @@ export const selectIsFull = (state: RootState): boolean =>
 /** Soonest day first. */
 export const selectVouchersByDay = createSelector([selectVouchers], vouchers => {
   const byDay = new Map<Day, Voucher[]>();
+  for (const voucher of vouchers) {
+    const sameDay = byDay.get(voucher.expiryDate);
+    if (sameDay) sameDay.push(voucher);
+    else byDay.set(voucher.expiryDate, [voucher]);
+  }
   // Sorting the days alone takes a fraction of the comparisons.
-  const days = [...new Set(vouchers.map(({expiryDate}) => expiryDate))].sort();
-  for (const day of days) byDay.set(day, []);
-  for (const voucher of vouchers) byDay.get(voucher.expiryDate)?.push(voucher);
-  return byDay;
+  return new Map([...byDay.keys()].sort().map(day => [day, byDay.get(day) ?? []]));
 });
 
+// `flat` takes many times as long.
 export const selectByExpiry = createSelector([selectVouchersByDay], byDay =>
-  [...byDay.values()].flat(),
+  ([] as Voucher[]).concat(...byDay.values()),
 );
 
 export const selectUnused = createSelector(
@@ -58,7 +61,8 @@ export const selectSavedBrands = createSelector(
 
 /** Another voucher with this code, an unused one if there is one. Empty codes never match. */
 export function selectDuplicate(state: RootState, code: string): Voucher | undefined {
-  const matches = (voucher: Voucher) => code !== '' && voucher.barcodeValue === code;
+  if (code === '') return undefined;
+  const matches = (voucher: Voucher) => voucher.barcodeValue === code;
   return selectUnused(state).find(matches) ?? selectVouchers(state).find(matches);
 }
 

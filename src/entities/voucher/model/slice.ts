@@ -1,4 +1,4 @@
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, freeze, original, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {allDataDeleted} from '../../../shared/store';
 import {voucherSchema, type Voucher} from './voucher';
@@ -18,23 +18,29 @@ export const NO_VOUCHERS: VouchersState = {items: []};
 // Searching the draft would wrap every voucher in a proxy.
 const itemsOf = (draft: VouchersState) => (original(draft) ?? draft).items;
 
+// Immer would otherwise walk through every voucher, to freeze it.
+const stateOf = (items: Voucher[]) => freeze({items});
+
+/** Each of `saved` replaces the voucher with its id, or is added. */
+export function withSaved(vouchers: Voucher[], saved: Voucher[]): Voucher[] {
+  const unplaced = new Map(saved.map(voucher => [voucher.id, voucher]));
+  const replaced = vouchers.map(voucher => {
+    const newer = unplaced.get(voucher.id);
+    if (newer) unplaced.delete(voucher.id);
+    return newer ?? voucher;
+  });
+  return replaced.concat([...unplaced.values()]);
+}
+
 const slice = createSlice({
   name: 'vouchers',
   initialState: NO_VOUCHERS,
   reducers: {
-    /** Each replaces the voucher with its id, or is added. */
-    vouchersSaved(state, {payload}: PayloadAction<Voucher[]>) {
-      const fresh = new Map(payload.map(voucher => [voucher.id, voucher]));
-      const items = itemsOf(state).map(voucher => {
-        const saved = fresh.get(voucher.id) ?? voucher;
-        fresh.delete(voucher.id);
-        return saved;
-      });
-      return {items: [...items, ...fresh.values()]};
-    },
+    vouchersSaved: (state, {payload}: PayloadAction<Voucher[]>) =>
+      stateOf(withSaved(itemsOf(state), payload)),
     vouchersDeleted(state, {payload}: PayloadAction<Voucher[]>) {
       const ids = new Set(payload.map(voucher => voucher.id));
-      return {items: itemsOf(state).filter(voucher => !ids.has(voucher.id))};
+      return stateOf(itemsOf(state).filter(voucher => !ids.has(voucher.id)));
     },
   },
   extraReducers: builder => builder.addCase(allDataDeleted, () => NO_VOUCHERS),

@@ -10,12 +10,12 @@ import {
   ean8,
   interleaved2of5,
   pdf417,
-  qrcode,
   rationalizedCodabar,
   upca,
   upce,
 } from '@bwip-js/react-native';
 import {GS1_SEPARATOR, isBars, type DrawnFormat} from '../model/barcode';
+import {drawQr} from './drawQr';
 
 // `quiet` is the blank margin that each standard asks for, in drawing units.
 const ENCODERS = {
@@ -32,7 +32,6 @@ const ENCODERS = {
   AZTEC: {encode: azteccode, quiet: 4},
   DATA_MATRIX: {encode: datamatrix, quiet: 4},
   PDF417: {encode: pdf417, quiet: 4},
-  QR: {encode: qrcode, quiet: 8},
 };
 
 // Full ASCII respells $ / + and %, so it is kept for the values that plain Code 39 can't hold.
@@ -44,6 +43,7 @@ const withFnc1 = (value: string) =>
 
 /** An SVG of a value that has no `barcodeProblem`, in which the thinnest bar is one unit wide. */
 export function drawBarcode(value: string, format: DrawnFormat, {turned = false} = {}) {
+  if (format === 'QR') return drawQr(value);
   const {encode, quiet} = ENCODERS[format];
   const xml = (format === 'CODE39' && NEEDS_FULL_ASCII.test(value) ? code39ext : encode)(
     {

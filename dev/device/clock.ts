@@ -3,9 +3,13 @@ import {createSignal, phone} from './phone';
 
 const ticks = createSignal();
 
+// Asking the browser is slow, so it is asked only when the clock moves.
+const askForZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+let zone = askForZone();
+
 export const clock: Clock = {
   now: () => Date.now() + phone.get().clockOffset,
-  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  timeZone: () => zone,
   onTick: ticks.on,
 };
 
@@ -15,6 +19,7 @@ let shown = face();
 function tickIfMoved() {
   if (shown === face()) return;
   shown = face();
+  zone = askForZone();
   ticks.emit();
 }
 setInterval(tickIfMoved, 500);

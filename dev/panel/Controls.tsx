@@ -19,7 +19,7 @@ const SWITCHES = [
 
 export function ClockControls() {
   const now = useSyncExternalStore(clock.onTick, () => stamp(clock.now()));
-  const [next] = usePhone().pending;
+  const [next] = usePhone('pending');
   return (
     <Section title="Clock">
       <p>
@@ -48,18 +48,30 @@ export function ClockControls() {
   );
 }
 
+function Switch({name, label}: {name: (typeof SWITCHES)[number][0]; label: string}) {
+  return (
+    <label>
+      <input
+        type="checkbox"
+        checked={usePhone(name)}
+        onChange={({target}) => changeInSettings({[name]: target.checked})}
+      />
+      {label}
+    </label>
+  );
+}
+
 export function SystemControls() {
-  const state = usePhone();
   return (
     <Section title="Phone">
-      {state.settingsOpened && (
+      {usePhone('settingsOpened') && (
         <p role="status">The app opened the system settings. Change them here.</p>
       )}
       <p>
         <label>
           Permission to notify{' '}
           <select
-            value={state.notificationPermission}
+            value={usePhone('notificationPermission')}
             onChange={({target}) =>
               changeInSettings({notificationPermission: target.value as NotificationPermission})
             }>
@@ -73,7 +85,7 @@ export function SystemControls() {
         <label>
           Text size{' '}
           <select
-            value={state.textScale}
+            value={usePhone('textScale')}
             onChange={({target}) => changeInSettings({textScale: Number(target.value)})}>
             {TEXT_PERCENTS.map(percent => (
               <option key={percent} value={percent / 100}>
@@ -85,18 +97,11 @@ export function SystemControls() {
       </p>
       <p>
         {SWITCHES.map(([key, label]) => (
-          <label key={key}>
-            <input
-              type="checkbox"
-              checked={state[key]}
-              onChange={({target}) => changeInSettings({[key]: target.checked})}
-            />
-            {label}
-          </label>
+          <Switch key={key} name={key} label={label} />
         ))}
       </p>
-      <p>Screen: {state.keptAwake ? 'kept awake' : 'may sleep'}</p>
-      <p>Brightness: {state.fullBrightness ? 'full' : 'normal'}</p>
+      <p>Screen: {usePhone('keptAwake') ? 'kept awake' : 'may sleep'}</p>
+      <p>Brightness: {usePhone('fullBrightness') ? 'full' : 'normal'}</p>
       <p>
         <button onClick={pressBack}>Android ◁ key (Esc)</button>
         <button onClick={() => location.assign('?samples')}>Load samples</button>

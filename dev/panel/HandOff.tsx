@@ -1,7 +1,7 @@
 import {Section, usePhone} from './parts';
 
 export function HandOff() {
-  const {lastHandOff} = usePhone();
+  const lastHandOff = usePhone('lastHandOff');
   return (
     <Section title="Last hand-off">
       <p>{lastHandOff?.channel ?? 'Nothing yet'}</p>

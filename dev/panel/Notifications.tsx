@@ -8,13 +8,49 @@ const FAULTS = [
   ['refuses', 'Refuses to schedule'],
 ] as const;
 
-// The panel shares the app's thread, and asking the browser for its zone is slow.
-const Words = memo(function Words({fireAt, title, body, silent}: ScheduledReminder) {
-  return `${stamp(fireAt)} ${title}: ${body}${silent ? ' (silent)' : ''}`;
+const wordsOf = ({fireAt, title, body, silent}: ScheduledReminder) =>
+  `${stamp(fireAt)} ${title}: ${body}${silent ? ' (silent)' : ''}`;
+
+const InTray = memo(function InTray({reminder}: {reminder: ScheduledReminder}) {
+  return (
+    <li>
+      <button onClick={() => tapNotification(reminder)}>{wordsOf(reminder)}</button>{' '}
+      {reminder.voucherId !== null && (
+        <button onClick={() => pressMarkUsed(reminder)}>Mark used</button>
+      )}
+    </li>
+  );
 });
 
+function Delivered() {
+  const delivered = usePhone('delivered');
+  return (
+    <>
+      <h2>Delivered notifications ({delivered.length})</h2>
+      <ul aria-label="Delivered notifications">
+        {delivered.map(reminder => (
+          <InTray key={reminder.id} reminder={reminder} />
+        ))}
+      </ul>
+    </>
+  );
+}
+
+function Pending() {
+  const pending = usePhone('pending');
+  return (
+    <>
+      <h2>Pending notifications ({pending.length})</h2>
+      <ul aria-label="Pending notifications" tabIndex={0}>
+        {pending.map(reminder => (
+          <li key={reminder.id}>{wordsOf(reminder)}</li>
+        ))}
+      </ul>
+    </>
+  );
+}
+
 export function Notifications() {
-  const {pending, delivered} = usePhone();
   return (
     <>
       <p>
@@ -29,27 +65,8 @@ export function Notifications() {
           </label>
         ))}
       </p>
-      <h2>Delivered notifications ({delivered.length})</h2>
-      <ul aria-label="Delivered notifications">
-        {delivered.map((reminder, place) => (
-          <li key={place}>
-            <button onClick={() => tapNotification(reminder)}>
-              <Words {...reminder} />
-            </button>{' '}
-            {reminder.voucherId !== null && (
-              <button onClick={() => pressMarkUsed(reminder)}>Mark used</button>
-            )}
-          </li>
-        ))}
-      </ul>
-      <h2>Pending notifications ({pending.length})</h2>
-      <ul aria-label="Pending notifications" tabIndex={0}>
-        {pending.map(reminder => (
-          <li key={reminder.id}>
-            <Words {...reminder} />
-          </li>
-        ))}
-      </ul>
+      <Delivered />
+      <Pending />
     </>
   );
 }

@@ -30,7 +30,8 @@ function FileChooser({label, folder, onChoose}: FileChooserProps) {
 }
 
 export function LibraryControls() {
-  const {libraryAccess, libraryCount} = usePhone();
+  const libraryAccess = usePhone('libraryAccess');
+  const libraryCount = usePhone('libraryCount');
   const [filling, startFilling] = useTransition();
   const fill = (files: File[]) => startFilling(() => fillLibrary(files).then(leaveAndReturn));
   return (
@@ -96,7 +97,7 @@ export function ClipboardControls() {
       <p>
         <textarea
           aria-label="Copied text"
-          value={usePhone().clipboard}
+          value={usePhone('clipboard')}
           onChange={({target}) => phone.set({clipboard: target.value})}
         />
       </p>

@@ -4,7 +4,9 @@ import {clock} from '../device/clock';
 import {phone, type PhoneState} from '../device/phone';
 import {leaveAndReturn} from '../device/system';
 
-export const usePhone = () => useSyncExternalStore(phone.onChange, phone.get);
+/** One fact at a time, since the panel is redrawn on the app's own thread. */
+export const usePhone = <Key extends keyof PhoneState>(key: Key) =>
+  useSyncExternalStore(phone.onChange, () => phone.get()[key]);
 
 export function changeInSettings(update: Partial<PhoneState>) {
   phone.set({...update, settingsOpened: false});

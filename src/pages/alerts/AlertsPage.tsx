@@ -2,8 +2,10 @@ import {allAlertsRead, selectAlerts, selectUnreadCount, type Alert} from '../../
 import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
-import {ActionButton, ButtonRow, EmptyState, Page, RowList, useCommit} from '../../shared/ui';
+import {ActionButton, ButtonRow, EmptyState, Page, PlainList, useCommit} from '../../shared/ui';
 import {AlertRow} from './AlertRow';
+
+const ROW_HEIGHT = 84;
 
 const renderAlert = ({item}: {item: Alert}) => <AlertRow alert={item} />;
 
@@ -26,7 +28,12 @@ export function AlertsPage({navigation}: RouteProps<'Alerts'>) {
   return (
     <Page title={strings.title} onBack={navigation.goBack} footer={footer}>
       {alerts.length > 0 ? (
-        <RowList view={newest} scrollsToTopOn={newest} data={alerts} renderItem={renderAlert} />
+        <PlainList
+          rowHeight={ROW_HEIGHT}
+          scrollsToTopOn={newest}
+          data={alerts}
+          renderItem={renderAlert}
+        />
       ) : (
         <EmptyState icon="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
       )}

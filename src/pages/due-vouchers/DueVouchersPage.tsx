@@ -4,7 +4,7 @@ import {useStrings} from '../../shared/i18n';
 import type {RouteProps} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
 import {EmptyState, Page} from '../../shared/ui';
-import {VoucherList} from '../../widgets/voucher-list';
+import {PlainVoucherList} from '../../widgets/voucher-list';
 
 /** The vouchers that a shared notification counts, and no others. */
 export function DueVouchersPage({navigation, route}: RouteProps<'DueVouchers'>) {
@@ -19,7 +19,10 @@ export function DueVouchersPage({navigation, route}: RouteProps<'DueVouchers'>) 
   return (
     <Page title={strings.title} onBack={navigation.goBack}>
       {vouchers.length > 0 ? (
-        <VoucherList scrollsToTopOn={ids} entries={[strings.count(vouchers.length), ...vouchers]} />
+        <PlainVoucherList
+          scrollsToTopOn={ids}
+          entries={[strings.count(vouchers.length), ...vouchers]}
+        />
       ) : (
         <EmptyState icon="bellAsleep" title={strings.emptyTitle} hint={strings.emptyHint} />
       )}

@@ -1,10 +1,9 @@
 import {useLayoutState} from '@shopify/flash-list';
 import {createContext, use, useEffect} from 'react';
 import {View, type ViewProps} from 'react-native';
+import {USUAL_ROW_HEIGHT} from './listEntry';
 import {inNextFrame} from './nextFrame';
 import {useTextScale} from './textSize';
-
-const USUAL_HEIGHT = 68;
 
 export const BuildAtOnceContext = createContext(false);
 
@@ -21,7 +20,7 @@ export function RowCell({style, onLayout, children, ...cell}: ViewProps) {
   return (
     <View
       {...cell}
-      style={[style, !built && {height: USUAL_HEIGHT * textScale}]}
+      style={[style, !built && {height: USUAL_ROW_HEIGHT * textScale}]}
       // The list measures its rows whenever it draws. Only enlarged text makes a row wrap by itself.
       onLayout={textScale === 1 ? undefined : onLayout}>
       {built && children}

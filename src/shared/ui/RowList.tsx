@@ -1,8 +1,10 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {Freeze} from './Freeze';
 import {Inert} from './Inert';
 import {layout} from './layout';
+import {idOf, type ListEntry} from './listEntry';
 import {BuildAtOnceContext, RowCell} from './RowCell';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
@@ -17,25 +19,14 @@ const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: SCREENFUL};
 const SPARE_ROWS = 1;
 const ROWS_IN_A_FRAME = 4;
 
-/** A record, or a heading given as text. */
-type Entry = {id: string} | string;
-
-const idOf = (entry: Entry) => (typeof entry === 'string' ? `# ${entry}` : entry.id);
-
 /**
  * Keys the first rows by their places when the view opened. A new view refills them in place, so
  * focus still moves down the list in order, and within a view a change redraws only its own row.
  */
-function keysFor(view: string, entries: Entry[]) {
+function keysFor(view: string, entries: ListEntry[]) {
   const places = new Map(entries.slice(0, SCREENFUL).map((entry, place) => [idOf(entry), place]));
-  return {view, keyOf: (entry: Entry) => String(places.get(idOf(entry)) ?? idOf(entry))};
+  return {view, keyOf: (entry: ListEntry) => String(places.get(idOf(entry)) ?? idOf(entry))};
 }
-
-/** While `frozen`, it keeps the children that it last drew. */
-const Freeze = memo(
-  ({children}: {frozen: boolean; children: ReactNode}) => children,
-  (_, {frozen}) => frozen,
-);
 
 /** Under `empty` the last rows wait unseen, as refilling them is quicker than mounting new ones. */
 function RowsOrEmpty({empty, children}: {empty: ReactNode; children: ReactNode}) {
@@ -64,7 +55,7 @@ interface Props<Item> extends FlashListProps<Item>, RowListOptions {
   data: Item[];
 }
 
-export function RowList<Item extends Entry>(props: Props<Item>) {
+export function RowList<Item extends ListEntry>(props: Props<Item>) {
   const {view = '', scrollsToTopOn, header, empty, ...list} = props;
   const [keys, setKeys] = useState(() => keysFor(view, list.data));
   if (keys.view !== view) setKeys(keysFor(view, list.data));
@@ -94,7 +85,7 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
           keyboardShouldPersistTaps="handled"
           onScroll={() => setScrolledView(view)}
           onScrollBeginDrag={Keyboard.dismiss}
-          contentContainerStyle={styles.rows}
+          contentContainerStyle={layout.listEnd}
           ListHeaderComponent={
             header ? (
               <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
@@ -110,6 +101,5 @@ export function RowList<Item extends Entry>(props: Props<Item>) {
 }
 
 const styles = StyleSheet.create({
-  rows: {paddingBottom: 20},
   unseen: {opacity: 0, pointerEvents: 'none'},
 });

@@ -1,5 +1,5 @@
-import {useLayoutEffect, useState, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {memo, useLayoutEffect, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -16,6 +16,7 @@ import {AppText} from './AppText';
 import {ListRow, type ListRowProps} from './ListRow';
 import {layout} from './layout';
 import {memoExceptChildren} from './memoExcept';
+import {NextFrame} from './nextFrame';
 import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 
 // One gesture and one animated value a row. The library's Swipeable has several of each, and
@@ -40,10 +41,15 @@ function comeToRest({offset, setOpen}: Slide, open: boolean) {
 }
 
 const Slider = memoExceptChildren(function Slider(
-  props: Slide & {enabled: boolean; children: ReactNode},
+  props: Pick<Slide, 'offset'> & {children: ReactNode},
 ) {
-  const {offset, setOpen, enabled, children} = props;
+  const {offset, children} = props;
   const position = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
+  return <Animated.View style={position}>{children}</Animated.View>;
+});
+
+/** Lies inside the row and over its content, so it can be added late, and taps still reach the row. */
+const SwipeArea = memo(function SwipeArea({offset, setOpen, enabled}: Slide & {enabled: boolean}) {
   const pan = Gesture.Pan()
     .enabled(enabled)
     // The left edge is iOS's swipe back.
@@ -57,7 +63,7 @@ const Slider = memoExceptChildren(function Slider(
     );
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={position}>{children}</Animated.View>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 });
@@ -70,8 +76,8 @@ interface Props extends Omit<ListRowProps, 'shortcut'> {
   destructive?: boolean;
 }
 
-/** For a `RowList`, whose cell holds the action that lies behind the row. */
-export function SwipeRow({identity, action, destructive, onPress, ...row}: Props) {
+/** For a list, whose cell holds the action that lies behind the row. */
+export function SwipeRow({identity, action, destructive, onPress, children, ...row}: Props) {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const [open, setOpen] = useState(false);
@@ -110,9 +116,14 @@ export function SwipeRow({identity, action, destructive, onPress, ...row}: Props
           </AppText>
         </AppPressable>
       )}
-      <Slider offset={offset} setOpen={setOpen} enabled={enabled}>
+      <Slider offset={offset}>
         {/* With a mouse, the end of a swipe also counts as a press. */}
-        <ListRow {...row} shortcut={action} onPress={() => open || onPress()} />
+        <ListRow {...row} shortcut={action} onPress={() => open || onPress()}>
+          {children}
+          <NextFrame>
+            <SwipeArea offset={offset} setOpen={setOpen} enabled={enabled} />
+          </NextFrame>
+        </ListRow>
         {open && (
           <AppPressable
             accessible={false}

@@ -11,5 +11,6 @@ export const layout = StyleSheet.create({
   /** A row's texts in one view. They share a line where they fit, unless they are a `wholeLine`. */
   lines: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
   wholeLine: {width: '100%'},
+  listEnd: {paddingBottom: 20},
   stack: {gap: 12},
 });

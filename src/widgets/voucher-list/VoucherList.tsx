@@ -1,7 +1,7 @@
 import {createContext, use, useCallback, type ComponentProps, type ReactElement} from 'react';
 import type {Voucher} from '../../entities/voucher';
 import {useStatusActions} from '../../features/change-status';
-import {RowList, SectionTitle, useNextFrame, type RowListOptions} from '../../shared/ui';
+import {PlainList, RowList, SectionTitle, useNextFrame, type RowListOptions} from '../../shared/ui';
 import {VoucherRow} from './VoucherRow';
 
 /** A voucher, or the heading over those that follow. */
@@ -25,9 +25,9 @@ function SelectableRow(row: Omit<ComponentProps<typeof VoucherRow>, 'selected'>)
   return <VoucherRow {...row} selected={use(SelectedIds)?.has(row.voucher.id)} />;
 }
 
-export function VoucherList({entries, footer, selectedIds, onToggle, ...list}: Props) {
+function useRenderEntry(onToggle?: Props['onToggle']) {
   const statusActions = useStatusActions();
-  const renderEntry = useCallback(
+  return useCallback(
     ({item}: {item: Entry}) =>
       typeof item === 'string' ? (
         <SectionTitle inset>{item}</SectionTitle>
@@ -36,6 +36,15 @@ export function VoucherList({entries, footer, selectedIds, onToggle, ...list}: P
       ),
     [onToggle, statusActions],
   );
+}
+
+/** For a screen that is opened for one look at its vouchers. */
+export function PlainVoucherList({entries, ...list}: Pick<Props, 'entries' | 'scrollsToTopOn'>) {
+  return <PlainList {...list} data={entries} renderItem={useRenderEntry()} />;
+}
+
+export function VoucherList({entries, footer, selectedIds, onToggle, ...list}: Props) {
+  const renderEntry = useRenderEntry(onToggle);
   // Rows that wait unseen under an empty list needn't hold up the frame.
   const lateIds = useNextFrame(selectedIds);
   return (

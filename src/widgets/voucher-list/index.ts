@@ -1,1 +1,1 @@
-export {VoucherList} from './VoucherList';
+export {PlainVoucherList, VoucherList} from './VoucherList';

@@ -40,11 +40,14 @@ interface ThumbnailProps {
   corner?: number;
 }
 
+type TopProps = Omit<ThumbnailProps, 'photo'> & {photo: Photo | null | 'coming'};
+
 /** The top of the voucher, where it has its picture, and not its barcode. */
-const TopOfPhoto = memo(function TopOfPhoto({photo, width, height, corner}: ThumbnailProps) {
+const TopOfPhoto = memo(function TopOfPhoto({photo, width, height, corner}: TopProps) {
   const styles = useStyles();
-  const source = useSource(photo);
+  const source = useSource(photo === 'coming' ? null : photo);
   const frame = [styles.frame, {width, height, borderRadius: corner}];
+  if (photo === 'coming') return <View style={frame} />;
   if (!photo || !source) {
     return (
       <View style={[frame, layout.centered]}>
@@ -67,8 +70,10 @@ const TopOfPhoto = memo(function TopOfPhoto({photo, width, height, corner}: Thum
 });
 
 export function Thumbnail({photo, ...frame}: ThumbnailProps) {
-  // A new picture takes a moment to load anyway, so a refilled row's words are drawn first.
-  return <TopOfPhoto {...frame} photo={useNextFrame(photo)} />;
+  // A picture takes a moment to load anyway, so its row's words are drawn first.
+  return (
+    <TopOfPhoto {...frame} photo={useNextFrame<TopProps['photo']>(photo, photo && 'coming')} />
+  );
 }
 
 interface PhotoViewProps {

@@ -1,0 +1,43 @@
+import {useLayoutEffect, useRef} from 'react';
+import {FlatList, useWindowDimensions, View, type FlatListProps} from 'react-native';
+import {layout} from './layout';
+import {idOf, USUAL_ROW_HEIGHT, type ListEntry} from './listEntry';
+import {NextFrame} from './nextFrame';
+import {useTextScale} from './textSize';
+
+interface Props<Item> extends Pick<FlatListProps<Item>, 'data' | 'renderItem'> {
+  /** The list returns to its top when this changes. */
+  scrollsToTopOn?: unknown;
+  rowHeight?: number;
+}
+
+/**
+ * For a screen that is opened for one look at its rows. It doesn't measure and recycle them as a
+ * `RowList` does, and so opens in half the work.
+ */
+export function PlainList<Item extends ListEntry>(props: Props<Item>) {
+  const {scrollsToTopOn, rowHeight = USUAL_ROW_HEIGHT, ...list} = props;
+  const {height} = useWindowDimensions();
+  const textScale = useTextScale();
+  const ref = useRef<FlatList<Item>>(null);
+  useLayoutEffect(
+    () => ref.current?.scrollToOffset({offset: 0, animated: false}),
+    [scrollsToTopOn],
+  );
+
+  return (
+    <View style={layout.fill}>
+      <NextFrame>
+        <FlatList
+          ref={ref}
+          keyExtractor={idOf}
+          initialNumToRender={Math.floor(height / (rowHeight * textScale))}
+          maxToRenderPerBatch={5}
+          windowSize={7}
+          contentContainerStyle={layout.listEnd}
+          {...list}
+        />
+      </NextFrame>
+    </View>
+  );
+}

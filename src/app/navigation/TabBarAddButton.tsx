@@ -1,6 +1,6 @@
 import {memo} from 'react';
+import {useOpenAddSheet} from '../../features/register-voucher';
 import {useStrings} from '../../shared/i18n';
-import {useAppNavigation} from '../../shared/routes';
 import {PRESSED, raised, themedStyles} from '../../shared/theme';
 import {AppPressable, Icon, layout} from '../../shared/ui';
 
@@ -10,12 +10,12 @@ export const ADD_BUTTON_SIZE = 56;
 export const TabBarAddButton = memo(function TabBarAddButton() {
   const styles = useStyles();
   const {add} = useStrings();
-  const navigation = useAppNavigation();
+  const openAddSheet = useOpenAddSheet();
   return (
     <AppPressable
       role="button"
       aria-label={add.title}
-      onPress={() => navigation.navigate('Tabs', {adding: true})}
+      onPress={openAddSheet}
       style={({pressed}) => [layout.centered, styles.button, pressed && styles.pressed]}>
       <Icon name="plus" size={32} tone="background" />
     </AppPressable>

@@ -22,6 +22,7 @@ export function DeleteAllDialog({onClose}: {onClose(): void}) {
 
   return (
     <Dialog
+      avoidsKeyboard
       title={erase.title}
       lines={[erase.hint]}
       onDismiss={onClose}

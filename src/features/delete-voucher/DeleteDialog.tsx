@@ -2,7 +2,7 @@ import type {Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {useAppDispatch} from '../../shared/store';
-import {Dialog, useAsyncPress, useToast} from '../../shared/ui';
+import {Dialog, useSinglePress, useToast} from '../../shared/ui';
 import {deleteVouchers} from './deleteVoucher';
 
 interface Props {
@@ -18,7 +18,7 @@ export function DeleteDialog({vouchers, onDelete, onCancel}: Props) {
   const toast = useToast();
   const count = vouchers.length;
 
-  const [confirm] = useAsyncPress(async () => {
+  const confirm = useSinglePress(async () => {
     onDelete();
     const outcome = await dispatch(deleteVouchers(vouchers)).then(
       () => detail.deletedToast(count),

@@ -21,3 +21,4 @@ export {causeOf} from './ui/causeOf';
 export {NewPhotosBanner} from './ui/NewPhotosBanner';
 export {NewPhotosSetting} from './ui/NewPhotosSetting';
 export {useImportActions} from './ui/useImportActions';
+export * from './ui/openAddSheet';

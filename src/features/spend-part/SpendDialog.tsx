@@ -5,7 +5,7 @@ import {timestampOf, useDevice} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {useAppDispatch} from '../../shared/store';
-import {Chip, Dialog, Notice, TextField, useAsyncPress} from '../../shared/ui';
+import {Chip, Dialog, Freeze, Notice, TextField, useAsyncPress} from '../../shared/ui';
 
 interface Props {
   voucher: Voucher;
@@ -23,7 +23,7 @@ export function SpendDialog({voucher, balance, onSpent, onClose}: Props) {
   const [problem, setProblem] = useState<string>();
   const [failure, setFailure] = useState<string>();
 
-  const [spend] = useAsyncPress(async (amount: number) => {
+  const [spend, storing] = useAsyncPress(async (amount: number) => {
     const spends = [...voucher.spends, {id: nanoid(), amount, spentAt: timestampOf(clock)}];
     try {
       await dispatch(changeVoucher(voucher.id, {spends}));
@@ -41,30 +41,34 @@ export function SpendDialog({voucher, balance, onSpent, onClose}: Props) {
     else void spend(amount.won);
   }
 
+  // Frozen, or it would flash the new balance as it closes.
   return (
-    <Dialog
-      title={money.usePart}
-      lines={[strings.voucher.left(balance)]}
-      closesOnBackdrop={typed === ''}
-      onDismiss={onClose}
-      actions={[
-        {label: common.cancel, onPress: onClose},
-        {label: common.save, kind: 'primary', onPress: save},
-      ]}>
-      <TextField
-        autoFocus
-        label={money.amountSpent}
-        keyboardType="number-pad"
-        value={typed}
-        note={problem === undefined ? undefined : {text: problem, problem: true}}
-        onChangeText={text => {
-          setTyped(text);
-          setProblem(undefined);
-        }}
-        onSubmitEditing={save}
-      />
-      <Chip label={money.allOfIt} onPress={() => spend(balance)} />
-      {failure !== undefined && <Notice problem text={failure} />}
-    </Dialog>
+    <Freeze frozen={storing}>
+      <Dialog
+        avoidsKeyboard
+        title={money.usePart}
+        lines={[strings.voucher.left(balance)]}
+        closesOnBackdrop={typed === ''}
+        onDismiss={onClose}
+        actions={[
+          {label: common.cancel, onPress: onClose},
+          {label: common.save, kind: 'primary', onPress: save},
+        ]}>
+        <TextField
+          autoFocus
+          label={money.amountSpent}
+          keyboardType="number-pad"
+          value={typed}
+          note={problem === undefined ? undefined : {text: problem, problem: true}}
+          onChangeText={text => {
+            setTyped(text);
+            setProblem(undefined);
+          }}
+          onSubmitEditing={save}
+        />
+        <Chip label={money.allOfIt} onPress={() => spend(balance)} />
+        {failure !== undefined && <Notice problem text={failure} />}
+      </Dialog>
+    </Freeze>
   );
 }

@@ -33,7 +33,7 @@ function EditForm({voucher}: {voucher: Voucher}) {
       title={strings.edit.title}
       onBack={navigation.goBack}
       footer={<SaveBar form={form} />}>
-      <VoucherFields form={form} DatePicker={DatePickerDialog} />
+      <VoucherFields fields={form.fields} DatePicker={DatePickerDialog} />
       <UnsavedChangesGuard
         losses={form.changed ? [strings.form.discardChanges] : []}
         finished={finished}

@@ -1,8 +1,7 @@
 import {selectHasVouchers} from '../../entities/voucher';
-import {NewPhotosBanner, useFindInPhotos} from '../../features/register-voucher';
+import {NewPhotosBanner, useFindInPhotos, useOpenAddSheet} from '../../features/register-voucher';
 import {ReminderBanner} from '../../features/remind';
 import {useStrings} from '../../shared/i18n';
-import {useAppNavigation} from '../../shared/routes';
 import {useAppSelector} from '../../shared/store';
 import {EmptyState, Page} from '../../shared/ui';
 import {AlertsButton} from './AlertsButton';
@@ -10,12 +9,8 @@ import {Overview} from './Overview';
 
 function Welcome() {
   const {home} = useStrings();
-  const navigation = useAppNavigation();
   const findInPhotos = useFindInPhotos();
-  const addFirst = {
-    label: home.addFirst,
-    onPress: () => navigation.navigate('Tabs', {adding: true}),
-  };
+  const addFirst = {label: home.addFirst, onPress: useOpenAddSheet()};
   return (
     <>
       <ReminderBanner onHome />

@@ -85,7 +85,7 @@ export function ReviewForm({item, retake}: {item?: ImportItem; retake?: Action})
       title={item ? review.title : review.manualTitle}
       onBack={navigation.goBack}
       footer={<SaveBar form={form} alternative={alternative} disabled={mustWait} />}>
-      <VoucherFields form={form} DatePicker={DatePickerDialog}>
+      <VoucherFields fields={form.fields} DatePicker={DatePickerDialog}>
         {/* First, since it decides what Save does and must never lie below the fold. */}
         {stamped && (
           <Notice title={review.stamped} text={review.stampedHint}>

@@ -21,7 +21,7 @@ export function ReviewPage({route, navigation}: RouteProps<'Review'>) {
   // A share may lie over a half-typed form, which returning to Add would close.
   const retake =
     item?.alone && (item.source === 'gallery' || item.source === 'camera')
-      ? {label: review.retake, onPress: () => navigation.popTo('Tabs', {adding: true})}
+      ? {label: review.retake, onPress: () => navigation.popTo('Tabs', {retaking: true})}
       : undefined;
 
   if (!item?.failure) return <ReviewForm item={item} retake={retake} />;

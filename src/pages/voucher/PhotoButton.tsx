@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {FramedPhoto, type Photo} from '../../entities/voucher';
@@ -12,7 +13,7 @@ interface Props {
   large?: boolean;
 }
 
-export function PhotoButton({photo, large}: Props) {
+export const PhotoButton = memo(function PhotoButton({photo, large}: Props) {
   const {voucher} = useStrings();
   const navigation = useAppNavigation();
   const open = () => navigation.navigate('Photo', {photo, atTill: true});
@@ -29,7 +30,7 @@ export function PhotoButton({photo, large}: Props) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   photo: {borderRadius: CORNER_RADIUS, overflow: 'hidden'},

@@ -13,8 +13,8 @@ export type TabRoutes = Record<'Home' | 'Calendar' | 'Settings', undefined> & {
 };
 
 export type StackRoutes = {
-  /** `adding` opens the Add sheet over whichever tab is showing. */
-  Tabs: {adding: boolean} | undefined;
+  /** `retaking` opens the Add sheet over whichever tab is showing. */
+  Tabs: {retaking: boolean} | undefined;
   Camera: undefined;
   Import: undefined;
   /** No item means manual entry. */

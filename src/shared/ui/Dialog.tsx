@@ -21,6 +21,8 @@ interface Props {
   closesOnBackdrop?: boolean;
   /** Gives up the gutters on a narrow screen. */
   wide?: boolean;
+  /** For a dialog with a text field. Following the keyboard makes any other slower to open. */
+  avoidsKeyboard?: boolean;
   /** Drawn in a portal: it reaches the store and theme, but no screen's own context. */
   children?: ReactNode;
 }
@@ -32,6 +34,7 @@ function Card({
   onDismiss,
   closesOnBackdrop = true,
   wide,
+  avoidsKeyboard,
   children,
 }: Props) {
   const styles = useStyles();
@@ -40,10 +43,11 @@ function Card({
   const popIn = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   useOverlay(onDismiss);
   useEffect(() => scale.set(withSpring(1, {duration: 120})), [scale]);
+  const Frame = avoidsKeyboard ? KeyboardAvoider : View;
 
   return (
     <Portal>
-      <KeyboardAvoider style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
+      <Frame style={[layout.fill, layout.centered, wide ? styles.wide : layout.gutters]}>
         <Backdrop onPress={closesOnBackdrop ? onDismiss : undefined} />
         <Animated.View
           role="dialog"
@@ -71,7 +75,7 @@ function Card({
             </ButtonRow>
           </View>
         </Animated.View>
-      </KeyboardAvoider>
+      </Frame>
     </Portal>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactNode, Ref} from 'react';
+import {memo, type ReactNode, type Ref} from 'react';
 import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n';
@@ -64,7 +64,8 @@ export function PageScrollView({bleed, contentContainerStyle, ...rest}: PageScro
   );
 }
 
-export function SectionTitle({children, inset}: {children: string; inset?: boolean}) {
+export const SectionTitle = memo(function SectionTitle(props: {children: string; inset?: boolean}) {
+  const {children, inset} = props;
   const styles = useStyles();
   return (
     <AppText
@@ -75,7 +76,7 @@ export function SectionTitle({children, inset}: {children: string; inset?: boole
       {children}
     </AppText>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   page: {flex: 1, backgroundColor: palette.background},

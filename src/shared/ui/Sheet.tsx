@@ -9,7 +9,6 @@ import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
 import {IconOnlyButton} from './IconOnlyButton';
 import {layout} from './layout';
-import {NextFrame} from './nextFrame';
 import {useOverlay} from './overlays';
 import {ScreenFocusContext} from './screenFocus';
 
@@ -29,37 +28,36 @@ function Panel({title, onDismiss, children}: Props) {
   return (
     <Portal>
       <Backdrop onPress={onDismiss} />
-      <NextFrame>
-        <BottomSheet
-          enablePanDownToClose
-          enableOverDrag={false}
-          topInset={top}
-          animationConfigs={SPRING}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-          onClose={onDismiss}>
-          <BottomSheetScrollView>
-            <View
-              role="dialog"
-              aria-modal
-              accessibilityViewIsModal
-              aria-label={title}
-              onAccessibilityEscape={onDismiss}
-              style={[styles.sheet, {paddingBottom: bottom + 20}]}>
-              <View style={[layout.row, styles.titleBar]}>
-                <AppText kind="title" role="heading" style={layout.fill}>
-                  {title}
-                </AppText>
-                <IconOnlyButton icon="close" label={common.close} onPress={onDismiss} />
-              </View>
-              {children}
+
+      <BottomSheet
+        enablePanDownToClose
+        enableOverDrag={false}
+        topInset={top}
+        animationConfigs={SPRING}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={null}
+        onClose={onDismiss}>
+        <BottomSheetScrollView>
+          <View
+            role="dialog"
+            aria-modal
+            accessibilityViewIsModal
+            aria-label={title}
+            onAccessibilityEscape={onDismiss}
+            style={[styles.sheet, {paddingBottom: bottom + 20}]}>
+            <View style={[layout.row, styles.titleBar]}>
+              <AppText kind="title" role="heading" style={layout.fill}>
+                {title}
+              </AppText>
+              <IconOnlyButton icon="close" label={common.close} onPress={onDismiss} />
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </NextFrame>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
     </Portal>
   );
 }

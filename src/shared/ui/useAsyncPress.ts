@@ -1,17 +1,21 @@
 import {useRef, useState} from 'react';
 
 /** Ignores presses while the last one's work is still running. */
-export function useAsyncPress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
+export function useSinglePress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
-  const press = async (...args: Args) => {
+  return async (...args: Args) => {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
-    await work(...args).finally(() => {
-      running.current = false;
-      setBusy(false);
-    });
+    await work(...args).finally(() => (running.current = false));
   };
+}
+
+/** `useSinglePress`, and whether its work is running. */
+export function useAsyncPress<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
+  const [busy, setBusy] = useState(false);
+  const press = useSinglePress((...args: Args) => {
+    setBusy(true);
+    return work(...args).finally(() => setBusy(false));
+  });
   return [press, busy] as const;
 }

@@ -1,13 +1,12 @@
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {layout, PageScrollView} from '../../shared/ui';
+import {layout, memoExceptChildren, PageScrollView} from '../../shared/ui';
 import {AmountField} from './fields/AmountField';
 import {BarcodeField} from './fields/BarcodeField';
 import {BrandField} from './fields/BrandField';
 import {DateField, type DateFieldProps} from './fields/DateField';
 import {Field} from './fields/Field';
 import {MemoField} from './fields/MemoField';
-import type {VoucherForm} from './useVoucherForm';
 
 const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) {
   return (
@@ -22,13 +21,16 @@ const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) 
   );
 });
 
-interface Props extends Pick<DateFieldProps, 'DatePicker'> {
-  form: VoucherForm;
+interface Props extends DateFieldProps {
   /** Scrolls with the fields, above them. */
   children?: ReactNode;
 }
 
-export function VoucherFields({form: {fields}, DatePicker, children}: Props) {
+export const VoucherFields = memoExceptChildren(function VoucherFields({
+  fields,
+  DatePicker,
+  children,
+}: Props) {
   const {attach, attachScrollView, keepFollowedInView} = fields.scroller;
   return (
     <View ref={attach('window')} style={layout.fill}>
@@ -40,4 +42,4 @@ export function VoucherFields({form: {fields}, DatePicker, children}: Props) {
       </PageScrollView>
     </View>
   );
-}
+});

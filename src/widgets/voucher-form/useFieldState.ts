@@ -17,19 +17,24 @@ import {flagOf} from './readingFlags';
 /** Formik holds the user's edits alone. They lie over the rest, which is free to change. */
 export type Edits = Partial<VoucherFormValues>;
 
-/** What the fields show. It stays the same through Formik's bookkeeping, so they aren't redrawn. */
+interface Sources {
+  errors: Partial<Record<FormField, string>>;
+  /** How often Save has met an error. */
+  refusals: number;
+  reading?: Reading;
+  saved?: Voucher;
+}
+
+/** What the fields show. It stays the same while the form saves, so they aren't redrawn. */
 export function useFieldState(
   formik: FormikProps<Edits>,
-  refusals: number,
-  reading?: Reading,
-  saved?: Voucher,
+  {errors, refusals, reading, saved}: Sources,
 ) {
   const strings = useStrings();
   const [scroller] = useState(createFieldScroller);
-  const {values: edits, errors, touched, submitCount, setFieldValue, setFieldTouched} = formik;
-  // These only decide when an error shows, so without one they change nothing.
-  const triedToSave = !formik.isValid && submitCount > 0;
-  const left = formik.isValid ? undefined : touched;
+  const {values: edits, touched, setFieldValue, setFieldTouched} = formik;
+  // This only decides when an error shows, so without one it changes nothing.
+  const left = Object.keys(errors).length > 0 ? touched : undefined;
 
   return useMemo(() => {
     const unedited = formValuesOf(saved ?? reading);
@@ -41,12 +46,11 @@ export function useFieldState(
       scroller,
       flagOn,
       values: {...unedited, ...edits},
-      /** How often Save has met an error. */
       refusals,
       firstWrongField: FORM_FIELDS.find(field => errors[field]),
       /** An error waits until the user has finished with the field, or tries to save. */
       noteOn(field: FormField): FieldNote | undefined {
-        const error = (triedToSave || (left?.[field] && field in edits)) && errors[field];
+        const error = (refusals > 0 || (left?.[field] && field in edits)) && errors[field];
         return error ? {text: error, problem: true} : flagOn(field);
       },
       /** A field that is put back as it was counts as unedited again. */
@@ -62,7 +66,6 @@ export function useFieldState(
     edits,
     errors,
     left,
-    triedToSave,
     refusals,
     setFieldValue,
     setFieldTouched,

@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {Reading} from '../../entities/reading';
 import {
@@ -29,12 +29,20 @@ interface Options {
   onSave(details: VoucherDetails, changes: Partial<VoucherDetails>): Promise<void>;
 }
 
+// Formik's own validating and submitting each redraw the form several times.
+const HOLDS_EDITS_ONLY = {
+  initialValues: {},
+  validateOnChange: false,
+  validateOnBlur: false,
+  onSubmit() {},
+};
+
 const changesIn = (details: VoucherDetails, edits: Edits): Partial<VoucherDetails> => ({
   ...Object.fromEntries(Object.entries(details).filter(([field]) => field in edits)),
   ...(edits.barcodeValue && {barcodeFormat: details.barcodeFormat}),
 });
 
-export function useVoucherForm({reading, saved, onSave}: Options) {
+export function useVoucherForm({reading, saved: latest, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
@@ -44,23 +52,21 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
   // The last flagged field that Save brought into view, in place of saving.
   const [revealed, setRevealed] = useState<FormField>();
 
-  const check = (edits: Edits) =>
-    checkForm(
-      {...formValuesOf(saved ?? reading), ...edits},
-      {strings, today, spent: saved ? spentOf(saved) : 0},
-    );
+  // Saving changes the voucher, which must not redraw a form that is about to close.
+  const [beforeSaving, setBeforeSaving] = useState<Voucher>();
+  const saved = beforeSaving ?? latest;
 
-  const formik = useFormik<Edits>({
-    initialValues: {},
-    validate: edits => check(edits).errors,
-    validateOnBlur: false,
-    onSubmit: async (): Promise<unknown> => revealNextFlag() || save({warn: true}),
-  });
+  const formik = useFormik<Edits>(HOLDS_EDITS_ONLY);
   const edits = formik.values;
-  // Formik's `validateForm` would redraw the form twice, even when the errors stay the same.
-  const checkAgain = useEffectEvent(() => formik.setErrors(check(edits).errors));
-  useEffect(() => checkAgain(), [reading, saved, strings]);
-  const fields = useFieldState(formik, refusals, reading, saved);
+  const {details, errors} = useMemo(
+    () =>
+      checkForm(
+        {...formValuesOf(saved ?? reading), ...edits},
+        {strings, today, spent: saved ? spentOf(saved) : 0},
+      ),
+    [edits, reading, saved, strings, today],
+  );
+  const fields = useFieldState(formik, {errors, refusals, reading, saved});
   const {flagOn, scroller} = fields;
 
   function revealNextFlag(): boolean {
@@ -76,11 +82,11 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
   }
 
   const [save, saving] = useAsyncPress(async ({warn}: {warn: boolean}) => {
-    const {details} = check(edits);
     const found = details && warn ? dispatch(warningsFor(details, saved)) : [];
     setWarnings(found);
     setFailure(undefined);
     if (!details || found.length > 0) return;
+    setBeforeSaving(saved);
     await onSave(details, changesIn(details, edits)).catch(error => {
       const {add, common} = strings;
       const full = error instanceof TooManyVouchers;
@@ -88,6 +94,7 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
         common.notSaved(full ? add.full(LIMITS.vouchers) : common.cause(failureOf(error))),
       );
     });
+    setBeforeSaving(undefined);
   });
 
   return {
@@ -95,12 +102,12 @@ export function useVoucherForm({reading, saved, onSave}: Options) {
     warnings,
     failure,
     saving,
-    valid: formik.isValid,
+    valid: details !== undefined,
     changed: formik.dirty,
     fieldToCheck: revealed && flagOn(revealed) && revealed,
     submit() {
-      if (!check(edits).details) setRefusals(refusals + 1);
-      void formik.submitForm();
+      if (!details) setRefusals(refusals + 1);
+      else if (!revealNextFlag()) void save({warn: true});
     },
     saveAnyway: () => save({warn: false}),
     dismissWarnings: () => setWarnings([]),

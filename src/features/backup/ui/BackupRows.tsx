@@ -3,7 +3,7 @@ import {selectSettings} from '../../../entities/settings';
 import type {PickedFile} from '../../../shared/device';
 import {useStrings} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/store';
-import {AppText, layout, MenuRow, useAsyncPress, useToast} from '../../../shared/ui';
+import {AppText, layout, MenuRow, useSinglePress, useToast} from '../../../shared/ui';
 import {causeOf} from '../model/problem';
 import {pickFile} from '../model/staging';
 import {ExportDialog} from './ExportDialog';
@@ -19,7 +19,7 @@ export function BackupRows() {
   const lastBackupAt = useAppSelector(state => selectSettings(state).lastBackupAt);
   const [exporting, setExporting] = useState(false);
   const [picked, setPicked] = useState<PickedFile | null>(null);
-  const [pick] = useAsyncPress(() =>
+  const pick = useSinglePress(() =>
     dispatch(pickFile()).then(setPicked, error => toast(causeOf(error, strings))),
   );
 

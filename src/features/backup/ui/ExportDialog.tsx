@@ -41,6 +41,7 @@ export function ExportDialog({onClose}: {onClose(): void}) {
   const cancel = {label: common.cancel, onPress: close};
   return (
     <Dialog
+      avoidsKeyboard
       title={backup.exportTitle}
       lines={running || cause ? [] : [backup.exportHint(count)]}
       closesOnBackdrop={!running && password === ''}

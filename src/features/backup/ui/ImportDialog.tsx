@@ -33,6 +33,7 @@ export function ImportDialog({picked, onClose}: {picked: PickedFile; onClose(): 
       return (
         <Dialog
           {...frame}
+          avoidsKeyboard
           lines={[backup.locked]}
           actions={[
             cancel,

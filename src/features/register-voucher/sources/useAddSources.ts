@@ -5,7 +5,7 @@ import {useStrings} from '../../../shared/i18n';
 import {failureOf} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/routes';
 import {useAppDispatch} from '../../../shared/store';
-import {useAsyncPress} from '../../../shared/ui';
+import {useSinglePress} from '../../../shared/ui';
 import {
   importPictures,
   importText,
@@ -27,7 +27,7 @@ export function useAddSources(onLeave: () => void) {
     if (screen) navigation.dispatch(StackActions.push(...screen));
   }
 
-  const [takePhoto] = useAsyncPress(async () => {
+  const takePhoto = useSinglePress(async () => {
     if ((await camera.requestPermission()) === 'denied') {
       return setObstacle({text: add.denied.camera, denied: true});
     }
@@ -35,7 +35,7 @@ export function useAddSources(onLeave: () => void) {
     navigation.navigate('Camera');
   });
 
-  const [choosePhotos] = useAsyncPress(async () => {
+  const choosePhotos = useSinglePress(async () => {
     try {
       const images = await gallery.pick(MAX_PHOTOS_AT_ONCE);
       if (images === 'denied') return setObstacle({text: add.denied.gallery, denied: true});
@@ -45,7 +45,7 @@ export function useAddSources(onLeave: () => void) {
     }
   });
 
-  const [pasteText] = useAsyncPress(async () => {
+  const pasteText = useSinglePress(async () => {
     try {
       const text = await clipboard.read();
       const problem = textProblem(text);

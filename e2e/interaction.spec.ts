@@ -39,6 +39,25 @@ test('a swiped row shuts on a tap, and when another voucher takes its place', as
   await expect(app.control('Latte', 'heading')).toBeVisible();
 });
 
+test('a swiped row follows the finger back', async ({app, page}) => {
+  await app.open([voucher()]);
+  await app.tap('Vouchers', 'tab');
+  const row = app.rows().first();
+  const leftEdge = async () => Math.round((await row.boundingBox()).x);
+  const shut = await leftEdge();
+  await app.swipe(row);
+  await expect.poll(leftEdge).toBe(shut - 112);
+
+  const y = (await row.boundingBox()).y + 30;
+  await page.mouse.move(shut + 60, y);
+  await page.mouse.down();
+  await page.mouse.move(shut + 240, y, {steps: 8});
+  await expect.poll(leftEdge).toBe(shut);
+  await page.mouse.up();
+  await expect(app.control('Mark used')).toBeHidden();
+  await expect(row).toBeVisible();
+});
+
 test('Korean composition runs on across the 300th character', async ({app, page}) => {
   await app.open([voucher()]);
   await app.rows().click();

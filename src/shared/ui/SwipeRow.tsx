@@ -49,7 +49,8 @@ const Slider = memoExceptChildren(function Slider(
 });
 
 /** Lies inside the row and over its content, so it can be added late, and taps still reach the row. */
-const SwipeArea = memo(function SwipeArea({offset, setOpen, enabled}: Slide & {enabled: boolean}) {
+const SwipeArea = memo(function SwipeArea(props: Slide & {enabled: boolean; open: boolean}) {
+  const {offset, setOpen, enabled, open} = props;
   const pan = Gesture.Pan()
     .enabled(enabled)
     // The left edge is iOS's swipe back.
@@ -63,7 +64,16 @@ const SwipeArea = memo(function SwipeArea({offset, setOpen, enabled}: Slide & {e
     );
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {open && (
+          <AppPressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => comeToRest({offset, setOpen}, false)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </GestureDetector>
   );
 });
@@ -121,17 +131,9 @@ export function SwipeRow({identity, action, destructive, onPress, children, ...r
         <ListRow {...row} shortcut={action} onPress={() => open || onPress()}>
           {children}
           <NextFrame>
-            <SwipeArea offset={offset} setOpen={setOpen} enabled={enabled} />
+            <SwipeArea offset={offset} setOpen={setOpen} enabled={enabled} open={open} />
           </NextFrame>
         </ListRow>
-        {open && (
-          <AppPressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => comeToRest({offset, setOpen}, false)}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
       </Slider>
     </>
   );

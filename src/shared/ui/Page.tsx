@@ -7,6 +7,8 @@ import {KeyboardAvoider} from './KeyboardAvoider';
 import {AppText} from './AppText';
 import {IconOnlyButton} from './IconOnlyButton';
 
+export const TITLE_BAR_HEIGHT = 56;
+
 interface Props {
   title: string;
   /** Absent on the four tabs, whose bar keeps them clear of the home indicator. */
@@ -80,7 +82,12 @@ export const SectionTitle = memo(function SectionTitle(props: {children: string;
 
 const useStyles = themedStyles(palette => ({
   page: {flex: 1, backgroundColor: palette.background},
-  titleBar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: GUTTER},
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TITLE_BAR_HEIGHT,
+    paddingHorizontal: GUTTER,
+  },
   // With large text, the tools move under the title rather than cut it.
   titleAndTools: {
     flex: 1,

@@ -1,8 +1,8 @@
-import {useLayoutEffect, useRef} from 'react';
-import {FlatList, useWindowDimensions, View, type FlatListProps} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {FlatList, useWindowDimensions, type FlatListProps} from 'react-native';
 import {layout} from './layout';
 import {idOf, USUAL_ROW_HEIGHT, type ListEntry} from './listEntry';
-import {NextFrame} from './nextFrame';
+import {TITLE_BAR_HEIGHT} from './Page';
 import {useTextScale} from './textSize';
 
 interface Props<Item> extends Pick<FlatListProps<Item>, 'data' | 'renderItem'> {
@@ -20,24 +20,17 @@ export function PlainList<Item extends ListEntry>(props: Props<Item>) {
   const {height} = useWindowDimensions();
   const textScale = useTextScale();
   const ref = useRef<FlatList<Item>>(null);
-  useLayoutEffect(
-    () => ref.current?.scrollToOffset({offset: 0, animated: false}),
-    [scrollsToTopOn],
-  );
+  useEffect(() => ref.current?.scrollToOffset({offset: 0, animated: false}), [scrollsToTopOn]);
 
   return (
-    <View style={layout.fill}>
-      <NextFrame>
-        <FlatList
-          ref={ref}
-          keyExtractor={idOf}
-          initialNumToRender={Math.floor(height / (rowHeight * textScale))}
-          maxToRenderPerBatch={5}
-          windowSize={7}
-          contentContainerStyle={layout.listEnd}
-          {...list}
-        />
-      </NextFrame>
-    </View>
+    <FlatList
+      ref={ref}
+      keyExtractor={idOf}
+      initialNumToRender={Math.round((height - TITLE_BAR_HEIGHT) / (rowHeight * textScale))}
+      maxToRenderPerBatch={5}
+      windowSize={7}
+      contentContainerStyle={layout.listEnd}
+      {...list}
+    />
   );
 }

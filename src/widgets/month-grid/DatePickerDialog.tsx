@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
-import {Dialog, NextFrame} from '../../shared/ui';
+import {Dialog} from '../../shared/ui';
 import {MonthGrid} from './MonthGrid';
 
 interface Props {
@@ -32,15 +32,13 @@ export function DatePickerDialog({title, chosen, earliest, onChoose, onClose}: P
       onDismiss={onClose}
       actions={[{label: common.cancel, onPress: onClose}]}>
       <View style={styles.sixWeeks}>
-        <NextFrame>
-          <MonthGrid
-            month={month}
-            onMonthChange={setMonth}
-            chosen={chosen}
-            earliest={earliest}
-            onChoose={choose}
-          />
-        </NextFrame>
+        <MonthGrid
+          month={month}
+          onMonthChange={setMonth}
+          chosen={chosen}
+          earliest={earliest}
+          onChoose={choose}
+        />
       </View>
     </Dialog>
   );

@@ -5,6 +5,7 @@ import {
   Dialog,
   LiveText,
   Notice,
+  useAsyncPress,
   useDoubleTapShield,
   type Action,
 } from '../../shared/ui';
@@ -28,7 +29,8 @@ function CheckHint() {
 
 export function SaveBar({form, alternative, disabled}: Props) {
   const strings = useStrings();
-  const {warnings, failure, saving, fieldToCheck} = form;
+  const {warnings, failure, fieldToCheck} = form;
+  const [press, saving] = useAsyncPress((save: () => Promise<void>) => save());
   return (
     <>
       {failure !== undefined ? (
@@ -43,7 +45,7 @@ export function SaveBar({form, alternative, disabled}: Props) {
           label={strings.common.save}
           disabled={disabled}
           busy={saving}
-          onPress={form.submit}
+          onPress={() => press(form.submit)}
         />
       </ButtonRow>
       {warnings[0] && (
@@ -54,7 +56,11 @@ export function SaveBar({form, alternative, disabled}: Props) {
           onDismiss={form.dismissWarnings}
           actions={[
             {label: strings.common.cancel, onPress: form.dismissWarnings},
-            {label: strings.form.saveAnyway, kind: 'primary', onPress: form.saveAnyway},
+            {
+              label: strings.form.saveAnyway,
+              kind: 'primary',
+              onPress: () => press(form.saveAnyway),
+            },
           ]}
         />
       )}

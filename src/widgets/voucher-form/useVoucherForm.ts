@@ -16,7 +16,6 @@ import {
 import {useStrings} from '../../shared/i18n';
 import {failureOf} from '../../shared/lib';
 import {selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
-import {useAsyncPress} from '../../shared/ui';
 import {warningsFor, type SaveWarning} from './saveWarning';
 import {useFieldState, type Edits} from './useFieldState';
 
@@ -37,6 +36,8 @@ const HOLDS_EDITS_ONLY = {
   onSubmit() {},
 };
 
+const NO_WARNINGS: SaveWarning[] = [];
+
 const changesIn = (details: VoucherDetails, edits: Edits): Partial<VoucherDetails> => ({
   ...Object.fromEntries(Object.entries(details).filter(([field]) => field in edits)),
   ...(edits.barcodeValue && {barcodeFormat: details.barcodeFormat}),
@@ -46,7 +47,7 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [warnings, setWarnings] = useState<SaveWarning[]>([]);
+  const [warnings, setWarnings] = useState(NO_WARNINGS);
   const [failure, setFailure] = useState<string>();
   const [refusals, setRefusals] = useState(0);
   // The last flagged field that Save brought into view, in place of saving.
@@ -81,9 +82,9 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
     return true;
   }
 
-  const [save, saving] = useAsyncPress(async ({warn}: {warn: boolean}) => {
+  async function save({warn}: {warn: boolean}) {
     const found = details && warn ? dispatch(warningsFor(details, saved)) : [];
-    setWarnings(found);
+    setWarnings(found.length > 0 ? found : NO_WARNINGS);
     setFailure(undefined);
     if (!details || found.length > 0) return;
     setBeforeSaving(saved);
@@ -95,22 +96,21 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
       );
     });
     setBeforeSaving(undefined);
-  });
+  }
 
   return {
     fields,
     warnings,
     failure,
-    saving,
     valid: details !== undefined,
     changed: formik.dirty,
     fieldToCheck: revealed && flagOn(revealed) && revealed,
-    submit() {
+    async submit() {
       if (!details) setRefusals(refusals + 1);
-      else if (!revealNextFlag()) void save({warn: true});
+      else if (!revealNextFlag()) await save({warn: true});
     },
     saveAnyway: () => save({warn: false}),
-    dismissWarnings: () => setWarnings([]),
+    dismissWarnings: () => setWarnings(NO_WARNINGS),
   };
 }
 

@@ -43,12 +43,14 @@ const FACTORY_STATE = {
 
 export type PhoneState = typeof FACTORY_STATE;
 
+/** These end with the app, so a change to them alone isn't stored. */
+const AT_START = {fullBrightness: false, keptAwake: false};
+
 const changes = createSignal();
 let state: PhoneState = {
   ...FACTORY_STATE,
   ...JSON.parse(localStorage.getItem('phone') ?? '{}'),
-  fullBrightness: false,
-  keptAwake: false,
+  ...AT_START,
 };
 
 let stored = state;
@@ -64,7 +66,7 @@ export const phone = {
   onChange: changes.on,
   set(update: Partial<PhoneState>) {
     state = {...state, ...update};
-    queueMicrotask(store);
+    if (Object.keys(update).some(key => !(key in AT_START))) queueMicrotask(store);
     changes.emit();
   },
 };

@@ -34,9 +34,10 @@ export function createPersistence(
   );
 
   // redux-persist's own flush resolves even when the write fails.
-  async function flush() {
+  async function flush({hurry = false} = {}) {
     if (!queue) throw new Error('The stored data is not open');
     void persistor?.flush();
+    if (hurry) queue.hurry();
     return queue.written();
   }
 

@@ -8,6 +8,11 @@ interface Options {
   rollBack(stored: StoredData): StoredData;
 }
 
+interface Batch {
+  erases?: boolean;
+  hurried?: boolean;
+}
+
 // redux-persist goes on changing the object that it hands over.
 const snapshotOf = (state: StoredData) =>
   Object.fromEntries(STORED_PARTS.map(part => [part, state[part]])) as StoredData;
@@ -18,11 +23,11 @@ const snapshotOf = (state: StoredData) =>
  */
 export function createWriteQueue(writer: Writer, {delay, rollBack}: Options) {
   let latest = writer.stored();
-  let waiting: {erases: boolean} | null = null;
+  let waiting: Batch | null = null;
   let lastWrite = Promise.resolve();
 
-  async function run(batch: {erases: boolean}) {
-    await delay();
+  async function run(batch: Batch) {
+    if (!batch.hurried) await delay();
     const data = latest;
     waiting = null;
     try {
@@ -39,7 +44,7 @@ export function createWriteQueue(writer: Writer, {delay, rollBack}: Options) {
 
   function nextBatch() {
     if (waiting) return waiting;
-    const batch = {erases: false};
+    const batch: Batch = {};
     lastWrite = lastWrite.then(() => run(batch));
     // Only a caller that waits for the write is told that it failed.
     lastWrite.catch(() => {});
@@ -57,6 +62,8 @@ export function createWriteQueue(writer: Writer, {delay, rollBack}: Options) {
       nextBatch();
     },
     erase: () => void (nextBatch().erases = true),
+    /** Has the write that was just asked for skip its delay. */
+    hurry: () => void (nextBatch().hurried = true),
     /** Settles with the write that holds everything asked for so far. */
     written: () => lastWrite,
   };

@@ -34,6 +34,8 @@ export function useStatusActions() {
   return useMemo(() => {
     const {common, list, usage} = strings;
     const today = () => selectToday(store.getState());
+    const save = (change: VoucherChange[]) =>
+      void commit(saveVouchers({change, shownAtOnce: true}));
     const usedNow = (usedReason: Voucher['usedReason']) => ({
       usedAt: timestampOf(clock),
       usedReason,
@@ -45,21 +47,20 @@ export function useStatusActions() {
       if (!first) return;
       const now = timestampOf(clock);
       const changed = (voucher: Voucher) => withChange(voucher, changes, now);
-      const undo = () =>
-        saveVouchers({change: vouchers.map(voucher => changeBack(voucher, changed(voucher)))});
+      const undo = () => save(vouchers.map(voucher => changeBack(voucher, changed(voucher))));
       const tab = statusOf(changed(first), today());
       const unmoved = tab === statusOf(first, today());
       haptics.tick();
       toast(
         unmoved && ifUnmoved ? ifUnmoved : usage.movedTo(strings.voucher.status[tab]),
-        {label: common.undo, onPress: () => void commit(undo())},
+        {label: common.undo, onPress: undo},
         vouchers.length === 1 ? first.name : list.count(vouchers.length),
       );
     }
 
     function change(vouchers: Voucher[], changes: Partial<Voucher>, ifUnmoved?: string) {
       announce(vouchers, changes, ifUnmoved);
-      void commit(saveVouchers({change: vouchers.map(({id}) => ({...changes, id}))}));
+      save(vouchers.map(({id}) => ({...changes, id})));
     }
 
     return {

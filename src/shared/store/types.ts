@@ -8,8 +8,11 @@ export interface RootState {
 }
 
 export interface Persistence {
-  /** Resolves once the present state is stored. On a failure the state has been rolled back. */
-  flush(): Promise<void>;
+  /**
+   * Resolves once the present state is stored. On a failure the state has been rolled back. The
+   * write lets the screen show the change first, unless told to hurry.
+   */
+  flush(options?: {hurry: boolean}): Promise<void>;
   /** Like `flush`, but first removes every row, which works on a full disk too. */
   purge(): Promise<void>;
 }

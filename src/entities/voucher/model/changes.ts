@@ -1,7 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
 import {timestampOf} from '../../../shared/device';
-import {commit, type AppThunk} from '../../../shared/store';
+import {commit, commitNow, type AppThunk} from '../../../shared/store';
 import {sortedByBalance} from './balance';
 import {selectVouchers} from './selectors';
 import {vouchersSaved} from './slice';
@@ -45,11 +45,13 @@ interface Batch {
   change?: VoucherChange[];
   /** Changes to other parts, which stand or fall with these. */
   alongWith?: UnknownAction[];
+  /** The screen shows the change without waiting for it to be stored. */
+  shownAtOnce?: boolean;
 }
 
 /** Adds and changes any number of vouchers in one commit. Resolves to those that were added. */
 export const saveVouchers =
-  ({add = [], change = [], alongWith = []}: Batch): AppThunk<Promise<Voucher[]>> =>
+  ({add = [], change = [], alongWith = [], shownAtOnce}: Batch): AppThunk<Promise<Voucher[]>> =>
   async (dispatch, getState, {device}) => {
     const vouchers = selectVouchers(getState());
     if (add.length > 0 && vouchers.length + add.length > LIMITS.vouchers) {
@@ -61,7 +63,8 @@ export const saveVouchers =
       .filter(({id}) => changes.has(id))
       .map(voucher => withChange(voucher, changes.get(voucher.id) ?? {}, now));
     const added = add.map(fields => created(fields, now));
-    await dispatch(commit(vouchersSaved([...updated, ...added]), ...alongWith));
+    const store = shownAtOnce ? commit : commitNow;
+    await dispatch(store(vouchersSaved([...updated, ...added]), ...alongWith));
     return added;
   };
 

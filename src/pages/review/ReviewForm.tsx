@@ -71,7 +71,7 @@ export function ReviewForm({item, retake}: {item?: ImportItem; retake?: Action})
 
   const stillReading = item !== undefined && isUnread(item);
   // Someone who has typed it all needn't wait for the reader, only for the photo.
-  const mustWait = stillReading && !(item.photo && form.valid);
+  const mustWait = stillReading && !(item.photo && form.isValid());
   // The gallery and the clipboard keep what came from them.
   const isOnlyCopy = item?.alone && (item.source === 'camera' || item.source === 'share');
   const losses = [

@@ -13,11 +13,9 @@ export const Heading = memo(function Heading({voucher}: {voucher: Voucher}) {
     <View style={styles.heading}>
       {voucher.brand !== '' && (
         <View style={layout.row}>
-          <View style={layout.fill}>
-            <AppText kind="small" tone="secondary">
-              {voucher.brand}
-            </AppText>
-          </View>
+          <AppText kind="small" tone="secondary" style={layout.fill}>
+            {voucher.brand}
+          </AppText>
           <BrandStepper voucher={voucher} />
         </View>
       )}

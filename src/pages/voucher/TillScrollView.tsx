@@ -4,7 +4,13 @@ import {drawnFormatOf, type Voucher} from '../../entities/voucher';
 import {useTillMode} from '../../features/show-at-till';
 import {BrandSwipe} from '../../features/step-through-brand';
 import {GUTTER, SHADOW_OFFSET} from '../../shared/theme';
-import {layout, PageScrollView, useMeasuredSize, useNextFrame} from '../../shared/ui';
+import {
+  layout,
+  PageScrollView,
+  useMeasuredSize,
+  useNextFrame,
+  useUsualPageRoom,
+} from '../../shared/ui';
 import {Heading} from './Heading';
 import {TillTicket} from './TillTicket';
 
@@ -22,8 +28,9 @@ const AfterTicket = ({children}: {children: ReactNode}) => useNextFrame(children
  * and is in till mode until that scrolls away.
  */
 export function TillScrollView({voucher, children}: {voucher: Voucher; children: ReactNode}) {
-  const [size, measured] = useMeasuredSize();
-  const room = size && {width: size.width - 2 * GUTTER, height: size.height - SHADOW_OFFSET};
+  const usualSize = useUsualPageRoom();
+  const [size = usualSize, measured] = useMeasuredSize(usualSize);
+  const room = {width: size.width - 2 * GUTTER, height: size.height - SHADOW_OFFSET};
   const scroller = useRef<ScrollView>(null);
   const ticketEnd = useRef(Infinity);
   const [inView, setInView] = useState(true);
@@ -32,8 +39,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
     const {y, height} = event.nativeEvent.layout;
     ticketEnd.current = y + height;
     // A photo that stands in for the bars may never fit, so the name is left in view above it.
-    const overhang =
-      room && (drawnFormatOf(voucher) || !voucher.photo) ? y + height - room.height : 0;
+    const overhang = drawnFormatOf(voucher) || !voucher.photo ? y + height - room.height : 0;
     scroller.current?.scrollTo({y: Math.max(0, Math.min(y, overhang)), animated: false});
   }
 
@@ -47,7 +53,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
         <BrandSwipe voucher={voucher}>
           <Heading voucher={voucher} />
           <View key={voucher.id} onLayout={revealTicket}>
-            {room && <TillTicket voucher={voucher} {...room} />}
+            <TillTicket voucher={voucher} {...room} />
           </View>
           <AfterTicket>{children}</AfterTicket>
         </BrandSwipe>

@@ -6,7 +6,7 @@ import {AppText} from './AppText';
 import {memoExceptPress} from './memoExcept';
 import {MAX_BUTTON_TEXT_SCALE} from './textSize';
 
-const HEIGHT = 52;
+export const BUTTON_HEIGHT = 52;
 const LABEL_TONES = {
   primary: 'background',
   plain: 'foreground',
@@ -55,8 +55,8 @@ export function ButtonRow({children}: {children?: ReactNode}) {
 }
 
 const useStyles = themedStyles(palette => ({
-  row: {flexDirection: 'row', alignSelf: 'stretch', gap: 12, minHeight: HEIGHT},
-  button: {flex: 1, minHeight: HEIGHT, justifyContent: 'center', padding: 6},
+  row: {flexDirection: 'row', alignSelf: 'stretch', gap: 12, minHeight: BUTTON_HEIGHT},
+  button: {flex: 1, minHeight: BUTTON_HEIGHT, justifyContent: 'center', padding: 6},
   primary: {...raised(palette.foreground, palette.softShadow), backgroundColor: palette.foreground},
   plain: {...raised(palette.foreground), backgroundColor: palette.background},
   danger: {...raised(palette.danger), backgroundColor: palette.background},

@@ -1,13 +1,13 @@
 import {memo, type ReactNode, type Ref} from 'react';
 import {ScrollView, View, type ScrollViewProps} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStrings} from '../i18n';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, themedStyles} from '../theme';
 import {KeyboardAvoider} from './KeyboardAvoider';
+import {BUTTON_HEIGHT} from './ActionButton';
 import {AppText} from './AppText';
-import {IconOnlyButton} from './IconOnlyButton';
+import {TITLE_BAR_HEIGHT, TitleBar} from './TitleBar';
 
-export const TITLE_BAR_HEIGHT = 56;
+const FOOTER_PADDING = {paddingTop: 8, paddingBottom: 20};
 
 interface Props {
   title: string;
@@ -23,7 +23,6 @@ interface Props {
 
 export function Page({title, onBack, tools, footer, avoidsKeyboard, children}: Props) {
   const styles = useStyles();
-  const {common} = useStrings();
   const {top, bottom, left, right} = useSafeAreaInsets();
   const safeArea = {
     paddingTop: top,
@@ -33,20 +32,20 @@ export function Page({title, onBack, tools, footer, avoidsKeyboard, children}: P
   };
   const page = (
     <View style={[styles.page, safeArea]}>
-      <View style={[styles.titleBar, onBack && styles.withBack]}>
-        {onBack && <IconOnlyButton icon="left" label={common.back} onPress={onBack} />}
-        <View style={styles.titleAndTools}>
-          <AppText kind="title" role="heading" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
-          {tools}
-        </View>
-      </View>
+      <TitleBar title={title} onBack={onBack} tools={tools} />
       {children}
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
   return avoidsKeyboard ? <KeyboardAvoider style={styles.page}>{page}</KeyboardAvoider> : page;
+}
+
+/** What a page leaves for its children above one row of buttons, with text at its normal size. */
+export function useUsualPageRoom() {
+  const {width, height} = useSafeAreaFrame();
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  const footer = FOOTER_PADDING.paddingTop + BUTTON_HEIGHT + FOOTER_PADDING.paddingBottom;
+  return {width: width - left - right, height: height - top - TITLE_BAR_HEIGHT - footer - bottom};
 }
 
 interface PageScrollViewProps extends ScrollViewProps {
@@ -82,23 +81,7 @@ export const SectionTitle = memo(function SectionTitle(props: {children: string;
 
 const useStyles = themedStyles(palette => ({
   page: {flex: 1, backgroundColor: palette.background},
-  titleBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: TITLE_BAR_HEIGHT,
-    paddingHorizontal: GUTTER,
-  },
-  // With large text, the tools move under the title rather than cut it.
-  titleAndTools: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  title: {flexGrow: 1, flexShrink: 1, paddingVertical: 6},
-  withBack: {gap: 4, paddingLeft: GUTTER - 12},
-  footer: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 20},
+  footer: {gap: 12, paddingHorizontal: GUTTER, ...FOOTER_PADDING},
   scrolled: {flexGrow: 1, paddingBottom: 20},
   padded: {gap: 12, paddingHorizontal: GUTTER},
   section: {paddingTop: 12},

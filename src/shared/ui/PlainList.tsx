@@ -2,8 +2,8 @@ import {useEffect, useRef} from 'react';
 import {FlatList, useWindowDimensions, type FlatListProps} from 'react-native';
 import {layout} from './layout';
 import {idOf, USUAL_ROW_HEIGHT, type ListEntry} from './listEntry';
-import {TITLE_BAR_HEIGHT} from './Page';
 import {useTextScale} from './textSize';
+import {TITLE_BAR_HEIGHT} from './TitleBar';
 
 interface Props<Item> extends Pick<FlatListProps<Item>, 'data' | 'renderItem'> {
   /** The list returns to its top when this changes. */

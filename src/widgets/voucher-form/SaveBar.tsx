@@ -44,7 +44,6 @@ export function SaveBar({form, alternative, disabled}: Props) {
           kind="primary"
           label={strings.common.save}
           disabled={disabled}
-          busy={saving}
           onPress={() => press(form.submit)}
         />
       </ButtonRow>

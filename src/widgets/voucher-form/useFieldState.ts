@@ -18,7 +18,7 @@ import {flagOf} from './readingFlags';
 export type Edits = Partial<VoucherFormValues>;
 
 interface Sources {
-  errors: Partial<Record<FormField, string>>;
+  check(): {errors: Partial<Record<FormField, string>>};
   /** How often Save has met an error. */
   refusals: number;
   reading?: Reading;
@@ -28,13 +28,11 @@ interface Sources {
 /** What the fields show. It stays the same while the form saves, so they aren't redrawn. */
 export function useFieldState(
   formik: FormikProps<Edits>,
-  {errors, refusals, reading, saved}: Sources,
+  {check, refusals, reading, saved}: Sources,
 ) {
   const strings = useStrings();
   const [scroller] = useState(createFieldScroller);
   const {values: edits, touched, setFieldValue, setFieldTouched} = formik;
-  // This only decides when an error shows, so without one it changes nothing.
-  const left = Object.keys(errors).length > 0 ? touched : undefined;
 
   return useMemo(() => {
     const unedited = formValuesOf(saved ?? reading);
@@ -47,10 +45,10 @@ export function useFieldState(
       flagOn,
       values: {...unedited, ...edits},
       refusals,
-      firstWrongField: FORM_FIELDS.find(field => errors[field]),
+      firstWrongField: () => FORM_FIELDS.find(field => check().errors[field]),
       /** An error waits until the user has finished with the field, or tries to save. */
       noteOn(field: FormField): FieldNote | undefined {
-        const error = (refusals > 0 || (left?.[field] && field in edits)) && errors[field];
+        const error = (refusals > 0 || (touched[field] && field in edits)) && check().errors[field];
         return error ? {text: error, problem: true} : flagOn(field);
       },
       /** A field that is put back as it was counts as unedited again. */
@@ -64,8 +62,8 @@ export function useFieldState(
     strings,
     scroller,
     edits,
-    errors,
-    left,
+    check,
+    touched,
     refusals,
     setFieldValue,
     setFieldTouched,

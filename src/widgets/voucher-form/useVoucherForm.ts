@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useFormik} from 'formik';
 import {useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
@@ -59,15 +60,17 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
 
   const formik = useFormik<Edits>(HOLDS_EDITS_ONLY);
   const edits = formik.values;
-  const {details, errors} = useMemo(
+  const check = useMemo(
     () =>
-      checkForm(
-        {...formValuesOf(saved ?? reading), ...edits},
-        {strings, today, spent: saved ? spentOf(saved) : 0},
+      lruMemoize(() =>
+        checkForm(
+          {...formValuesOf(saved ?? reading), ...edits},
+          {strings, today, spent: saved ? spentOf(saved) : 0},
+        ),
       ),
     [edits, reading, saved, strings, today],
   );
-  const fields = useFieldState(formik, {errors, refusals, reading, saved});
+  const fields = useFieldState(formik, {check, refusals, reading, saved});
   const {flagOn, scroller} = fields;
 
   function revealNextFlag(): boolean {
@@ -83,6 +86,7 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
   }
 
   async function save({warn}: {warn: boolean}) {
+    const {details} = check();
     const found = details && warn ? dispatch(warningsFor(details, saved)) : [];
     setWarnings(found.length > 0 ? found : NO_WARNINGS);
     setFailure(undefined);
@@ -102,11 +106,11 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
     fields,
     warnings,
     failure,
-    valid: details !== undefined,
+    isValid: () => check().details !== undefined,
     changed: formik.dirty,
     fieldToCheck: revealed && flagOn(revealed) && revealed,
     async submit() {
-      if (!details) setRefusals(refusals + 1);
+      if (!check().details) setRefusals(refusals + 1);
       else if (!revealNextFlag()) await save({warn: true});
     },
     saveAnyway: () => save({warn: false}),

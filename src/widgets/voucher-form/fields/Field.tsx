@@ -31,7 +31,7 @@ export function Field({fields, name, understood, alternatives, note, onBlur, ...
     fields.edit(name, typeof value === 'string' ? typed : {...value, text: typed});
 
   const revealError = useEffectEvent(() => {
-    if (fields.firstWrongField !== name) return;
+    if (fields.firstWrongField() !== name) return;
     box.current?.focus();
     scroller.scrollTo(name);
   });

@@ -26,12 +26,17 @@ interface LabelledFieldProps {
   label?: string;
   note?: FieldNote;
   counter?: string;
+  /** Under the note. */
+  footer?: ReactNode;
+  /** For the whole of it, from label to footer. */
+  frameRef?: Ref<View>;
   children: ReactNode;
 }
 
-export function LabelledField({label, note, counter, children}: LabelledFieldProps) {
+export function LabelledField(props: LabelledFieldProps) {
+  const {label, note, counter, footer, frameRef, children} = props;
   return (
-    <View style={useStyles().labelled}>
+    <View ref={frameRef} style={useStyles().labelled}>
       {label !== undefined && (
         <AppText kind="small" tone="secondary" aria-hidden>
           {label}
@@ -53,33 +58,38 @@ export function LabelledField({label, note, counter, children}: LabelledFieldPro
           )}
         </View>
       )}
+      {footer}
     </View>
   );
 }
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'defaultValue'> {
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style' | 'defaultValue'>, Omit<LabelledFieldProps, 'children'> {
   /** Required: a dialog's field is remounted after a screen covers it, and must show what counts. */
   value: string;
   ref?: Ref<TextInput>;
   label: string;
   labelHidden?: boolean;
-  note?: FieldNote;
-  counter?: string;
   /** How many lines a `multiline` box shows at once. */
   visibleLines?: number;
   before?: ReactNode;
   after?: ReactNode;
 }
 
-export function TextField(props: TextFieldProps) {
-  const {label, labelHidden, note, counter, visibleLines = 4, before, after, ...input} = props;
+export function TextField({counter, footer, frameRef, ...props}: TextFieldProps) {
+  const {label, labelHidden, note, visibleLines = 4, before, after, ...input} = props;
   const styles = useStyles();
   const palette = usePalette();
   const {TextInput} = use(TextSizeContext);
   const height = (visibleLines * LINE_HEIGHT + MULTILINE_PADDING) * useTextScale();
   const [focused, setFocused] = useState(false);
   return (
-    <LabelledField label={labelHidden ? undefined : label} note={note} counter={counter}>
+    <LabelledField
+      label={labelHidden ? undefined : label}
+      note={note}
+      counter={counter}
+      footer={footer}
+      frameRef={frameRef}>
       <View style={[styles.box, (focused || note) && styles.marked, note?.problem && styles.wrong]}>
         {before && <View style={styles.before}>{before}</View>}
         <TextInput

@@ -1,63 +1,40 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useState,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import {useEffect, useEffectEvent, useSyncExternalStore, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useDevice} from '../device';
 import {useDoubleTapShield} from './DoubleTapGuard';
 import {Inert} from './Inert';
 
-// A store, since React searches every mounted screen for the readers of a context that changes.
-function createCounter() {
-  let count = 0;
-  const listeners = new Set<() => void>();
-  return {
-    hasAny: () => count > 0,
-    add(step: number) {
-      count += step;
-      listeners.forEach(listener => listener());
-    },
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+// Not a context, since React searches every mounted screen for the readers of one that changes.
+let openOverlays = 0;
+const listeners = new Set<() => void>();
+
+function countOverlay(step: number) {
+  openOverlays += step;
+  listeners.forEach(listener => listener());
 }
 
-const OpenOverlays = createContext(createCounter());
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
 /** Whether a dialog or sheet lies over the screens. */
-export function useIsOverlayOpen(): boolean {
-  const {subscribe, hasAny} = use(OpenOverlays);
-  return useSyncExternalStore(subscribe, hasAny);
-}
+export const useIsOverlayOpen = () => useSyncExternalStore(subscribe, () => openOverlays > 0);
 
 export function OverlayHost({children}: {children: ReactNode}) {
-  const [overlays] = useState(createCounter);
-  const covered = useSyncExternalStore(overlays.subscribe, overlays.hasAny);
-  return (
-    <OpenOverlays value={overlays}>
-      <Inert covered={covered}>{children}</Inert>
-    </OpenOverlays>
-  );
+  return <Inert covered={useIsOverlayOpen()}>{children}</Inert>;
 }
 
 /** For a dialog or sheet: while it is mounted, it takes Back and covers the app. */
 export function useOverlay(onBack: () => void) {
   const {system} = useDevice();
-  const overlays = use(OpenOverlays);
   const back = useEffectEvent(onBack);
 
   useDoubleTapShield();
   useEffect(() => system.onBack(() => back()), [system]);
   useEffect(() => {
     Keyboard.dismiss();
-    overlays.add(1);
-    return () => overlays.add(-1);
-  }, [overlays]);
+    countOverlay(1);
+    return () => countOverlay(-1);
+  }, []);
 }

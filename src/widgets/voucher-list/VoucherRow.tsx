@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Thumbnail, useSummary, type Voucher} from '../../entities/voucher';
 import type {useStatusActions} from '../../features/change-status';
 import {useStrings} from '../../shared/i18n';
@@ -14,6 +15,10 @@ interface Props {
   selected?: boolean;
   onToggle?(id: string): void;
 }
+
+// An undo leaves each voucher as it was, but for the time of its last change.
+const drawnFrom = ({voucher, ...rest}: Props) => ({...voucher, ...rest, updatedAt: null});
+const looksSame = (last: Props, next: Props) => shallowEqual(drawnFrom(last), drawnFrom(next));
 
 export const VoucherRow = memo(function VoucherRow(props: Props) {
   const {voucher, statusActions, selected, onToggle} = props;
@@ -46,4 +51,4 @@ export const VoucherRow = memo(function VoucherRow(props: Props) {
       <RowText voucher={voucher} summary={summary} />
     </SwipeRow>
   );
-});
+}, looksSame);

@@ -8,20 +8,35 @@ import {IconOnlyButton} from '../../../shared/ui';
 import type {FieldState} from '../useFieldState';
 import {Field} from './Field';
 
+interface DatePickerProps {
+  title: string;
+  chosen: Day | null;
+  onChoose(day: Day): void;
+  onClose(): void;
+}
+
 export interface DateFieldProps {
   fields: FieldState;
   /** Handed in by the page, since one widget may not import another. */
-  DatePicker: ComponentType<{
-    title: string;
-    chosen: Day | null;
-    onChoose(day: Day): void;
-    onClose(): void;
-  }>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+type PickerButtonProps = Pick<DateFieldProps, 'DatePicker'> &
+  Pick<DatePickerProps, 'chosen' | 'onChoose'>;
+
+function PickerButton({DatePicker, ...picker}: PickerButtonProps) {
+  const {pickDate} = useStrings().form;
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <IconOnlyButton icon="calendar" label={pickDate} onPress={() => setPicking(true)} />
+      {picking && <DatePicker {...picker} title={pickDate} onClose={() => setPicking(false)} />}
+    </>
+  );
 }
 
 export function DateField({fields, DatePicker}: DateFieldProps) {
   const strings = useStrings().form;
-  const [picking, setPicking] = useState(false);
   const {reading, values} = fields;
   const typed = parseTypedDate(values.expiryDate, useAppSelector(selectToday));
   const day = 'day' in typed ? typed.day : undefined;
@@ -31,30 +46,14 @@ export function DateField({fields, DatePicker}: DateFieldProps) {
     .map(other => ({label: other, onPress: () => choose(other)}));
 
   return (
-    <>
-      <Field
-        fields={fields}
-        name="expiryDate"
-        placeholder={strings.placeholders.expiryDate}
-        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
-        understood={day}
-        alternatives={{label: strings.otherDates, choices}}
-        after={
-          <IconOnlyButton
-            icon="calendar"
-            label={strings.pickDate}
-            onPress={() => setPicking(true)}
-          />
-        }
-      />
-      {picking && (
-        <DatePicker
-          title={strings.pickDate}
-          chosen={day ?? null}
-          onChoose={choose}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </>
+    <Field
+      fields={fields}
+      name="expiryDate"
+      placeholder={strings.placeholders.expiryDate}
+      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+      understood={day}
+      alternatives={{label: strings.otherDates, choices}}
+      after={<PickerButton DatePicker={DatePicker} chosen={day ?? null} onChoose={choose} />}
+    />
   );
 }

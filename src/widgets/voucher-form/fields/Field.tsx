@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {View, type TextInput} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import type {FormField} from '../../../entities/voucher';
 import {useStrings} from '../../../shared/i18n';
 import {
@@ -12,13 +12,33 @@ import {
 } from '../../../shared/ui';
 import type {FieldState} from '../useFieldState';
 
+interface AlternativesProps {
+  label: string;
+  choices: Action[];
+}
+
 interface Props extends Partial<TextFieldProps> {
   fields: FieldState;
   name: FormField;
   /** The text as it was understood, which replaces it when the user leaves the box. */
   understood?: string;
   /** What else the reader found, each one tap away. */
-  alternatives?: {label: string; choices: Action[]};
+  alternatives?: AlternativesProps;
+}
+
+function Alternatives({label, choices}: AlternativesProps) {
+  if (choices.length === 0) return null;
+  return (
+    <View style={styles.alternatives}>
+      <LabelledField label={label}>
+        <View role="group" aria-label={label} style={layout.wrap}>
+          {choices.map(choice => (
+            <Chip key={choice.label} {...choice} />
+          ))}
+        </View>
+      </LabelledField>
+    </View>
+  );
 }
 
 export function Field({fields, name, understood, alternatives, note, onBlur, ...input}: Props) {
@@ -40,30 +60,23 @@ export function Field({fields, name, understood, alternatives, note, onBlur, ...
   }, [fields.refusals]);
 
   return (
-    <View ref={scroller.attach(name)} style={layout.stack}>
-      <TextField
-        ref={box}
-        label={strings[name]}
-        value={text}
-        note={fields.noteOn(name) ?? note}
-        autoCorrect={false}
-        onChangeText={type}
-        onBlur={event => {
-          if (understood && understood !== text) type(understood);
-          fields.leave(name);
-          onBlur?.(event);
-        }}
-        {...input}
-      />
-      {alternatives && alternatives.choices.length > 0 && (
-        <LabelledField label={alternatives.label}>
-          <View role="group" aria-label={alternatives.label} style={layout.wrap}>
-            {alternatives.choices.map(choice => (
-              <Chip key={choice.label} {...choice} />
-            ))}
-          </View>
-        </LabelledField>
-      )}
-    </View>
+    <TextField
+      ref={box}
+      frameRef={scroller.attach(name)}
+      label={strings[name]}
+      value={text}
+      note={fields.noteOn(name) ?? note}
+      footer={alternatives && <Alternatives {...alternatives} />}
+      autoCorrect={false}
+      onChangeText={type}
+      onBlur={event => {
+        if (understood && understood !== text) type(understood);
+        fields.leave(name);
+        onBlur?.(event);
+      }}
+      {...input}
+    />
   );
 }
+
+const styles = StyleSheet.create({alternatives: {paddingTop: 8}});

@@ -13,9 +13,11 @@ export const Heading = memo(function Heading({voucher}: {voucher: Voucher}) {
     <View style={styles.heading}>
       {voucher.brand !== '' && (
         <View style={layout.row}>
-          <AppText kind="small" tone="secondary" style={layout.fill}>
-            {voucher.brand}
-          </AppText>
+          <View style={layout.fill}>
+            <AppText kind="small" tone="secondary">
+              {voucher.brand}
+            </AppText>
+          </View>
           <BrandStepper voucher={voucher} />
         </View>
       )}

@@ -6,7 +6,7 @@ import {inSameMonth, type Day} from '../../shared/lib';
 import {useTabSelector} from '../../shared/routes';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {Chip, AppText, layout, Page, SectionTitle} from '../../shared/ui';
-import {MonthGrid} from '../../widgets/month-grid';
+import {CalendarWeeks, MonthGrid} from '../../widgets/month-grid';
 import {VoucherList} from '../../widgets/voucher-list';
 
 const COMING_UP = 3;
@@ -56,6 +56,7 @@ export function CalendarPage() {
     <>
       <View style={styles.grid}>
         <MonthGrid
+          Weeks={CalendarWeeks}
           month={month}
           onMonthChange={setSteppedTo}
           chosen={chosen}

@@ -28,6 +28,19 @@ export const startOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
 export const inSameMonth = (a: Day, b: Day): boolean => startOfMonth(a) === startOfMonth(b);
 
+/** The weeks of a day's month, Sunday first. The days of other months are null. */
+export function weeksOf(month: Day): (Day | null)[][] {
+  const first = startOfMonth(month);
+  const firstSunday = addDays(first, -new Date(utcMidnight(first)).getUTCDay());
+  const weeks = Array.from({length: 6}, (_, week) =>
+    Array.from({length: 7}, (__, weekday) => {
+      const day = addDays(firstSunday, 7 * week + weekday);
+      return inSameMonth(day, first) ? day : null;
+    }),
+  );
+  return weeks.filter(week => week.some(Boolean));
+}
+
 /** Stops at the end of a shorter month: three months after 30 November is 28 February. */
 export const addMonths = (day: Day, count: number): Day =>
   dayAtUtc(moment.utc(utcMidnight(day)).add(count, 'month').valueOf());

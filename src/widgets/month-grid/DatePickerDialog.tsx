@@ -5,6 +5,7 @@ import type {Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {Dialog} from '../../shared/ui';
 import {MonthGrid} from './MonthGrid';
+import {PickerWeeks} from './PickerWeeks';
 
 interface Props {
   title: string;
@@ -33,6 +34,7 @@ export function DatePickerDialog({title, chosen, earliest, onChoose, onClose}: P
       actions={[{label: common.cancel, onPress: onClose}]}>
       <View style={styles.sixWeeks}>
         <MonthGrid
+          Weeks={PickerWeeks}
           month={month}
           onMonthChange={setMonth}
           chosen={chosen}

@@ -1,6 +1,5 @@
 import {createContext, memo, use} from 'react';
 import {View} from 'react-native';
-import type {DateData} from 'react-native-calendars';
 import {useDates, useStrings} from '../../shared/i18n';
 import type {Day} from '../../shared/lib';
 import {CORNER_RADIUS, BORDER_WIDTH, TOUCH_TARGET, themedStyles} from '../../shared/theme';
@@ -68,10 +67,9 @@ const Cell = memo(function Cell(props: CellProps) {
   );
 });
 
-export function DayCell({date}: {date?: DateData}) {
+export function DayCell({day}: {day: Day}) {
   const grid = use(GridContext);
-  if (!grid || !date) return null;
-  const day = date.dateString;
+  if (!grid) return null;
   return (
     <Cell
       {...grid.markOf?.(day)}

@@ -6,7 +6,7 @@ import {addMonths, startOfMonth, type Day} from '../../shared/lib';
 import {selectToday, useAppSelector} from '../../shared/store';
 import {AppText, IconOnlyButton, layout, LiveText} from '../../shared/ui';
 import type {DayMark} from './DayCell';
-import {Months} from './Months';
+import {Months, type WeekLayout} from './Months';
 
 const Weekdays = memo(function Weekdays() {
   const dates = useDates();
@@ -27,7 +27,7 @@ const Weekdays = memo(function Weekdays() {
   );
 });
 
-interface Props {
+interface Props extends WeekLayout {
   /** Any day of the month to show. */
   month: Day;
   onMonthChange(month: Day): void;

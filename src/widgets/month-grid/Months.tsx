@@ -1,29 +1,15 @@
-import {memo} from 'react';
+import {memo, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
-// The package's index would bring its agenda, its timeline and most of lodash into the bundle.
-import Calendar from 'react-native-calendars/src/calendar';
 import {addMonths, inSameMonth, type Day} from '../../shared/lib';
 import {inertIf, useNextFrame} from '../../shared/ui';
-import {DayCell, GridContext, type Grid} from './DayCell';
+import {GridContext, type Grid} from './DayCell';
 
-const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
-const NoHeader = () => null;
+export interface WeekLayout {
+  /** Lays out a month's `DayCell`s. */
+  Weeks: ComponentType<{month: Day}>;
+}
 
-// One for each month: moved to another, the library announces that month in English.
-const Weeks = memo(function Weeks({month}: {month: Day}) {
-  return (
-    <Calendar
-      current={month}
-      hideExtraDays
-      theme={BARE}
-      style={styles.weeks}
-      customHeader={NoHeader}
-      dayComponent={DayCell}
-    />
-  );
-});
-
-const Month = memo(function Month({month, ...grid}: Grid & {month: Day}) {
+const Month = memo(function Month({month, Weeks, ...grid}: Grid & WeekLayout & {month: Day}) {
   return (
     <GridContext value={grid}>
       <Weeks month={month} />
@@ -32,7 +18,7 @@ const Month = memo(function Month({month, ...grid}: Grid & {month: Day}) {
 });
 
 /** A month takes more than a frame to draw, so its two neighbours are drawn ahead, out of sight. */
-export function Months({shown, chosen, ...grid}: Grid & {shown: Day}) {
+export function Months({shown, chosen, ...grid}: Grid & WeekLayout & {shown: Day}) {
   const settled = useNextFrame<Day | null>(shown, null);
   const ahead = settled ? [-1, 0, 1].map(step => addMonths(settled, step)) : [];
   return [...new Set([shown, ...ahead])].map(month => (
@@ -46,7 +32,4 @@ export function Months({shown, chosen, ...grid}: Grid & {shown: Day}) {
   ));
 }
 
-const styles = StyleSheet.create({
-  weeks: {paddingLeft: 0, paddingRight: 0},
-  hidden: {display: 'none'},
-});
+const styles = StyleSheet.create({hidden: {display: 'none'}});

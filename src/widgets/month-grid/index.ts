@@ -1,2 +1,3 @@
+export {CalendarWeeks} from './CalendarWeeks';
 export {DatePickerDialog} from './DatePickerDialog';
 export {MonthGrid} from './MonthGrid';

@@ -28,16 +28,16 @@ function Finder() {
   const [tab, setTab] = useState<Status>('unused');
   const [query, setQuery] = useState('');
   const sortOrder = useTabSelector(state => selectSettings(state).sortOrder);
-  const savedBrands = useTabSelector(selectSavedBrands);
+  const brandsToOrder = useTabSelector(state => sortOrder === 'brand' && selectSavedBrands(state));
   const found = useTabSelector(state => selectFound(state, query));
   const listed = found[tab];
   const selection = useSelection(listed);
 
   const entries = useMemo(() => {
-    if (sortOrder === 'expiry') return listed;
-    const brands = inBrandOrder(listed, savedBrands);
+    if (!brandsToOrder) return listed;
+    const brands = inBrandOrder(listed, brandsToOrder);
     return brands.flatMap(({key, name, vouchers}) => [key ? name : list.noBrand, ...vouchers]);
-  }, [list, listed, savedBrands, sortOrder]);
+  }, [brandsToOrder, list, listed]);
 
   const toggleSort = () =>
     commit(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));

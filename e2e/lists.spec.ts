@@ -37,3 +37,16 @@ test('rows fill the room that a dismissed banner leaves on Home', async ({app}) 
   await app.tap('Not now');
   await expect(app.control(/소금빵/)).toBeInViewport();
 });
+
+test('the notification centre scrolls to its oldest alert', async ({app, page}) => {
+  const others = Array.from({length: 80}, (_, place) => voucher({name: `Coffee ${place}`}));
+  await app.open([voucher({name: 'Oldest', expiryDate: '2027-01-07'}), ...others]);
+  await expect(app.rows().first()).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 3 * 86_400_000);
+  await app.tap('Notifications');
+  await app.control(/^Coffee 0,/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.control(/^Oldest/)).toBeInViewport({timeout: 300});
+  }).toPass({intervals: [100]});
+});

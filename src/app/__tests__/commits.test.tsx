@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {
   control,
   field,
@@ -186,4 +186,26 @@ test('100 vouchers are added by one commit', async () => {
   app.stop();
   expect(await storedVouchers(device)).toHaveLength(101);
   expect(device.storage.set.mock.calls.filter(([key]) => key === 'current')).toHaveLength(1);
+});
+
+test('left right after Save, with its timers stopped, the app still sets the reminders', async () => {
+  for (const lingerMs of [0, 20, 40, 60]) {
+    const device = await deviceWith([]);
+    const app = await startHeadless(device);
+    await app.dispatch(saveVouchers({add: [voucher()]}));
+    await jest.advanceTimersByTimeAsync(lingerMs);
+    device.phone.leave();
+    await jest.advanceTimersByTimeAsync(0);
+    app.stop();
+    expect(device.reminders.pending).toHaveLength(5);
+  }
+});
+
+test('the screen under a form shows the saved change as the form closes', async () => {
+  await launchWith([voucher()]);
+  await tap(/Americano/);
+  await tap('Edit');
+  await type('Barcode value', '111122223333');
+  await fireEventAsync.press(control('Save'));
+  expect(control('1111 2222 3333')).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ export function SaveBar({form, alternative, disabled}: Props) {
           kind="primary"
           label={strings.common.save}
           disabled={disabled}
-          onPress={() => press(form.submit)}
+          onPress={() => void press(form.submit)}
         />
       </ButtonRow>
       {warnings[0] && (
@@ -58,7 +58,7 @@ export function SaveBar({form, alternative, disabled}: Props) {
             {
               label: strings.form.saveAnyway,
               kind: 'primary',
-              onPress: () => press(form.saveAnyway),
+              onPress: () => void press(form.saveAnyway),
             },
           ]}
         />

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {memo, useRef, useState} from 'react';
 import {changeVoucher, type Voucher} from '../../entities/voucher';
 import {useStrings} from '../../shared/i18n';
 import {useAppNavigation, type RouteProps} from '../../shared/routes';
@@ -13,7 +13,13 @@ import {
   VoucherFields,
 } from '../../widgets/voucher-form';
 
-function EditForm({voucher}: {voucher: Voucher}) {
+interface Props {
+  voucher: Voucher;
+  /** Keeps `voucher` at this value, until it is called with null. */
+  hold(voucher: Voucher | null): void;
+}
+
+const EditForm = memo(function EditForm({voucher, hold}: Props) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -21,7 +27,11 @@ function EditForm({voucher}: {voucher: Voucher}) {
   const form = useVoucherForm({
     saved: voucher,
     async onSave(_, changes) {
-      if (Object.keys(changes).length > 0) await dispatch(changeVoucher(voucher.id, changes));
+      if (Object.keys(changes).length > 0) {
+        // Its own change must not redraw a form that is about to close.
+        hold(voucher);
+        await dispatch(changeVoucher(voucher.id, changes)).finally(() => hold(null));
+      }
       finished.current = true;
       if (navigation.isFocused()) navigation.goBack();
     },
@@ -40,12 +50,13 @@ function EditForm({voucher}: {voucher: Voucher}) {
       />
     </Page>
   );
-}
+});
 
 export function EditPage({route}: RouteProps<'Edit'>) {
+  const [held, hold] = useState<Voucher | null>(null);
   return (
     <RequireVoucher id={route.params.id}>
-      {voucher => <EditForm voucher={voucher} />}
+      {voucher => <EditForm voucher={held ?? voucher} hold={hold} />}
     </RequireVoucher>
   );
 }

@@ -20,7 +20,10 @@ export function PlainList<Item extends ListEntry>(props: Props<Item>) {
   const {height} = useWindowDimensions();
   const textScale = useTextScale();
   const ref = useRef<FlatList<Item>>(null);
-  useEffect(() => ref.current?.scrollToOffset({offset: 0, animated: false}), [scrollsToTopOn]);
+  const hasScrolled = useRef(false);
+  useEffect(() => {
+    if (hasScrolled.current) ref.current?.scrollToOffset({offset: 0, animated: false});
+  }, [scrollsToTopOn]);
 
   return (
     <FlatList
@@ -29,6 +32,7 @@ export function PlainList<Item extends ListEntry>(props: Props<Item>) {
       initialNumToRender={Math.round((height - TITLE_BAR_HEIGHT) / (rowHeight * textScale))}
       maxToRenderPerBatch={5}
       windowSize={7}
+      onScroll={() => (hasScrolled.current = true)}
       contentContainerStyle={layout.listEnd}
       {...list}
     />

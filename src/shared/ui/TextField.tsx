@@ -81,8 +81,39 @@ export function TextField({counter, footer, frameRef, ...props}: TextFieldProps)
   const styles = useStyles();
   const palette = usePalette();
   const {TextInput} = use(TextSizeContext);
-  const height = (visibleLines * LINE_HEIGHT + MULTILINE_PADDING) * useTextScale();
+  const height =
+    (visibleLines * LINE_HEIGHT + MULTILINE_PADDING) * useTextScale() + 2 * BORDER_WIDTH;
   const [focused, setFocused] = useState(false);
+  const box = [styles.box, (focused || note) && styles.marked, note?.problem && styles.wrong];
+  const hasButtons = before !== undefined || after !== undefined;
+  const textInput = (
+    <TextInput
+      aria-label={label}
+      accessibilityHint={note?.text}
+      autoComplete="off"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      keyboardAppearance={palette.scheme}
+      placeholderTextColor={palette.secondary}
+      cursorColor={palette.foreground}
+      selectionHandleColor={palette.foreground}
+      // iOS thins this colour itself and uses it for the caret; Android paints it solid.
+      selectionColor={Platform.OS === 'ios' ? palette.foreground : palette.softShadow}
+      {...input}
+      onFocus={event => {
+        setFocused(true);
+        input.onFocus?.(event);
+      }}
+      onBlur={event => {
+        setFocused(false);
+        input.onBlur?.(event);
+      }}
+      style={[
+        styles.input,
+        hasButtons ? styles.inBox : box,
+        input.multiline && [styles.multiline, {height}],
+      ]}
+    />
+  );
   return (
     <LabelledField
       label={labelHidden ? undefined : label}
@@ -90,41 +121,25 @@ export function TextField({counter, footer, frameRef, ...props}: TextFieldProps)
       counter={counter}
       footer={footer}
       frameRef={frameRef}>
-      <View style={[styles.box, (focused || note) && styles.marked, note?.problem && styles.wrong]}>
-        {before && <View style={styles.before}>{before}</View>}
-        <TextInput
-          aria-label={label}
-          accessibilityHint={note?.text}
-          autoComplete="off"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          keyboardAppearance={palette.scheme}
-          placeholderTextColor={palette.secondary}
-          cursorColor={palette.foreground}
-          selectionHandleColor={palette.foreground}
-          // iOS thins this colour itself and uses it for the caret; Android paints it solid.
-          selectionColor={Platform.OS === 'ios' ? palette.foreground : palette.softShadow}
-          {...input}
-          onFocus={event => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={event => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          style={[styles.input, input.multiline && [styles.multiline, {height}]]}
-        />
-        {after}
-      </View>
+      {hasButtons ? (
+        <View style={[styles.withButtons, box]}>
+          {before && <View style={styles.before}>{before}</View>}
+          {textInput}
+          {after}
+        </View>
+      ) : (
+        textInput
+      )}
     </LabelledField>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   labelled: {gap: 4},
+  withButtons: {flexDirection: 'row', alignItems: 'center'},
+  inBox: {flex: 1, minWidth: 0, minHeight: TOUCH_TARGET},
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    minHeight: TOUCH_TARGET + 2 * BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: palette.field,
     borderRadius: CORNER_RADIUS,
@@ -134,9 +149,6 @@ const useStyles = themedStyles(palette => ({
   wrong: {borderColor: palette.danger},
   before: {paddingLeft: 12},
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,
     paddingVertical: 8,
     fontFamily: FONT_FAMILIES.plain,

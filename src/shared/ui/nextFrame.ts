@@ -1,12 +1,21 @@
 import {startTransition, useEffect, useState, type ReactNode} from 'react';
 
+const waiting = new Set<() => void>();
+
+function drawWaiting() {
+  const updates = [...waiting];
+  waiting.clear();
+  startTransition(() => updates.forEach(update => update()));
+}
+
 /**
  * Draws an update once the frame is painted, in slices that a tap can interrupt. Gives the way to
  * cancel it. `useDeferredValue` starts at once, and so can hold that frame up.
  */
 export function inNextFrame(update: () => void) {
-  const frame = requestAnimationFrame(() => startTransition(update));
-  return () => cancelAnimationFrame(frame);
+  if (waiting.size === 0) requestAnimationFrame(drawWaiting);
+  waiting.add(update);
+  return () => void waiting.delete(update);
 }
 
 /** Follows `value` a frame behind. */

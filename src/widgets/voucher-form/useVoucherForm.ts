@@ -44,7 +44,7 @@ const changesIn = (details: VoucherDetails, edits: Edits): Partial<VoucherDetail
   ...(edits.barcodeValue && {barcodeFormat: details.barcodeFormat}),
 });
 
-export function useVoucherForm({reading, saved: latest, onSave}: Options) {
+export function useVoucherForm({reading, saved, onSave}: Options) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
@@ -53,10 +53,6 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
   const [refusals, setRefusals] = useState(0);
   // The last flagged field that Save brought into view, in place of saving.
   const [revealed, setRevealed] = useState<FormField>();
-
-  // Saving changes the voucher, which must not redraw a form that is about to close.
-  const [beforeSaving, setBeforeSaving] = useState<Voucher>();
-  const saved = beforeSaving ?? latest;
 
   const formik = useFormik<Edits>(HOLDS_EDITS_ONLY);
   const edits = formik.values;
@@ -91,7 +87,6 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
     setWarnings(found.length > 0 ? found : NO_WARNINGS);
     setFailure(undefined);
     if (!details || found.length > 0) return;
-    setBeforeSaving(saved);
     await onSave(details, changesIn(details, edits)).catch(error => {
       const {add, common} = strings;
       const full = error instanceof TooManyVouchers;
@@ -99,7 +94,6 @@ export function useVoucherForm({reading, saved: latest, onSave}: Options) {
         common.notSaved(full ? add.full(LIMITS.vouchers) : common.cause(failureOf(error))),
       );
     });
-    setBeforeSaving(undefined);
   }
 
   return {

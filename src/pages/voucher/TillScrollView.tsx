@@ -1,5 +1,5 @@
-import {useRef, useState, type ReactNode} from 'react';
-import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
+import {View, type LayoutChangeEvent, type NativeScrollEvent, type ScrollView} from 'react-native';
 import {drawnFormatOf, type Voucher} from '../../entities/voucher';
 import {useTillMode} from '../../features/show-at-till';
 import {BrandSwipe} from '../../features/step-through-brand';
@@ -34,6 +34,11 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
   const scroller = useRef<ScrollView>(null);
   const ticketEnd = useRef(Infinity);
   const [inView, setInView] = useState(true);
+  const noteScroll = useCallback(
+    ({nativeEvent}: {nativeEvent: NativeScrollEvent}) =>
+      setInView(nativeEvent.contentOffset.y < ticketEnd.current),
+    [],
+  );
 
   function revealTicket(event: LayoutChangeEvent) {
     const {y, height} = event.nativeEvent.layout;
@@ -46,10 +51,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
   return (
     <View {...measured} style={layout.fill}>
       <TillMode shown={inView && (voucher.barcodeValue || voucher.photo) ? voucher.id : null} />
-      <PageScrollView
-        ref={scroller}
-        scrollEventThrottle={16}
-        onScroll={event => setInView(event.nativeEvent.contentOffset.y < ticketEnd.current)}>
+      <PageScrollView ref={scroller} scrollEventThrottle={16} onScroll={noteScroll}>
         <BrandSwipe voucher={voucher}>
           <Heading voucher={voucher} />
           <View key={voucher.id} onLayout={revealTicket}>

@@ -1,4 +1,5 @@
-import {drawnFormatOf, statusOf, type Voucher} from '../../entities/voucher';
+import {useMemo, type ComponentType} from 'react';
+import {drawnFormatOf, selectVoucher, statusOf, type Voucher} from '../../entities/voucher';
 import {useStatusActions} from '../../features/change-status';
 import {DeleteButton} from '../../features/delete-voucher';
 import {RemindersLeft} from '../../features/remind';
@@ -78,21 +79,30 @@ function Tools({voucher}: {voucher: Voucher}) {
   );
 }
 
+/** Hands `Buttons` the voucher, so that a change to it doesn't redraw the page around them. */
+function WithVoucher({id, Buttons}: {id: string; Buttons: ComponentType<{voucher: Voucher}>}) {
+  const voucher = useAppSelector(state => selectVoucher(state, id));
+  return voucher && <Buttons key={id} voucher={voucher} />;
+}
+
 export function VoucherPage({route, navigation}: RouteProps<'Voucher'>) {
   const {detail} = useStrings();
   const {id} = route.params;
   // The barcode is drawn first, unless enlarged text may make the buttons take some of its room.
   const hasButtons = useNextFrame(true, useTextScale() > 1);
+  const buttons = useMemo(
+    () => ({
+      tools: hasButtons && <WithVoucher id={id} Buttons={Tools} />,
+      footer: hasButtons ? <WithVoucher id={id} Buttons={MainActions} /> : <ButtonRow />,
+    }),
+    [hasButtons, id],
+  );
   // A step to another voucher keeps the frame, so that its arrows keep the focus and take every
   // tap. The keys give the rest a fresh start, with no dialog left open about the last voucher.
   return (
     <RequireVoucher id={id}>
       {voucher => (
-        <Page
-          title={detail.title}
-          onBack={navigation.goBack}
-          tools={hasButtons && <Tools key={id} voucher={voucher} />}
-          footer={hasButtons ? <MainActions key={id} voucher={voucher} /> : <ButtonRow />}>
+        <Page title={detail.title} onBack={navigation.goBack} {...buttons}>
           <TillScrollView voucher={voucher}>
             <Details key={`${id} details`} voucher={voucher} />
           </TillScrollView>

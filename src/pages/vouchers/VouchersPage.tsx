@@ -1,21 +1,14 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {selectSettings, settingsChanged} from '../../entities/settings';
+import {selectSettings} from '../../entities/settings';
 import {selectSavedBrands, STATUSES, type Status} from '../../entities/voucher';
 import {inBrandOrder, selectFound} from '../../features/find-vouchers';
 import {useStrings} from '../../shared/i18n';
 import {useTabSelector, type TabRoutes} from '../../shared/routes';
-import {
-  Chip,
-  ChipChoices,
-  EmptyState,
-  IconOnlyButton,
-  layout,
-  Page,
-  useCommit,
-} from '../../shared/ui';
+import {ChipChoices, EmptyState, IconOnlyButton, layout, Page} from '../../shared/ui';
 import {VoucherList} from '../../widgets/voucher-list';
+import {ListTools} from './ListTools';
 import {SearchField} from './SearchField';
 import {SelectionActions} from './SelectionActions';
 import {useSelection} from './useSelection';
@@ -24,7 +17,6 @@ const EMPTY_ICONS = {unused: 'tickets', used: 'coffee', expired: 'hourglass'} as
 
 function Finder() {
   const {list, tabs, voucher} = useStrings();
-  const commit = useCommit();
   const [tab, setTab] = useState<Status>('unused');
   const [query, setQuery] = useState('');
   const sortOrder = useTabSelector(state => selectSettings(state).sortOrder);
@@ -39,17 +31,16 @@ function Finder() {
     return brands.flatMap(({key, name, vouchers}) => [key ? name : list.noBrand, ...vouchers]);
   }, [brandsToOrder, list, listed]);
 
-  const toggleSort = () =>
-    commit(settingsChanged({sortOrder: sortOrder === 'expiry' ? 'brand' : 'expiry'}));
-  const tools = selection.ids ? (
-    <IconOnlyButton icon="close" label={list.stopSelecting} onPress={selection.stop} />
-  ) : (
-    <View style={styles.tools}>
-      {listed.length > 0 && (
-        <IconOnlyButton icon="select" label={list.select} onPress={selection.selectNone} />
-      )}
-      <Chip icon="sort" label={list.sort[sortOrder]} hint={list.sortHint} onPress={toggleSort} />
-    </View>
+  const onStop = selection.ids && selection.stop;
+  const onSelect = listed.length > 0 ? selection.selectNone : undefined;
+  const tools = useMemo(
+    () =>
+      onStop ? (
+        <IconOnlyButton icon="close" label={list.stopSelecting} onPress={onStop} />
+      ) : (
+        <ListTools sortOrder={sortOrder} onSelect={onSelect} />
+      ),
+    [list, onSelect, onStop, sortOrder],
   );
 
   const elsewhere = STATUSES.filter(status => found[status].length > 0).map(status => ({
@@ -102,7 +93,4 @@ export function VouchersPage({route}: BottomTabScreenProps<TabRoutes, 'Vouchers'
   return <Finder key={route.params?.visit} />;
 }
 
-const styles = StyleSheet.create({
-  tools: {flexDirection: 'row'},
-  controls: {paddingVertical: 8},
-});
+const styles = StyleSheet.create({controls: {paddingVertical: 8}});

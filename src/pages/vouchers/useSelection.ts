@@ -7,6 +7,7 @@ export function useSelection(listed: Voucher[]) {
   const {haptics} = useDevice();
   const [ids, setIds] = useState<ReadonlySet<string>>();
   const stop = useCallback(() => setIds(undefined), []);
+  const selectNone = useCallback(() => setIds(new Set()), []);
   const toggle = useCallback(
     (id: string) => {
       haptics.tick();
@@ -25,7 +26,7 @@ export function useSelection(listed: Voucher[]) {
     vouchers,
     hasAll: vouchers.length > 0 && vouchers.length === listed.length,
     selectAll: () => setIds(new Set(listed.map(({id}) => id))),
-    selectNone: () => setIds(new Set()),
+    selectNone,
     toggle,
     stop,
   };

@@ -5,6 +5,7 @@ import {GUTTER, themedStyles} from '../theme';
 import {KeyboardAvoider} from './KeyboardAvoider';
 import {BUTTON_HEIGHT} from './ActionButton';
 import {AppText} from './AppText';
+import {memoExceptChildren} from './memoExcept';
 import {TITLE_BAR_HEIGHT, TitleBar} from './TitleBar';
 
 const FOOTER_PADDING = {paddingTop: 8, paddingBottom: 20};
@@ -21,7 +22,8 @@ interface Props {
   children: ReactNode;
 }
 
-export function Page({title, onBack, tools, footer, avoidsKeyboard, children}: Props) {
+export const Page = memoExceptChildren(function Page(props: Props) {
+  const {title, onBack, tools, footer, avoidsKeyboard, children} = props;
   const styles = useStyles();
   const {top, bottom, left, right} = useSafeAreaInsets();
   const safeArea = {
@@ -38,7 +40,7 @@ export function Page({title, onBack, tools, footer, avoidsKeyboard, children}: P
     </View>
   );
   return avoidsKeyboard ? <KeyboardAvoider style={styles.page}>{page}</KeyboardAvoider> : page;
-}
+});
 
 /** What a page leaves for its children above one row of buttons, with text at its normal size. */
 export function useUsualPageRoom() {
@@ -54,7 +56,10 @@ interface PageScrollViewProps extends ScrollViewProps {
   bleed?: boolean;
 }
 
-export function PageScrollView({bleed, contentContainerStyle, ...rest}: PageScrollViewProps) {
+export const PageScrollView = memoExceptChildren(function PageScrollView(
+  props: PageScrollViewProps,
+) {
+  const {bleed, contentContainerStyle, ...rest} = props;
   const styles = useStyles();
   return (
     <ScrollView
@@ -63,7 +68,7 @@ export function PageScrollView({bleed, contentContainerStyle, ...rest}: PageScro
       {...rest}
     />
   );
-}
+});
 
 export const SectionTitle = memo(function SectionTitle(props: {children: string; inset?: boolean}) {
   const {children, inset} = props;

@@ -31,14 +31,13 @@ export const inSameMonth = (a: Day, b: Day): boolean => startOfMonth(a) === star
 /** The weeks of a day's month, Sunday first. The days of other months are null. */
 export function weeksOf(month: Day): (Day | null)[][] {
   const first = startOfMonth(month);
-  const firstSunday = addDays(first, -new Date(utcMidnight(first)).getUTCDay());
-  const weeks = Array.from({length: 6}, (_, week) =>
-    Array.from({length: 7}, (__, weekday) => {
-      const day = addDays(firstSunday, 7 * week + weekday);
-      return inSameMonth(day, first) ? day : null;
-    }),
+  const blanks = new Date(utcMidnight(first)).getUTCDay();
+  const lastDate = daysBetween(first, startOfMonth(addDays(first, 31)));
+  const dayOn = (date: number) =>
+    date < 1 || date > lastDate ? null : first.slice(0, 8) + String(date).padStart(2, '0');
+  return Array.from({length: Math.ceil((blanks + lastDate) / 7)}, (_, week) =>
+    [1, 2, 3, 4, 5, 6, 7].map(column => dayOn(7 * week + column - blanks)),
   );
-  return weeks.filter(week => week.some(Boolean));
 }
 
 /** Stops at the end of a shorter month: three months after 30 November is 28 February. */

@@ -9,7 +9,7 @@ import {ActionButton, ButtonRow, type ActionButtonProps} from './ActionButton';
 import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
 import {layout} from './layout';
-import {useOverlay} from './overlays';
+import {OVERLAY_SPRING, useOverlay} from './overlays';
 import {ScreenFocusContext} from './screenFocus';
 
 interface Props {
@@ -42,7 +42,7 @@ function Card({
   const scale = useSharedValue(0.94);
   const popIn = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   useOverlay(onDismiss);
-  useEffect(() => scale.set(withSpring(1, {duration: 120})), [scale]);
+  useEffect(() => scale.set(withSpring(1, OVERLAY_SPRING)), [scale]);
   const Frame = avoidsKeyboard ? KeyboardAvoider : View;
 
   return (

@@ -9,10 +9,8 @@ import {Backdrop} from './Backdrop';
 import {AppText} from './AppText';
 import {IconOnlyButton} from './IconOnlyButton';
 import {layout} from './layout';
-import {useOverlay} from './overlays';
+import {OVERLAY_SPRING, useOverlay} from './overlays';
 import {ScreenFocusContext} from './screenFocus';
-
-const SPRING = {stiffness: 1400, damping: 70, mass: 1, overshootClamping: true};
 
 interface Props {
   title: string;
@@ -33,7 +31,7 @@ function Panel({title, onDismiss, children}: Props) {
         enablePanDownToClose
         enableOverDrag={false}
         topInset={top}
-        animationConfigs={SPRING}
+        animationConfigs={OVERLAY_SPRING}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

@@ -5,7 +5,7 @@ const waiting = new Set<() => void>();
 function drawWaiting() {
   const updates = [...waiting];
   waiting.clear();
-  startTransition(() => updates.forEach(update => update()));
+  updates.forEach(update => startTransition(update));
 }
 
 /**

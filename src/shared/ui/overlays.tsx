@@ -4,6 +4,8 @@ import {useDevice} from '../device';
 import {useDoubleTapShield} from './DoubleTapGuard';
 import {Inert} from './Inert';
 
+export const OVERLAY_SPRING = {stiffness: 1400, damping: 70, mass: 1, overshootClamping: true};
+
 // Not a context, since React searches every mounted screen for the readers of one that changes.
 let openOverlays = 0;
 const listeners = new Set<() => void>();

@@ -5,7 +5,6 @@ import {Freeze} from './Freeze';
 import {Inert} from './Inert';
 import {layout} from './layout';
 import {idOf, type ListEntry} from './listEntry';
-import {memoExceptChildren} from './memoExcept';
 import {BuildAtOnceContext, RowCell} from './RowCell';
 
 // Holding on to a row would drag the view along when the list is sorted anew.
@@ -30,11 +29,7 @@ function keysFor(view: string, entries: ListEntry[]) {
 }
 
 /** Under `empty` the last rows wait unseen, as refilling them is quicker than mounting new ones. */
-const RowsOrEmpty = memoExceptChildren(function RowsOrEmpty(props: {
-  empty: ReactNode;
-  children: ReactNode;
-}) {
-  const {empty, children} = props;
+function RowsOrEmpty({empty, children}: {empty: ReactNode; children: ReactNode}) {
   const isEmpty = Boolean(empty);
   return (
     <View style={layout.fill}>
@@ -44,7 +39,7 @@ const RowsOrEmpty = memoExceptChildren(function RowsOrEmpty(props: {
       {isEmpty && <View style={StyleSheet.absoluteFill}>{empty}</View>}
     </View>
   );
-});
+}
 
 export interface RowListOptions {
   /** Names what is listed, such as the tab, order and search. */

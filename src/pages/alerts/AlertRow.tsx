@@ -7,10 +7,11 @@ import {useDates, useStrings} from '../../shared/i18n';
 import {wallClock} from '../../shared/lib';
 import {useAppNavigation} from '../../shared/routes';
 import {selectTimeZone, selectToday, useAppDispatch, useAppSelector} from '../../shared/store';
-import {themedStyles} from '../../shared/theme';
-import {AppText, Icon, layout, SwipeRow, useCommit} from '../../shared/ui';
+import {GUTTER, themedStyles} from '../../shared/theme';
+import {AppText, Icon, layout, NextFrame, SwipeRow, useCommit} from '../../shared/ui';
 
 const ICONS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
+const ICON_SIZE = 32;
 
 const selectVouchersById = createSelector(
   [selectVouchers],
@@ -45,8 +46,16 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
       label={spoken.filter(Boolean).join(', ')}
       action={{label: common.delete, onPress: () => commit(alertDeleted(alert.id))}}
       onPress={open}>
-      <Icon name={ICONS[alert.type]} size={32} tone={alert.read ? 'secondary' : 'foreground'} />
-      <View style={[layout.lines, styles.apart]}>
+      <NextFrame>
+        <View style={styles.icon}>
+          <Icon
+            name={ICONS[alert.type]}
+            size={ICON_SIZE}
+            tone={alert.read ? 'secondary' : 'foreground'}
+          />
+        </View>
+      </NextFrame>
+      <View style={[layout.lines, styles.words]}>
         {brand !== '' && (
           <AppText kind="small" tone="secondary" numberOfLines={1} style={layout.wholeLine}>
             {brand}
@@ -68,7 +77,8 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
 });
 
 const useStyles = themedStyles(palette => ({
-  apart: {justifyContent: 'space-between', columnGap: 8},
+  icon: {position: 'absolute', left: GUTTER, top: 0, bottom: 0, justifyContent: 'center'},
+  words: {marginLeft: ICON_SIZE + 12, justifyContent: 'space-between', columnGap: 8},
   dot: {width: 8, height: 8},
   unread: {backgroundColor: palette.danger},
 }));

@@ -30,17 +30,18 @@ export async function drawPhoto(voucher: Voucher, {picture, hue}: (typeof PRODUC
   const {drawBarcode} = await loadBarcodeDrawing();
   const {body} = icons[`food-drink-${picture}` as keyof typeof icons];
   const food = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32" color="hsl(${hue} 60% 26%)">${body}</svg>`;
-  const bars = drawBarcode(voucher.barcodeValue, 'CODE128').xml.replace(
-    '<svg',
-    '<svg preserveAspectRatio="none"',
-  );
+  const bars = drawBarcode(voucher.barcodeValue, 'CODE128');
   box(`hsl(${hue} 70% 68%)`, 0, 0, width, height);
   box('#fff', 24, 24, width - 48, height - 48);
   box(`hsl(${hue} 70% 88%)`, 56, 56, width - 112, 580);
   pen.drawImage(await imageOf(food), 160, 110, 400, 400);
   write(voucher.brand, 750, 30, 'left', '#777');
   write(voucher.name, 810, 42, 'left');
-  pen.drawImage(await imageOf(bars), 58, 860, 605, 170);
+  pen.setTransform(605 / bars.width, 0, 0, 170 / bars.height, 58, 860);
+  pen.translate(-bars.x, -bars.y);
+  pen.fillStyle = '#000';
+  pen.fill(new Path2D(bars.path));
+  pen.resetTransform();
   write(groupDigits(voucher.barcodeValue), 1085, 42, 'center');
   Object.entries({
     교환처: voucher.brand,

@@ -31,7 +31,9 @@ test.each(SYMBOLOGIES)('whatever %s accepts scans back as itself', format =>
     fc.asyncProperty(
       (CANDIDATES[format] ?? ANYTHING).filter(value => !barcodeProblem(value, format)),
       async value => {
-        const svg = sharp(Buffer.from(drawBarcode(value, format).xml), {density: 144});
+        const {path, x, y, width, height} = drawBarcode(value, format);
+        const xml = `<svg viewBox="${x} ${y} ${width} ${height}"><path d="${path}" fill-rule="evenodd"/></svg>`;
+        const svg = sharp(Buffer.from(xml), {density: 144});
         const picture = await svg.flatten({background: 'white'}).png().toBuffer();
         expect(await scan(picture)).toEqual({format, value});
       },

@@ -1,8 +1,9 @@
 import {memo, useEffect, useMemo, useState} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
-import {SvgXml} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {useStrings} from '../../../shared/i18n';
 import {fireAndForget} from '../../../shared/lib';
+import {PRINT} from '../../../shared/theme';
 import {isBars, type DrawnFormat} from '../model/barcode';
 import type * as Drawing from './drawBarcode';
 import {BAR_HEIGHT, fitBars, fitSentBars, fitSquare} from './fitBarcode';
@@ -39,20 +40,28 @@ export const Barcode = memo(function Barcode(props: Props) {
     if (!drawing) fireAndForget(loadBarcodeDrawing().then(setDrawing));
   }, [drawing]);
 
-  const level = useMemo(() => drawing?.drawBarcode(value, format), [drawing, value, format]);
-  if (!drawing || !level) return <View style={[styles.level, styles.pending]} />;
+  const code = useMemo(() => drawing?.drawBarcode(value, format), [drawing, value, format]);
+  if (!code) return <View style={[styles.level, styles.pending]} />;
 
   const room = {width: maxWidth, height: maxHeight, density: PixelRatio.get()};
   const fitRow = forSending ? fitSentBars : fitBars;
-  const {turned, ...size} = (isBars(format) ? fitRow : fitSquare)(level, room);
-  const {xml} = turned ? drawing.drawBarcode(value, format, {turned}) : level;
+  const {turned, ...size} = (isBars(format) ? fitRow : fitSquare)(code, room);
+  const {path, x, y, width, height} = code;
+  const viewBox = turned ? [-y - height, x, height, width] : [x, y, width, height];
   return (
     <View
       accessible
       role="img"
       aria-label={detail.barcode}
       style={[styles.picture, !turned && styles.level]}>
-      <SvgXml xml={xml} {...size} preserveAspectRatio="none" />
+      <Svg {...size} viewBox={viewBox.join(' ')} preserveAspectRatio="none">
+        <Path
+          d={path}
+          fill={PRINT.black}
+          fillRule="evenodd"
+          transform={turned ? 'rotate(90)' : undefined}
+        />
+      </Svg>
     </View>
   );
 });

@@ -5,7 +5,6 @@ import {
   code39ext,
   code93ext,
   datamatrix,
-  drawingSVG,
   ean13,
   ean8,
   interleaved2of5,
@@ -16,8 +15,10 @@ import {
 } from '@bwip-js/react-native';
 import {GS1_SEPARATOR, isBars, type DrawnFormat} from '../model/barcode';
 import {drawQr} from './drawQr';
+import {pathDrawing, type CodeShape} from './pathDrawing';
 
 // `quiet` is the blank margin that each standard asks for, in drawing units.
+const QR_QUIET = 4;
 const ENCODERS = {
   CODE128: {encode: code128, quiet: 10},
   EAN13: {encode: ean13, quiet: 11},
@@ -41,24 +42,29 @@ const NEEDS_FULL_ASCII = /[^\dA-Z .$/+%-]/;
 const withFnc1 = (value: string) =>
   (GS1_SEPARATOR + value).replaceAll('^', '^^').replaceAll(GS1_SEPARATOR, '^FNC1');
 
-/** An SVG of a value that has no `barcodeProblem`, in which the thinnest bar is one unit wide. */
-export function drawBarcode(value: string, format: DrawnFormat, {turned = false} = {}) {
-  if (format === 'QR') return drawQr(value);
+/** Adds the frame around the shape and its blank margin. */
+const framed = ({path, width, height}: CodeShape, beside: number, above = beside) => ({
+  path,
+  x: -beside,
+  y: -above,
+  width: width + 2 * beside,
+  height: height + 2 * above,
+});
+
+/** Draws a value that has no `barcodeProblem`. The thinnest bar is one unit wide. */
+export function drawBarcode(value: string, format: DrawnFormat) {
+  if (format === 'QR') return framed(drawQr(value), QR_QUIET);
   const {encode, quiet} = ENCODERS[format];
-  const xml = (format === 'CODE39' && NEEDS_FULL_ASCII.test(value) ? code39ext : encode)(
+  const shape = (format === 'CODE39' && NEEDS_FULL_ASCII.test(value) ? code39ext : encode)(
     {
       bcid: format,
       text: value,
       scale: 1,
-      rotate: turned ? 'R' : 'N',
-      paddingwidth: quiet,
-      paddingheight: isBars(format) ? 0 : quiet,
       ...(format === 'GS1_128' && {text: withFnc1(value), parsefnc: true}),
       // Scanners require its two check characters, and leave them out of the value.
       ...(format === 'CODE93' && {includecheck: true}),
     },
-    drawingSVG(),
+    pathDrawing(),
   );
-  const [width = 1, height = 1] = /viewBox="0 0 (\d+) (\d+)"/.exec(xml)?.slice(1).map(Number) ?? [];
-  return {xml, width, height};
+  return framed(shape, quiet, isBars(format) ? 0 : quiet);
 }

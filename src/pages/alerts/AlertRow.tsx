@@ -1,8 +1,7 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {alertDeleted, alertRead, type Alert} from '../../entities/alert';
-import {selectVouchers} from '../../entities/voucher';
+import {selectVoucher} from '../../entities/voucher';
 import {useDates, useStrings} from '../../shared/i18n';
 import {wallClock} from '../../shared/lib';
 import {useAppNavigation} from '../../shared/routes';
@@ -12,11 +11,6 @@ import {AppText, Icon, layout, NextFrame, SwipeRow, useCommit} from '../../share
 
 const ICONS = {soon: 'hourglass', today: 'alarm', expired: 'warning'} as const;
 const ICON_SIZE = 32;
-
-const selectVouchersById = createSelector(
-  [selectVouchers],
-  vouchers => new Map(vouchers.map(voucher => [voucher.id, voucher])),
-);
 
 export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
   const styles = useStyles();
@@ -28,7 +22,7 @@ export const AlertRow = memo(function AlertRow({alert}: {alert: Alert}) {
   const today = useAppSelector(selectToday);
   const {day, time} = wallClock(Date.parse(alert.firedAt), useAppSelector(selectTimeZone));
 
-  const voucher = useAppSelector(state => selectVouchersById(state).get(alert.voucherId));
+  const voucher = useAppSelector(state => selectVoucher(state, alert.voucherId));
   const {name, brand} = voucher ?? {name: alert.voucherName, brand: alert.voucherBrand};
   const news = reminders.daysLeft(alert.type === 'expired' ? -1 : alert.offsetDays);
   const when = `${dates.brief(day, today)} ${time}`;

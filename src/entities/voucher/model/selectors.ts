@@ -10,8 +10,10 @@ const SOON_DAYS = 7;
 
 export const selectVouchers = (state: RootState): Voucher[] => state.vouchers.items;
 
-export const selectVoucher = (state: RootState, id: string): Voucher | undefined =>
-  selectVouchers(state).find(voucher => voucher.id === id);
+export const selectVoucher = createSelector(
+  [selectVouchers, (_: RootState, id: string) => id],
+  (vouchers, id) => vouchers.find(voucher => voucher.id === id),
+);
 
 export const selectHasVouchers = (state: RootState): boolean => selectVouchers(state).length > 0;
 

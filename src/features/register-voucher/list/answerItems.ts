@@ -15,13 +15,9 @@ import {selectIsFillingList} from '../library/slice';
 import {readingsOf, type ImportItem} from './item';
 import {dismissItems, removeItems} from './removeItems';
 import {isUnsaved, selectImportRows} from './rows';
-import {itemsChanged, listFinished, selectImportItem, selectImportItems} from './slice';
+import {itemsChanged, listFinished, selectImportItem} from './slice';
 
-// Grouping the rows indexes every saved voucher, which a lone review has no need of.
-const rowsOf = (state: RootState) =>
-  selectImportItems(state).every(({alone}) => alone) ? [] : selectImportRows(state);
-
-const hasUnsaved = (state: RootState) => rowsOf(state).some(isUnsaved);
+const hasUnsaved = (state: RootState) => selectImportRows(state).some(isUnsaved);
 
 /** The list closes with its last unsaved voucher, and not under one who is going through the rest. */
 const finishIfAnswered =
@@ -29,7 +25,7 @@ const finishIfAnswered =
   (dispatch, getState) => {
     const state = getState();
     if (hasUnsaved(state) || selectIsFillingList(state)) return;
-    if (hasUnsaved(before) || rowsOf(state).length === 0) dispatch(listFinished());
+    if (hasUnsaved(before) || selectImportRows(state).length === 0) dispatch(listFinished());
   };
 
 /** One commit. The items stay until it is stored, so that a failure loses nothing. */
@@ -92,7 +88,7 @@ export const saveReviewed =
       differsFromPhoto: overrules(details, item?.reading),
       ...(asUsed && {usedAt: timestampOf(device.clock), usedReason: 'used'}),
     };
-    return dispatch(saveItems(item ? [item] : [], {add: [voucher]}));
+    return dispatch(item ? saveItems([item], {add: [voucher]}) : saveVouchers({add: [voucher]}));
   };
 
 /** Gives a saved voucher the later date, and the picture that shows it. */

@@ -41,10 +41,15 @@ function bestOfEachVoucher(items: ReadItem[], today: Day): Set<ImportItem> {
 
 const asksForAnswer = (group: Group) => group === 'toCheck' || group === 'extended';
 
+// Indexing every saved voucher is slow, and a lone review has no need of it.
+const selectIndexForList = (state: RootState) =>
+  selectImportItems(state).every(({alone}) => alone) ? undefined : selectSavedIndex(state);
+
 /** Derived, so that saving, editing or deleting a voucher regroups the list at once. */
 export const selectImportRows = createSelector(
-  [selectImportItems, selectSavedIndex, selectToday],
+  [selectImportItems, selectIndexForList, selectToday],
   (all, saved, today): ImportRow[] => {
+    if (!saved) return [];
     const items = all.filter(({alone, saving}) => !alone && !saving);
     const best = bestOfEachVoucher(items.filter(isRead), today);
 

@@ -54,7 +54,7 @@ export function TillScrollView({voucher, children}: {voucher: Voucher; children:
       <PageScrollView ref={scroller} scrollEventThrottle={16} onScroll={noteScroll}>
         <BrandSwipe voucher={voucher}>
           <Heading voucher={voucher} />
-          <View key={voucher.id} onLayout={revealTicket}>
+          <View key={voucher.id} onLayout={revealTicket} style={layout.stack}>
             <TillTicket voucher={voucher} {...room} />
           </View>
           <AfterTicket>{children}</AfterTicket>

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Barcode,
   drawnFormatOf,
@@ -10,7 +10,7 @@ import {
 import {useDevice, type Size} from '../../shared/device';
 import {useStrings} from '../../shared/i18n';
 import {BORDER_WIDTH, PRINT, TOUCH_TARGET} from '../../shared/theme';
-import {AppPressable, AppText, layout, Notice, Ticket, useToast} from '../../shared/ui';
+import {AppPressable, AppText, Notice, Ticket, useToast} from '../../shared/ui';
 import {PhotoButton} from './PhotoButton';
 import {Stamp} from './Stamp';
 
@@ -54,26 +54,24 @@ export const TillTicket = memo(function TillTicket({
   const {barcodeValue, photo} = voucher;
   const format = drawnFormatOf(voucher);
   return (
-    <View style={layout.stack}>
+    <>
       <Stamp voucher={voucher} />
       {barcodeValue !== '' && (
-        <Ticket>
-          <View style={styles.paper}>
-            {format && (
-              <Barcode
-                value={barcodeValue}
-                format={format}
-                maxWidth={width - 2 * BORDER_WIDTH}
-                maxHeight={height - 2 * BORDER_WIDTH}
-              />
-            )}
-            <CopyableNumber voucher={voucher} />
-          </View>
+        <Ticket style={styles.paper}>
+          {format && (
+            <Barcode
+              value={barcodeValue}
+              format={format}
+              maxWidth={width - 2 * BORDER_WIDTH}
+              maxHeight={height - 2 * BORDER_WIDTH}
+            />
+          )}
+          <CopyableNumber voucher={voucher} />
         </Ticket>
       )}
       {!format && photo && <PhotoButton photo={photo} large />}
       {!barcodeValue && !photo && <Notice icon="coupon" text={detail.noBarcode} />}
-    </View>
+    </>
   );
 });
 

@@ -1,4 +1,8 @@
-import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import {useMemo, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {StackRoutes} from '../../shared/routes';
@@ -19,10 +23,10 @@ export function Navigation() {
   const toast = useRef<{dismiss(): void}>(null);
   const shown = useRef<{depth: number; params?: object}>({depth: 0});
 
-  function noteShown() {
+  function noteShown(stack: NavigationState | undefined) {
     const last = shown.current;
-    const depth = navigation.getRootState()?.index ?? 0;
-    const {name, params} = navigation.getCurrentRoute() ?? {};
+    const depth = stack?.index ?? 0;
+    const {name, params} = stack?.routes[depth] ?? {};
     const anotherVoucher = name === 'Voucher' && depth === last.depth && params !== last.params;
     // On a newly opened screen or voucher, a snackbar could cover the barcode or seem to be about it.
     if (depth > last.depth || anotherVoucher) toast.current?.dismiss();

@@ -18,12 +18,19 @@ function chunksOf(text: string): string[] {
 export const keysUnder = async (storage: KeyValueStorage, ...prefixes: string[]) =>
   (await storage.keys()).filter(key => prefixes.some(prefix => key.startsWith(`${prefix}/`)));
 
-export async function removeChunks(storage: KeyValueStorage, ...prefixes: string[]) {
-  const keys = await keysUnder(storage, ...prefixes);
-  if (keys.length > 0) await storage.remove(keys);
-}
+const removeWhere =
+  (goes: (key: string) => boolean) =>
+  async (storage: KeyValueStorage, ...prefixes: string[]) => {
+    const keys = (await keysUnder(storage, ...prefixes)).filter(goes);
+    if (keys.length > 0) await storage.remove(keys);
+  };
 
-/** Old chunks must be removed first, or a write cut short could pass for whole by ending in them. */
+export const removeChunks = removeWhere(() => true);
+
+/** Leaves the first chunk for `writeChunks` to replace, which spares most commits a trip to storage. */
+export const removeLaterChunks = removeWhere(key => !key.endsWith('/0'));
+
+/** `removeLaterChunks` goes first, or a write cut short could pass for whole by ending in them. */
 export async function writeChunks(storage: KeyValueStorage, prefix: string, text: string) {
   for (const [index, chunk] of chunksOf(text).entries()) {
     await storage.set(`${prefix}/${index}`, chunk);

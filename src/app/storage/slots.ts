@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../shared/device';
 import {parseJson} from '../../shared/lib';
-import {readChunks, removeChunks, writeChunks} from './chunks';
+import {readChunks, removeChunks, removeLaterChunks, writeChunks} from './chunks';
 import {DISK_PARTS, type DiskPart} from './diskParts';
 
 const POINTER_KEY = 'current';
@@ -85,9 +85,9 @@ export async function openSlots(storage: KeyValueStorage) {
     async commit(texts: [DiskPart, string][], {outdatesSpares}: {outdatesSpares: boolean}) {
       await storePointerIfNew();
       const flipped = texts.map(([part]) => [part, otherThan(pointer.slots[part])] as const);
-      const clearSpares = () => removeChunks(storage, ...texts.map(([part]) => spareOf(part)));
+      const spares = texts.map(([part]) => spareOf(part));
       try {
-        await clearSpares();
+        await removeLaterChunks(storage, ...spares);
         for (const [part, text] of texts) await writeChunks(storage, spareOf(part), text);
         await storePointer({
           slots: {...pointer.slots, ...Object.fromEntries(flipped)},
@@ -95,7 +95,7 @@ export async function openSlots(storage: KeyValueStorage) {
         });
       } catch (error) {
         // A change that was refused must not come back as the last good copy.
-        await clearSpares().catch(console.warn);
+        await removeChunks(storage, ...spares).catch(console.warn);
         throw error;
       }
     },

@@ -1,25 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
 import useLatestCallback from 'use-latest-callback';
-import {
-  brandKeyOf,
-  selectByExpiry,
-  selectSavedBrands,
-  statusOf,
-  type Voucher,
-} from '../../entities/voucher';
+import {brandKeyOf, selectByExpiry, statusOf, type Voucher} from '../../entities/voucher';
 import {useAppNavigation} from '../../shared/routes';
 import {selectToday, useAppSelector, type RootState} from '../../shared/store';
 
 /** This voucher and its brand's unused ones, soonest first. Having no brand is not a brand. */
 const selectBrandVouchers = createSelector(
-  [selectByExpiry, selectSavedBrands, selectToday, (_: RootState, shown: Voucher) => shown],
-  (vouchers, brands, today, shown) => {
+  [selectByExpiry, selectToday, (_: RootState, shown: Voucher) => shown],
+  (vouchers, today, shown) => {
     const key = brandKeyOf(shown.brand);
-    const spellings = new Set(brands.filter(brand => key !== '' && brandKeyOf(brand) === key));
     return vouchers.filter(
       other =>
         other.id === shown.id ||
-        (spellings.has(other.brand) && statusOf(other, today) === 'unused'),
+        (key !== '' && brandKeyOf(other.brand) === key && statusOf(other, today) === 'unused'),
     );
   },
 );

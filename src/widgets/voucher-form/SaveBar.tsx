@@ -5,8 +5,8 @@ import {
   Dialog,
   LiveText,
   Notice,
-  useAsyncPress,
   useDoubleTapShield,
+  useSinglePress,
   type Action,
 } from '../../shared/ui';
 import type {VoucherForm} from './useVoucherForm';
@@ -30,7 +30,8 @@ function CheckHint() {
 export function SaveBar({form, alternative, disabled}: Props) {
   const strings = useStrings();
   const {warnings, failure, fieldToCheck} = form;
-  const [press, saving] = useAsyncPress((save: () => Promise<void>) => save());
+  // One for all the buttons, so that none acts while a save is under way.
+  const press = useSinglePress(async (action: () => unknown) => action());
   return (
     <>
       {failure !== undefined ? (
@@ -39,7 +40,9 @@ export function SaveBar({form, alternative, disabled}: Props) {
         fieldToCheck && <CheckHint key={fieldToCheck} />
       )}
       <ButtonRow>
-        {alternative && <ActionButton {...alternative} busy={saving} />}
+        {alternative && (
+          <ActionButton label={alternative.label} onPress={() => void press(alternative.onPress)} />
+        )}
         <ActionButton
           kind="primary"
           label={strings.common.save}

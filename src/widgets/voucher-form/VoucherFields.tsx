@@ -1,6 +1,6 @@
-import {memo, type ReactNode} from 'react';
+import {Fragment, memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {layout, memoExceptChildren, PageScrollView} from '../../shared/ui';
+import {layout, NextFrame, PageScrollView} from '../../shared/ui';
 import {AmountField} from './fields/AmountField';
 import {BarcodeField} from './fields/BarcodeField';
 import {BrandField} from './fields/BrandField';
@@ -9,14 +9,18 @@ import {Field} from './fields/Field';
 import {MemoField} from './fields/MemoField';
 
 const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) {
+  // For a new voucher, the last two are empty or lie below the fold.
+  const Last = fields.saved ? Fragment : NextFrame;
   return (
     <>
       <Field fields={fields} name="name" />
       <BrandField fields={fields} />
       <DateField fields={fields} DatePicker={DatePicker} />
       <BarcodeField fields={fields} />
-      <AmountField fields={fields} />
-      <MemoField fields={fields} />
+      <Last>
+        <AmountField fields={fields} />
+        <MemoField fields={fields} />
+      </Last>
     </>
   );
 });
@@ -26,20 +30,14 @@ interface Props extends DateFieldProps {
   children?: ReactNode;
 }
 
-export const VoucherFields = memoExceptChildren(function VoucherFields({
-  fields,
-  DatePicker,
-  children,
-}: Props) {
-  const {attach, attachScrollView, keepFollowedInView} = fields.scroller;
+export function VoucherFields({fields, DatePicker, children}: Props) {
+  const {attach, scrollViewProps} = fields.scroller;
   return (
-    <View ref={attach('window')} style={layout.fill}>
-      <PageScrollView ref={attachScrollView} onLayout={keepFollowedInView}>
-        <View ref={attach('content')} style={layout.stack}>
-          {children}
-          <FieldList fields={fields} DatePicker={DatePicker} />
-        </View>
-      </PageScrollView>
-    </View>
+    <PageScrollView {...scrollViewProps}>
+      <View ref={attach('content')} style={layout.stack}>
+        {children}
+        <FieldList fields={fields} DatePicker={DatePicker} />
+      </View>
+    </PageScrollView>
   );
-});
+}

@@ -9,10 +9,11 @@ const selectBrandVouchers = createSelector(
   [selectByExpiry, selectToday, (_: RootState, shown: Voucher) => shown],
   (vouchers, today, shown) => {
     const key = brandKeyOf(shown.brand);
+    if (key === '') return [shown];
     return vouchers.filter(
       other =>
-        other.id === shown.id ||
-        (key !== '' && brandKeyOf(other.brand) === key && statusOf(other, today) === 'unused'),
+        brandKeyOf(other.brand) === key &&
+        (other.id === shown.id || statusOf(other, today) === 'unused'),
     );
   },
 );

@@ -62,6 +62,17 @@ test("one voucher's snackbar does not follow onto another's barcode", async () =
   expect(screen.queryByText('Moved to Used')).toBeNull();
 });
 
+test('a snackbar goes by itself, and each new one gets its own six seconds', async () => {
+  await openList([voucher(), voucher({name: 'Latte'})]);
+  for (const name of [/Americano/, /Latte/]) {
+    await swipe(name);
+    await happen(() => jest.advanceTimersByTime(4000));
+    expect(control('Undo')).toBeOnTheScreen();
+  }
+  await happen(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText('Moved to Used')).toBeNull();
+});
+
 test('undo past the date says Expired, and the snackbar takes that back exactly', async () => {
   const gifted = voucher({expiryDate: '2027-01-06', usedReason: 'gifted', giftMessage: 'Enjoy'});
   const device = await openList([gifted]);

@@ -1,7 +1,7 @@
-import {memo, type ComponentType} from 'react';
+import {memo, use, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {addMonths, inSameMonth, type Day} from '../../shared/lib';
-import {inertIf, useNextFrame} from '../../shared/ui';
+import {inertIf, ScreenFocusContext, useNextFrame} from '../../shared/ui';
 import {GridContext, type Grid} from './DayCell';
 
 export interface WeekLayout {
@@ -19,7 +19,8 @@ const Month = memo(function Month({month, Weeks, ...grid}: Grid & WeekLayout & {
 
 /** A month takes more than a frame to draw, so its two neighbours are drawn ahead, out of sight. */
 export function Months({shown, chosen, ...grid}: Grid & WeekLayout & {shown: Day}) {
-  const settled = useNextFrame<Day | null>(shown, null);
+  // They go while another screen shows, since all that is mounted slows each change of screen.
+  const settled = useNextFrame(use(ScreenFocusContext) ? shown : null, null);
   const ahead = settled ? [-1, 0, 1].map(step => addMonths(settled, step)) : [];
   return [...new Set([shown, ...ahead])].map(month => (
     <View key={month} {...inertIf(month !== shown)} style={month !== shown && styles.hidden}>

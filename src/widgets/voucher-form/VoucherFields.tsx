@@ -1,26 +1,25 @@
-import {Fragment, memo, type ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {layout, NextFrame, PageScrollView} from '../../shared/ui';
+import {layout, PageScrollView} from '../../shared/ui';
 import {AmountField} from './fields/AmountField';
 import {BarcodeField} from './fields/BarcodeField';
 import {BrandField} from './fields/BrandField';
 import {DateField, type DateFieldProps} from './fields/DateField';
 import {Field} from './fields/Field';
+import {LowerFields} from './fields/LowerFields';
 import {MemoField} from './fields/MemoField';
 
 const FieldList = memo(function FieldList({fields, DatePicker}: DateFieldProps) {
-  // For a new voucher, the last two are empty or lie below the fold.
-  const Last = fields.saved ? Fragment : NextFrame;
   return (
     <>
       <Field fields={fields} name="name" />
       <BrandField fields={fields} />
       <DateField fields={fields} DatePicker={DatePicker} />
       <BarcodeField fields={fields} />
-      <Last>
+      <LowerFields fields={fields}>
         <AmountField fields={fields} />
         <MemoField fields={fields} />
-      </Last>
+      </LowerFields>
     </>
   );
 });

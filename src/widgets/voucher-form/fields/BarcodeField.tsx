@@ -8,6 +8,7 @@ import {flagOf} from '../readingFlags';
 import type {FieldState} from '../useFieldState';
 import {Field} from './Field';
 import {FormatRow} from './FormatRow';
+import {LowerFields} from './LowerFields';
 
 /** The reader's own code, which undoes a slip, and its rivals where it was unsure. */
 const codesOf = ({barcodeValue, barcodeFormat, unsure, otherCodes}: Reading): Code[] => [
@@ -48,10 +49,12 @@ export function BarcodeField({fields}: {fields: FieldState}) {
         note={rescan.found && rescan.isCurrent ? rescanNoteOf(rescan.found, strings) : undefined}
         alternatives={{label: strings.form.otherCodes, choices}}
       />
-      <FormatRow
-        format={code.format}
-        onChoose={chosenFormat => fields.edit('barcodeValue', {...typed, chosenFormat})}
-      />
+      <LowerFields fields={fields}>
+        <FormatRow
+          format={code.format}
+          onChoose={chosenFormat => fields.edit('barcodeValue', {...typed, chosenFormat})}
+        />
+      </LowerFields>
       {fields.saved?.photo && <RescanButton busy={rescan.busy} onPress={rescan.start} />}
     </>
   );

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {NextFrame} from '../../../shared/ui';
 import type {FieldState} from '../useFieldState';
 
-/** For a new voucher, these are unset or lie below the fold, so the rest is drawn first. */
+/** A new voucher's form shares its frame with a closing sheet or a photo, so these follow it. */
 export function LowerFields({fields, children}: {fields: FieldState; children: ReactNode}) {
   return fields.saved ? children : <NextFrame>{children}</NextFrame>;
 }
